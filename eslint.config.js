@@ -1,0 +1,109 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const PRODUCT_FILES = ['index.js', '{app,components,lib}/**/*.js'];
+const TEST_FILES = ['**/__tests__/**/*.js', 'test/**/*.js'];
+
+const PHONE_ONLY_PACKAGES = [
+    '@react-native-async-storage/async-storage',
+    '@react-native-community/datetimepicker',
+    'expo-camera',
+    'expo-constants',
+    'expo-crypto',
+    'expo-file-system',
+    'expo-haptics',
+    'expo-image-manipulator',
+    'expo-keep-awake',
+    'expo-print',
+    'expo-quick-actions',
+    'expo-sharing',
+    'expo-splash-screen',
+    'react-native-blob-util',
+    'react-native-pdf',
+];
+
+// A directory may import only from the layers after its own.
+const LAYERS = [
+    ['app'],
+    ['components'],
+    ['lib/store'],
+    ['lib/storage', 'lib/report', 'lib/device'],
+    ['lib/domain'],
+];
+
+const layerZones = LAYERS.flatMap((directories, layerIndex) =>
+    directories.map((target) => ({
+        target,
+        from: [
+            ...LAYERS.slice(0, layerIndex + 1).flat(),
+            'lib/device',
+            'dev',
+            'test',
+        ].filter((directory) => directory !== target),
+    })),
+);
+
+module.exports = defineConfig([
+    globalIgnores(['**/.expo', 'android', 'ios', 'dist', 'output']),
+    expoConfig,
+    {
+        rules: {
+            curly: 'error',
+            eqeqeq: 'error',
+            'import/named': 'error',
+            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'no-empty': 'error',
+            'no-nested-ternary': 'error',
+            'no-shadow': 'error',
+            'prefer-const': 'error',
+        },
+    },
+    {
+        files: ['*.config.js', '{benchmarks,dev,e2e,plugins}/**/*.{js,mjs}'],
+        languageOptions: { globals: globals.node },
+    },
+    {
+        files: TEST_FILES,
+        languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    },
+    {
+        files: PRODUCT_FILES,
+        ignores: TEST_FILES,
+        rules: {
+            'import/no-restricted-paths': [
+                'error',
+                {
+                    zones: [
+                        ...layerZones,
+                        { target: 'index.js', from: ['dev', 'test'] },
+                    ],
+                },
+            ],
+            // System logs are outside the app's private storage.
+            'no-console': 'error',
+            'no-restricted-globals': [
+                'error',
+                'document',
+                'fetch',
+                'localStorage',
+                'navigator',
+                'WebSocket',
+                'window',
+                'XMLHttpRequest',
+            ],
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: 'Literal[value="web"], Property[key.name="web"]',
+                    message: 'Browser-specific code belongs in dev/.',
+                },
+            ],
+        },
+    },
+    {
+        files: PRODUCT_FILES,
+        ignores: [...TEST_FILES, 'lib/device/**'],
+        rules: { 'no-restricted-imports': ['error', ...PHONE_ONLY_PACKAGES] },
+    },
+]);

@@ -1,0 +1,9 @@
+/** The source image is missing or cannot be decoded. */
+export class ImageDecodeError extends Error {
+    name = 'ImageDecodeError';
+}
+
+/** A stored value cannot be parsed, so it must not be overwritten. */
+export class UnreadableValueError extends Error {
+    name = 'UnreadableValueError';
+}

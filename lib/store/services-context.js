@@ -1,0 +1,145 @@
+import { createContext, use } from 'react';
+
+/**
+ * Everything that the app needs from its platform. Each entry point passes one
+ * such object. Every member is required, and rejects on failure.
+ *
+ * @typedef {object} Services
+ * @property {string} appVersion
+ * @property {Camera} camera
+ * @property {Clock} clock
+ * @property {Crypto} crypto
+ * @property {import('react').ComponentType<DatePickerProps>} DatePicker
+ * @property {FileStorage} fileStorage
+ * @property {{ playTick(): Promise<void> }} haptics
+ * @property {ImageResizer} imageResizer
+ * @property {import('react').ComponentType} KeepAwake Keeps the display on
+ *     while it is mounted.
+ * @property {KeyValueStorage} keyValueStorage
+ * @property {Linking} linking
+ * @property {import('react').ComponentType<PdfViewerProps>} PdfViewer
+ * @property {Printer} printer
+ * @property {Sharing} sharing
+ * @property {Shortcut} shortcut
+ * @property {{ hide(): void }} splashScreen
+ */
+
+/**
+ * @typedef {object} Clock
+ * @property {() => string} getTimestamp The current time in ISO 8601, UTC.
+ * @property {() => number} getUtcOffsetMinutes Positive east of Greenwich.
+ *
+ * @typedef {object} Crypto
+ * @property {() => string} createId A random UUID.
+ * @property {(bytes: Uint8Array) => Promise<string>} computeSha256 Resolves
+ *     with lower-case hexadecimal.
+ *
+ * @typedef {object} KeyValueStorage
+ * @property {() => Promise<string[]>} getAllKeys
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ */
+
+/**
+ * Paths are relative to the app's data directory, whose own path is ''. Writes
+ * and moves create missing parent directories.
+ *
+ * @typedef {object} FileStorage
+ * @property {() => Promise<void>} prepareDataDirectory Creates the data
+ *     directory and excludes it from backups.
+ * @property {(path: string) => string} getUri
+ * @property {(path: string) => Promise<boolean>} exists For a file or a
+ *     directory.
+ * @property {(path: string) => Promise<string[]>} listNames The entries of a
+ *     directory; empty when the directory is missing.
+ * @property {(path: string) => Promise<Uint8Array>} readBytes
+ * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeBytes
+ *     Creates or replaces a file. Not atomic.
+ * @property {(path: string, bytes: Uint8Array) => Promise<void>} appendBytes
+ *     Creates the file when it is missing.
+ * @property {(sourcePath: string, targetPath: string) => Promise<void>} move
+ *     Renames a file or a directory atomically. Rejects when targetPath exists.
+ * @property {(path: string) => Promise<void>} remove Recursive. Resolves when
+ *     the path is missing.
+ * @property {() => Promise<void>} clearCaches Removes what the camera, image
+ *     and print libraries keep outside the data directory.
+ */
+
+/**
+ * @typedef {object} Camera
+ * @property {() => Promise<boolean>} hasPermission
+ * @property {() => Promise<boolean>} requestPermission
+ * @property {import('react').ComponentType<ViewfinderProps>} Viewfinder Fills
+ *     its parent.
+ *
+ * @typedef {object} ViewfinderProps
+ * @property {import('react').Ref<{ takePicture(): Promise<object> }>} ref
+ *     takePicture resolves with an opaque image for ImageResizer.
+ * @property {string} step The capture step being photographed.
+ * @property {boolean} isTorchOn
+ * @property {() => void} onReady
+ * @property {() => void} onError
+ *
+ * @typedef {object} ImageResizer
+ * @property {(request: ResizeRequest) => Promise<{ width: number, height: number }>} saveJpeg
+ *     Writes an upright JPEG without the source's metadata, never enlarged.
+ *     Rejects with ImageDecodeError when the source is at fault. A full disk
+ *     can resolve with a truncated file.
+ *
+ * @typedef {object} ResizeRequest
+ * @property {object | string} source A camera image, which the call releases,
+ *     or the path of a stored file.
+ * @property {string} outputPath
+ * @property {number} maxLongEdge In pixels.
+ * @property {number} quality From 0 to 1.
+ */
+
+/**
+ * @typedef {object} Printer
+ * @property {(request: PdfRequest) => Promise<Uint8Array>} renderPdf
+ * @property {(path: string) => Promise<void>} printFile Opens the print
+ *     dialog. Resolves when the user cancels.
+ *
+ * @typedef {object} PdfRequest Lengths are in points, and match the HTML's
+ *     `@page` rule.
+ * @property {string} html
+ * @property {number} width
+ * @property {number} height
+ * @property {{ top: number, right: number, bottom: number, left: number }} margins
+ *
+ * @typedef {object} PdfViewerProps The viewer fills its parent.
+ * @property {string} uri
+ * @property {() => void} onError
+ *
+ * @typedef {object} Sharing
+ * @property {(path: string, mimeType: string) => Promise<void>} shareFile
+ *     Opens the share sheet. Resolves when the user cancels.
+ */
+
+/**
+ * @typedef {object} Linking
+ * @property {(url: string) => Promise<void>} openURL
+ * @property {() => Promise<void>} openSettings
+ *
+ * @typedef {object} Shortcut The "Start accident record" icon action.
+ * @property {() => Promise<boolean>} consumeLaunchAction Resolves with true,
+ *     once, when the action launched the app.
+ * @property {(listener: () => void) => () => void} subscribe Reports the
+ *     action while the app is open. Returns the unsubscribe function.
+ *
+ * @typedef {object} DatePickerProps The picker is open while it is mounted:
+ *     inline on iOS, as a dialog on Android.
+ * @property {'date' | 'time'} mode
+ * @property {string} label
+ * @property {string} value 'YYYY-MM-DD' or 'HH:MM', in no time zone.
+ * @property {(value: string) => void} onChange
+ * @property {() => void} onClose Called when a dialog closes.
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services} */
+export function useServices() {
+    return use(ServicesContext);
+}
