@@ -1,0 +1,77 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { ImageDecodeError } from '../domain/errors';
+import { createParentDirectory, getUri } from './data-directory';
+
+// Both edges are explicit because Android truncates a derived edge and iOS
+// leaves it fractional.
+function getScaledSize({ height, width }, longEdge) {
+    const scale = longEdge / Math.max(width, height);
+
+    return {
+        height: Math.max(1, Math.round(height * scale)),
+        width: Math.max(1, Math.round(width * scale)),
+    };
+}
+
+async function moveFromCache(cacheUri, outputPath) {
+    try {
+        await createParentDirectory(outputPath);
+        await new File(cacheUri).move(new File(getUri(outputPath)), {
+            overwrite: true,
+        });
+    } finally {
+        // A moved File refers to its target, so the cleanup needs a new one.
+        const cacheFile = new File(cacheUri);
+
+        if (cacheFile.exists) {
+            await cacheFile.delete();
+        }
+    }
+}
+
+async function saveJpeg({ maxLongEdge, outputPath, quality, source }) {
+    const isStoredFile = typeof source === 'string';
+    let context;
+    let decodedImage;
+    let resizedImage;
+
+    try {
+        context = ImageManipulator.manipulate(
+            isStoredFile ? getUri(source) : source,
+        );
+        decodedImage = await context.renderAsync().catch((cause) => {
+            throw new ImageDecodeError(
+                `Cannot decode the source for outputPath "${outputPath}"`,
+                { cause },
+            );
+        });
+
+        if (Math.max(decodedImage.width, decodedImage.height) > maxLongEdge) {
+            context.resize(getScaledSize(decodedImage, maxLongEdge));
+            resizedImage = await context.renderAsync();
+        }
+
+        const outputImage = resizedImage ?? decodedImage;
+        const { height, uri, width } = await outputImage.saveAsync({
+            compress: quality,
+            format: SaveFormat.JPEG,
+        });
+
+        await moveFromCache(uri, outputPath);
+
+        return { height, width };
+    } finally {
+        // Each object would retain its bitmap until garbage collection.
+        resizedImage?.release();
+        decodedImage?.release();
+        context?.release();
+
+        if (!isStoredFile) {
+            source.release();
+        }
+    }
+}
+
+export const imageResizer = { saveJpeg };
