@@ -1,0 +1,225 @@
+import plist from '@expo/plist';
+import { XML } from 'expo/config-plugins';
+import { Platform } from 'react-native';
+
+import shortcutAction from '../../lib/device/shortcut-action.json';
+import packageJson from '../../package.json';
+import { createProject, readLibraryManifests } from './prebuild-project';
+
+// Each Jest project checks its own platform. The release is generated last,
+// over the development variant, as it is in a developer's checkout.
+let project;
+
+beforeAll(() => {
+    project = createProject();
+});
+
+afterAll(() => project.removeDirectory());
+
+if (Platform.OS === 'android') {
+    let developmentManifest;
+    let libraryManifests;
+    let releaseManifest;
+
+    function readMainFile(relativePath) {
+        return project.readText(`android/app/src/main/${relativePath}`);
+    }
+
+    async function parseManifest(text) {
+        return (await XML.parseXMLAsync(text)).manifest;
+    }
+
+    function generateManifest(variant) {
+        project.runPrebuild('android', variant);
+
+        return parseManifest(readMainFile('AndroidManifest.xml'));
+    }
+
+    function getPermissions(manifest) {
+        return ['uses-permission', 'uses-permission-sdk-23']
+            .flatMap((tagName) => manifest[tagName] ?? [])
+            .map(({ $: attributes }) => ({
+                isRemoved: attributes['tools:node'] === 'remove',
+                name: attributes['android:name'],
+            }));
+    }
+
+    function getMergedPermissionNames(appManifest) {
+        const names = [appManifest, ...libraryManifests]
+            .flatMap(getPermissions)
+            .map(({ name }) => name);
+        const removedNames = getPermissions(appManifest)
+            .filter(({ isRemoved }) => isRemoved)
+            .map(({ name }) => name);
+
+        return [...new Set(names)]
+            .filter((name) => !removedNames.includes(name))
+            .sort();
+    }
+
+    beforeAll(async () => {
+        libraryManifests = await Promise.all(
+            readLibraryManifests().map(parseManifest),
+        );
+        developmentManifest = await generateManifest('development');
+        releaseManifest = await generateManifest();
+    });
+
+    test('the manifest scan finds a permission that only a library requests', () => {
+        expect(libraryManifests.flatMap(getPermissions)).toContainEqual({
+            isRemoved: false,
+            name: 'android.permission.WAKE_LOCK',
+        });
+    });
+
+    test('the release keeps only the camera permission', () => {
+        expect(getMergedPermissionNames(releaseManifest)).toEqual([
+            'android.permission.CAMERA',
+        ]);
+    });
+
+    test('the development variant adds only network permissions', () => {
+        expect(getMergedPermissionNames(developmentManifest)).toEqual([
+            'android.permission.ACCESS_NETWORK_STATE',
+            'android.permission.CAMERA',
+            'android.permission.INTERNET',
+        ]);
+    });
+
+    test('the release has the release application id', () => {
+        expect(project.readText('android/app/build.gradle')).toContain(
+            "applicationId 'app.scenekeep'",
+        );
+    });
+
+    test('the release opens from the launcher only', () => {
+        const [activity] = releaseManifest.application[0].activity;
+
+        expect(activity['intent-filter']).toHaveLength(1);
+    });
+
+    test('the release disables backup', () => {
+        expect(releaseManifest.application[0].$).toMatchObject({
+            'android:allowBackup': 'false',
+            'android:dataExtractionRules': '@xml/data_extraction_rules',
+        });
+    });
+
+    test.each(['cloud-backup', 'device-transfer'])(
+        'the release excludes every storage domain from %s',
+        async (transferType) => {
+            const rules = await XML.parseXMLAsync(
+                readMainFile('res/xml/data_extraction_rules.xml'),
+            );
+
+            expect(rules['data-extraction-rules'][transferType]).toEqual([
+                {
+                    exclude: [
+                        { $: { domain: 'root', path: '.' } },
+                        { $: { domain: 'file', path: '.' } },
+                        { $: { domain: 'database', path: '.' } },
+                        { $: { domain: 'sharedpref', path: '.' } },
+                        { $: { domain: 'external', path: '.' } },
+                    ],
+                },
+            ]);
+        },
+    );
+
+    test('the release does not request the ML Kit download', () => {
+        expect(releaseManifest.application[0]['meta-data']).toContainEqual({
+            $: {
+                'android:name': 'com.google.mlkit.vision.DEPENDENCIES',
+                'tools:node': 'remove',
+            },
+        });
+    });
+
+    test('the release compiles expo-camera without ML Kit', () => {
+        // The prebuilt library ignores the Gradle property.
+        expect(packageJson.expo.autolinking.android.buildFromSource).toContain(
+            'expo-camera',
+        );
+        expect(project.readText('android/gradle.properties')).toContain(
+            'expo.camera.barcode-scanner-enabled=false',
+        );
+    });
+
+    test('the release contains the shortcut icon', () => {
+        expect(
+            readMainFile(`res/mipmap-anydpi-v26/${shortcutAction.icon}.xml`),
+        ).toContain('<adaptive-icon');
+    });
+}
+
+if (Platform.OS === 'ios') {
+    let developmentPlist;
+    let releasePlist;
+
+    function generateInfoPlist(projectName, variant) {
+        project.runPrebuild('ios', variant);
+
+        return plist.parse(project.readText(`ios/${projectName}/Info.plist`));
+    }
+
+    beforeAll(() => {
+        developmentPlist = generateInfoPlist('ScenekeepDev', 'development');
+        releasePlist = generateInfoPlist('Scenekeep');
+    });
+
+    test('the release has the release bundle identifier', () => {
+        expect(
+            project.readText('ios/Scenekeep.xcodeproj/project.pbxproj'),
+        ).toContain('PRODUCT_BUNDLE_IDENTIFIER = "app.scenekeep";');
+    });
+
+    test('the release takes its version from package.json', () => {
+        expect(releasePlist.CFBundleShortVersionString).toBe(
+            packageJson.version,
+        );
+    });
+
+    test('the release has only the camera and microphone purpose strings', () => {
+        const purposeEntries = Object.entries(releasePlist).filter(([key]) =>
+            key.endsWith('UsageDescription'),
+        );
+
+        expect(Object.fromEntries(purposeEntries)).toEqual({
+            NSCameraUsageDescription: expect.stringContaining('accident'),
+            NSMicrophoneUsageDescription: expect.stringContaining('never'),
+        });
+    });
+
+    test.each([
+        'CFBundleURLTypes',
+        'NSAppTransportSecurity',
+        'NSBonjourServices',
+        'NSLocalNetworkUsageDescription',
+        'RCTMetroPort',
+    ])('only the development variant has %s', (key) => {
+        expect(developmentPlist).toHaveProperty(key);
+        expect(releasePlist).not.toHaveProperty(key);
+    });
+
+    test('the release excludes AsyncStorage from backups', () => {
+        expect(releasePlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+    });
+
+    test('the release hides its documents from Files and Finder', () => {
+        expect(releasePlist).not.toHaveProperty('UIFileSharingEnabled');
+    });
+
+    test('the release declares the shortcut', () => {
+        expect(releasePlist.UIApplicationShortcutItems).toMatchObject([
+            {
+                UIApplicationShortcutItemTitle: 'Start accident record',
+                UIApplicationShortcutItemType: shortcutAction.id,
+            },
+        ]);
+    });
+
+    // With scenes, expo-quick-actions misses the action that launched the app.
+    test('the release uses the app delegate lifecycle', () => {
+        expect(releasePlist).not.toHaveProperty('UIApplicationSceneManifest');
+    });
+}
