@@ -28,7 +28,7 @@ const LAYERS = [
     ['app'],
     ['components'],
     ['lib/store'],
-    ['lib/storage', 'lib/report', 'lib/device'],
+    ['lib/storage', 'lib/report'],
     ['lib/domain'],
 ];
 
@@ -77,6 +77,14 @@ module.exports = defineConfig([
                     zones: [
                         ...layerZones,
                         { target: 'index.js', from: ['dev', 'test'] },
+                        {
+                            target: 'lib/device',
+                            from: [
+                                ...LAYERS.slice(0, -1).flat(),
+                                'dev',
+                                'test',
+                            ],
+                        },
                     ],
                 },
             ],

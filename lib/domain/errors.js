@@ -7,3 +7,8 @@ export class ImageDecodeError extends Error {
 export class UnreadableValueError extends Error {
     name = 'UnreadableValueError';
 }
+
+/** The camera returned no image. */
+export class CameraError extends Error {
+    name = 'CameraError';
+}
