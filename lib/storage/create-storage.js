@@ -1,0 +1,31 @@
+import { profileSchema, settingsSchema } from '../domain/stored-schemas';
+import { createExportRepository } from './export-repository';
+import { createPhotoRepository } from './photo-repository';
+import { createPreferenceRepository } from './preference-repository';
+import { createRecordRecovery } from './record-recovery';
+import { createRecordRepository } from './record-repository';
+
+export function createStorage(services) {
+    const photoRepository = createPhotoRepository(services);
+    const recordRepository = createRecordRepository(services);
+
+    return {
+        exportRepository: createExportRepository(services),
+        photoRepository,
+        profileRepository: createPreferenceRepository(
+            services,
+            'profile',
+            profileSchema,
+        ),
+        recordRecovery: createRecordRecovery(services, {
+            photoRepository,
+            recordRepository,
+        }),
+        recordRepository,
+        settingsRepository: createPreferenceRepository(
+            services,
+            'settings',
+            settingsSchema,
+        ),
+    };
+}

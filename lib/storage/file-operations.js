@@ -1,0 +1,56 @@
+import pTimeout from 'p-timeout';
+import { isCompleteJpeg } from '../domain/jpeg';
+import { TEMPORARY_DIRECTORY } from './paths';
+
+const RESIZE_TIMEOUT_MS = 30_000;
+
+export async function readText(fileStorage, path) {
+    return new TextDecoder().decode(await fileStorage.readBytes(path));
+}
+
+export function writeText(fileStorage, path, text) {
+    return fileStorage.writeBytes(path, new TextEncoder().encode(text));
+}
+
+export async function removeEntries(fileStorage, directory, names) {
+    for (const name of names) {
+        await fileStorage.remove(`${directory}/${name}`);
+    }
+}
+
+export async function emptyDirectory(fileStorage, directory) {
+    const names = await fileStorage.listNames(directory);
+
+    await removeEntries(fileStorage, directory, names);
+}
+
+/**
+ * Writes are not atomic, so `task` writes to a temporary path and then moves
+ * the result. When `task` rejects, what it wrote is removed.
+ */
+export async function runWithTemporaryPath({ crypto, fileStorage }, task) {
+    const temporaryPath = `${TEMPORARY_DIRECTORY}/${crypto.createId()}`;
+
+    try {
+        return await task(temporaryPath);
+    } catch (error) {
+        await fileStorage.remove(temporaryPath);
+        throw error;
+    }
+}
+
+/** Runs a ResizeRequest, and rejects when its output is truncated. */
+export async function saveVerifiedJpeg({ fileStorage, imageResizer }, request) {
+    const { width, height } = await pTimeout(imageResizer.saveJpeg(request), {
+        milliseconds: RESIZE_TIMEOUT_MS,
+    });
+    const bytes = await fileStorage.readBytes(request.outputPath);
+
+    if (!isCompleteJpeg(bytes)) {
+        throw new Error(
+            `JPEG at outputPath ${request.outputPath} is truncated at ${bytes.length} bytes`,
+        );
+    }
+
+    return { bytes, width, height };
+}

@@ -1,0 +1,142 @@
+import { isCompleteJpeg } from '../domain/jpeg';
+import { getOffsetSeconds } from '../domain/offsets';
+import { photoSidecarSchema } from '../domain/stored-schemas';
+import {
+    emptyDirectory,
+    readText,
+    runWithTemporaryPath,
+    saveVerifiedJpeg,
+    writeText,
+} from './file-operations';
+import {
+    getPhotoPath,
+    getPhotoTombstonePath,
+    ORIGINAL_FILE_NAME,
+    SIDECAR_FILE_NAME,
+} from './paths';
+import { parseValue, serializeValue } from './serialization';
+
+export const ORIGINAL_FORMAT = { maxLongEdge: 2560, quality: 0.85 };
+
+export function createPhotoRepository(services) {
+    const { crypto, fileStorage } = services;
+
+    /** Stores a camera image, and resolves with its Photo. */
+    function writePhoto(record, image, fields) {
+        const ids = { id: crypto.createId(), recordId: record.id };
+
+        return runWithTemporaryPath(services, async (directory) => {
+            const { bytes, width, height } = await saveVerifiedJpeg(services, {
+                source: image,
+                outputPath: `${directory}/${ORIGINAL_FILE_NAME}`,
+                ...ORIGINAL_FORMAT,
+            });
+            const photo = {
+                ...ids,
+                ...fields,
+                filePath: getPhotoPath(ids, ORIGINAL_FILE_NAME),
+                offsetSeconds: getOffsetSeconds(
+                    record.accidentAt,
+                    fields.capturedAt,
+                ),
+                width,
+                height,
+                sha256: await crypto.computeSha256(bytes),
+            };
+
+            await writeText(
+                fileStorage,
+                `${directory}/${SIDECAR_FILE_NAME}`,
+                serializeValue(photoSidecarSchema.parse({ photo, record })),
+            );
+            await fileStorage.move(directory, getPhotoPath(photo));
+
+            return photo;
+        });
+    }
+
+    async function readSidecar(photo) {
+        const path = getPhotoPath(photo, SIDECAR_FILE_NAME);
+
+        return parseValue(
+            await readText(fileStorage, path),
+            photoSidecarSchema,
+        );
+    }
+
+    async function readExistingBytes(path) {
+        return (await fileStorage.exists(path))
+            ? fileStorage.readBytes(path)
+            : null;
+    }
+
+    /** Resolves with null when the file is missing or fails its checksum. */
+    async function readOriginal(photo) {
+        const bytes = await readExistingBytes(photo.filePath);
+        const isIntact =
+            bytes !== null &&
+            (await crypto.computeSha256(bytes)) === photo.sha256;
+
+        return isIntact ? bytes : null;
+    }
+
+    function writeReducedCopy(photo, format, copyPath) {
+        return runWithTemporaryPath(services, async (outputPath) => {
+            const { bytes } = await saveVerifiedJpeg(services, {
+                source: photo.filePath,
+                outputPath,
+                ...format,
+            });
+
+            await fileStorage.remove(copyPath);
+            await fileStorage.move(outputPath, copyPath);
+
+            return bytes;
+        });
+    }
+
+    /**
+     * Resolves with the photo as a JPEG of `format`, cached beside the
+     * original, or with null when the original is missing or damaged.
+     */
+    async function loadReducedCopy(photo, format) {
+        const qualityPercent = Math.round(format.quality * 100);
+        const copyName = `reduced-${format.maxLongEdge}-${qualityPercent}.jpg`;
+        const copyPath = getPhotoPath(photo, copyName);
+        const cachedBytes = await readExistingBytes(copyPath);
+
+        if (cachedBytes !== null && isCompleteJpeg(cachedBytes)) {
+            return cachedBytes;
+        }
+
+        // Decoders accept a damaged JPEG and fill the lost part with gray.
+        if ((await readOriginal(photo)) === null) {
+            return null;
+        }
+
+        return writeReducedCopy(photo, format, copyPath);
+    }
+
+    /** Commits a deletion with one rename, which needs no free space. */
+    async function markDeleted(photo) {
+        const directory = getPhotoPath(photo);
+
+        if (await fileStorage.exists(directory)) {
+            await fileStorage.move(directory, getPhotoTombstonePath(photo));
+        }
+    }
+
+    /** The empty tombstone stays until a launch finds the record up to date. */
+    function purgeDeletedPhoto(photo) {
+        return emptyDirectory(fileStorage, getPhotoTombstonePath(photo));
+    }
+
+    return {
+        loadReducedCopy,
+        markDeleted,
+        purgeDeletedPhoto,
+        readOriginal,
+        readSidecar,
+        writePhoto,
+    };
+}
