@@ -1,0 +1,26 @@
+import { CAPTURE_STEPS } from '../domain/capture-steps';
+import { formatIsoDate, getAccidentLocalTime } from '../domain/local-time';
+
+// No file name contains text that a user typed.
+
+function getExportFileName(record, noun, extension) {
+    const prefix = record.isPractice ? 'practice' : 'accident';
+    const date = formatIsoDate(getAccidentLocalTime(record));
+
+    return `${prefix}-${noun}-${date}.${extension}`;
+}
+
+export function getReportFileName(record) {
+    return getExportFileName(record, 'report', 'pdf');
+}
+
+export function getArchiveFileName(record) {
+    return getExportFileName(record, 'photos', 'zip');
+}
+
+/** photo-003-license-plate.jpg */
+export function getPhotoFileName({ number, step }) {
+    const label = CAPTURE_STEPS[step].label.toLowerCase().replace(/ /g, '-');
+
+    return `photo-${String(number).padStart(3, '0')}-${label}.jpg`;
+}

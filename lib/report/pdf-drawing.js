@@ -1,0 +1,86 @@
+import { rgb, StandardFonts } from '@cantoo/pdf-lib';
+import { formatShortId, joinNonEmpty } from '../domain/labels';
+import { formatDate, getAccidentLocalTime } from '../domain/local-time';
+import { getFrameRectangle, PAGE } from './page-layout';
+
+const MUTED_COLOR = rgb(0.29, 0.34, 0.39);
+const PRACTICE_COLOR = rgb(0.09, 0.34, 0.71);
+const FOOTER_BASELINE = 26;
+const PRACTICE_MARK_BASELINE_FROM_TOP = 32;
+
+export async function embedFonts(pdf) {
+    return {
+        regular: await pdf.embedFont(StandardFonts.Helvetica),
+        bold: await pdf.embedFont(StandardFonts.HelveticaBold),
+    };
+}
+
+function drawCenteredText(page, text, options) {
+    const textWidth = options.font.widthOfTextAtSize(text, options.size);
+
+    page.drawText(text, { ...options, x: (page.getWidth() - textWidth) / 2 });
+}
+
+/** Draws `image` whole inside a frame, or a placeholder when it is null. */
+export function drawPhoto({ page, frameOffset, image, fonts }) {
+    const frame = getFrameRectangle(page, frameOffset);
+
+    if (image === null) {
+        drawCenteredText(page, 'Photo file missing or damaged', {
+            y: frame.y + frame.height / 2,
+            font: fonts.bold,
+            size: 12,
+            color: MUTED_COLOR,
+        });
+
+        return;
+    }
+
+    const { width, height } = image.scaleToFit(frame.width, frame.height);
+
+    page.drawImage(image, {
+        x: frame.x + (frame.width - width) / 2,
+        y: frame.y + (frame.height - height) / 2,
+        width,
+        height,
+    });
+}
+
+/** WebKit repeats no HTML element on every page, so these marks are drawn. */
+export function stampPages({ pdf, record, fonts }) {
+    const pages = pdf.getPages();
+    const footer = {
+        y: FOOTER_BASELINE,
+        font: fonts.regular,
+        size: 8,
+        color: MUTED_COLOR,
+    };
+    const title = joinNonEmpty([
+        'Accident report',
+        formatDate(getAccidentLocalTime(record)),
+        `Record ${formatShortId(record)}`,
+    ]);
+
+    pages.forEach((page, pageIndex) => {
+        const pageLabel = `Page ${pageIndex + 1} of ${pages.length}`;
+        const labelWidth = footer.font.widthOfTextAtSize(
+            pageLabel,
+            footer.size,
+        );
+
+        page.drawText(title, { ...footer, x: PAGE.margins.left });
+        page.drawText(pageLabel, {
+            ...footer,
+            x: page.getWidth() - PAGE.margins.right - labelWidth,
+        });
+
+        if (record.isPractice) {
+            drawCenteredText(page, 'PRACTICE', {
+                y: page.getHeight() - PRACTICE_MARK_BASELINE_FROM_TOP,
+                font: fonts.bold,
+                size: 14,
+                color: PRACTICE_COLOR,
+            });
+        }
+    });
+}

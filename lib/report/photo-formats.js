@@ -1,0 +1,23 @@
+import { TEXT_STEPS } from '../domain/capture-steps';
+
+// The more photos a report has, the smaller each copy, so that it fits an email.
+const FORMAT_TIERS = [
+    { maxPhotoCount: 40, maxLongEdge: 1600, quality: 0.7 },
+    { maxPhotoCount: 65, maxLongEdge: 1280, quality: 0.6 },
+    { maxPhotoCount: 95, maxLongEdge: 1024, quality: 0.6 },
+    { maxPhotoCount: Infinity, maxLongEdge: 800, quality: 0.5 },
+];
+
+// The smallest format in which a card's small print stays legible.
+const SMALL_PRINT_FORMAT = { maxLongEdge: 1280, quality: 0.6 };
+
+export function selectPhotoFormat(step, photoCount) {
+    const { maxLongEdge, quality } = FORMAT_TIERS.find(
+        ({ maxPhotoCount }) => photoCount <= maxPhotoCount,
+    );
+    const isTooSmall =
+        TEXT_STEPS.includes(step) &&
+        maxLongEdge < SMALL_PRINT_FORMAT.maxLongEdge;
+
+    return isTooSmall ? SMALL_PRINT_FORMAT : { maxLongEdge, quality };
+}
