@@ -1,0 +1,68 @@
+import { getElapsedSeconds } from '../domain/offsets';
+import {
+    createRecord,
+    hasAnswersOrPhotos,
+    isCapturing,
+} from '../domain/record';
+
+const REPEATED_START_SECONDS = 2;
+
+function isRepeatedStart(record, { isPractice, createdAt }) {
+    const ageSeconds = getElapsedSeconds(record.createdAt, createdAt);
+
+    return (
+        record.isPractice === isPractice &&
+        !hasAnswersOrPhotos(record) &&
+        Math.abs(ageSeconds) < REPEATED_START_SECONDS
+    );
+}
+
+/** These actions are synchronous: a full disk must not block the dialer. */
+export function createGuideActions({ services, store, writer }) {
+    const { clock, crypto } = services;
+
+    function finishGuide(recordId) {
+        writer.reviseOptimistically(recordId, { currentStep: null });
+    }
+
+    /** Returns the record's id, which is the same one for a double tap. */
+    function startRecord({ isPractice }) {
+        const { profile, records } = store.getState();
+        const createdAt = clock.getTimestamp();
+        const openRecord = Object.values(records).find(isCapturing);
+
+        if (openRecord) {
+            if (isRepeatedStart(openRecord, { isPractice, createdAt })) {
+                return openRecord.id;
+            }
+
+            finishGuide(openRecord.id);
+        }
+
+        const record = createRecord({
+            id: crypto.createId(),
+            isPractice,
+            createdAt,
+            utcOffsetMinutes: clock.getUtcOffsetMinutes(),
+            profile,
+        });
+
+        writer.publishOptimistically(record);
+
+        return record.id;
+    }
+
+    function answerSafetyCheck(recordId, answers) {
+        const { safety } = writer.getRecord(recordId);
+
+        writer.reviseOptimistically(recordId, {
+            safety: { ...safety, ...answers },
+        });
+    }
+
+    function setCurrentStep(recordId, currentStep) {
+        writer.reviseOptimistically(recordId, { currentStep });
+    }
+
+    return { answerSafetyCheck, finishGuide, setCurrentStep, startRecord };
+}
