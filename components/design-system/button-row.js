@@ -1,0 +1,18 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Buttons side by side, stacked when large text leaves no room. */
+export function ButtonRow({ children }) {
+    return (
+        <View style={styles.row}>
+            {Children.map(children, (button) => (
+                <View style={styles.cell}>{button}</View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    cell: { flexGrow: 1, minWidth: 140 },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconTile } from './icon';
+import { Text } from './text';
+import { TouchTarget } from './touch-target';
+
+export function ListRow({
+    icon,
+    tone,
+    title,
+    subtitle,
+    value,
+    hasChevron = true,
+    style,
+    ...props
+}) {
+    return (
+        <TouchTarget style={[styles.row, style]} {...props}>
+            <IconTile name={icon} tone={tone} />
+            <View style={styles.text}>
+                <Text variant="bodyStrong">{title}</Text>
+                {Boolean(subtitle) && (
+                    <Text variant="small" tone="muted">
+                        {subtitle}
+                    </Text>
+                )}
+            </View>
+            {Boolean(value) && <Text variant="monoLarge">{value}</Text>}
+            {hasChevron && <Icon name="forward" tone="muted" size={13} />}
+        </TouchTarget>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingVertical: 12,
+    },
+    text: { flex: 1, gap: 1 },
+});

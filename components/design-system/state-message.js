@@ -1,0 +1,34 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconTile } from './icon';
+import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
+
+/** Fills its parent with an empty, waiting or failed state. */
+export function StateMessage({ icon, tone, title, message, children }) {
+    useAnnouncement(title);
+
+    return (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <IconTile name={icon} tone={tone} isLarge />
+            <Text role="heading" aria-level={2} variant="title" isCentered>
+                {title}
+            </Text>
+            <Text tone="muted" isCentered>
+                {message}
+            </Text>
+            <View style={styles.action}>{children}</View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 12,
+        paddingHorizontal: 28,
+        paddingVertical: 12,
+    },
+    action: { minWidth: 240, maxWidth: '100%', paddingTop: 4 },
+});

@@ -1,0 +1,42 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { TYPOGRAPHY } from './theme';
+import { useColors } from './use-theme';
+
+export const MAX_FONT_SCALE = 2;
+
+// A header does not scroll, so its text grows less than the content's.
+export const HEADER_FONT_SCALE = 1.3;
+
+// Beyond these scales, one word or number is wider than a small phone.
+const MAX_FONT_SCALES = { display: 1.5, monoDisplay: 1.4 };
+
+/** `variant` names a TYPOGRAPHY style, and `tone` a theme color. */
+export function Text({
+    variant = 'body',
+    tone = 'text',
+    isCentered,
+    style,
+    ...props
+}) {
+    const colors = useColors();
+
+    return (
+        <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+            style={[
+                styles.base,
+                styles[variant],
+                isCentered && styles.centered,
+                { color: colors[tone] },
+                style,
+            ]}
+            {...props}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    ...TYPOGRAPHY,
+    base: { flexShrink: 1, textAlign: 'left' },
+    centered: { textAlign: 'center' },
+});
