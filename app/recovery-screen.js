@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/design-system/button';
+import { StateMessage } from '../components/design-system/state-message';
+import { useDialer } from '../components/guide/use-dialer';
+
+export function RecoveryScreen({ onRestart }) {
+    const { emergencyNumber, openDialer } = useDialer();
+
+    return (
+        <StateMessage
+            icon="warning"
+            tone="danger"
+            title="Something went wrong"
+            message="This screen could not be shown. Your saved photos and details are safe."
+        >
+            <View style={styles.buttons}>
+                <Button label="Back to Home" onPress={onRestart} />
+                <Button
+                    label={`Emergency? Call ${emergencyNumber}`}
+                    icon="phone"
+                    variant="secondary"
+                    tone="danger"
+                    onPress={openDialer}
+                />
+            </View>
+        </StateMessage>
+    );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: 12 } });

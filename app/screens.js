@@ -1,0 +1,54 @@
+import { ExtraPhotosScreen } from '../components/camera/extra-photos-screen';
+import { RetakeScreen } from '../components/camera/retake-screen';
+import { AccidentTimeScreen } from '../components/editors/accident-time-screen';
+import { CaptionScreen } from '../components/editors/caption-screen';
+import { MyVehicleScreen } from '../components/editors/my-vehicle-screen';
+import { OtherDriverScreen } from '../components/editors/other-driver-screen';
+import { OtherVehicleScreen } from '../components/editors/other-vehicle-screen';
+import { PartyScreen } from '../components/editors/party-screen';
+import { PersonScreen } from '../components/editors/person-screen';
+import { PoliceScreen } from '../components/editors/police-screen';
+import {
+    LocationScreen,
+    NotesScreen,
+} from '../components/editors/record-text-screens';
+import { SafetyAnswersScreen } from '../components/editors/safety-answers-screen';
+import { WitnessScreen } from '../components/editors/witness-screen';
+import { HomeScreen } from '../components/home/home-screen';
+import { PhotoViewerScreen } from '../components/photos/photo-viewer-screen';
+import { RecordDetailScreen } from '../components/record-detail/record-detail-screen';
+import { TimelineScreen } from '../components/record-detail/timeline-screen';
+import { RecordsScreen } from '../components/records/records-screen';
+import { ReportScreen } from '../components/report/report-screen';
+import { EmergencyNumberScreen } from '../components/settings/emergency-number-screen';
+import { ProfileScreen } from '../components/settings/profile-screen';
+import { SettingsScreen } from '../components/settings/settings-screen';
+import { ShowDetailsScreen } from '../components/settings/show-details-screen';
+
+/** Components by route name. A record's screens take a recordId param. */
+export const SCREENS = {
+    Home: HomeScreen,
+    Records: RecordsScreen,
+    RecordDetail: RecordDetailScreen,
+    Timeline: TimelineScreen,
+    PhotoViewer: PhotoViewerScreen,
+    ExtraPhotos: ExtraPhotosScreen,
+    Retake: RetakeScreen,
+    Report: ReportScreen,
+    AccidentTimeEditor: AccidentTimeScreen,
+    CaptionEditor: CaptionScreen,
+    LocationEditor: LocationScreen,
+    MyVehicleEditor: MyVehicleScreen,
+    NotesEditor: NotesScreen,
+    OtherDriverEditor: OtherDriverScreen,
+    OtherVehicleEditor: OtherVehicleScreen,
+    PartyEditor: PartyScreen,
+    PersonEditor: PersonScreen,
+    PoliceEditor: PoliceScreen,
+    SafetyEditor: SafetyAnswersScreen,
+    WitnessEditor: WitnessScreen,
+    Settings: SettingsScreen,
+    EmergencyNumber: EmergencyNumberScreen,
+    Profile: ProfileScreen,
+    ShowDetails: ShowDetailsScreen,
+};

@@ -1,0 +1,66 @@
+import { loadAsync } from 'expo-font';
+import pTimeout from 'p-timeout';
+import { use, useEffect, useState } from 'react';
+import { FONT_ASSETS } from '../components/design-system/fonts';
+import { isCapturing } from '../lib/domain/record';
+import { useServices } from '../lib/store/services-context';
+import { StoreContext } from '../lib/store/store-context';
+
+// The start button must appear even when storage does not answer.
+export const LAUNCH_TIMEOUT_MS = 3000;
+
+export const HOME_ROUTE = { name: 'Home' };
+
+async function getInitialRoutes(store, shortcut) {
+    const { actions, records } = store.getState();
+
+    if (await shortcut.consumeLaunchAction()) {
+        const recordId = actions.startRecord({ isPractice: false });
+
+        return [HOME_ROUTE, { name: 'Guide', params: { recordId } }];
+    }
+
+    const openRecord = Object.values(records).find(isCapturing);
+
+    if (openRecord) {
+        const params = { recordId: openRecord.id, isResumed: true };
+
+        return [HOME_ROUTE, { name: 'Guide', params }];
+    }
+
+    return [HOME_ROUTE];
+}
+
+/** Returns null until the first screen can show. */
+export function useInitialRoutes() {
+    const store = use(StoreContext);
+    const { shortcut, splashScreen } = useServices();
+    const [initialRoutes, setInitialRoutes] = useState(null);
+
+    useEffect(() => {
+        async function launchApp() {
+            // A font that fails to load falls back to the system font.
+            const loading = Promise.allSettled([
+                store.getState().actions.loadLaunchState(),
+                loadAsync(FONT_ASSETS),
+            ]);
+
+            await pTimeout(loading, {
+                milliseconds: LAUNCH_TIMEOUT_MS,
+                message: false,
+            });
+            setInitialRoutes(await getInitialRoutes(store, shortcut));
+        }
+
+        launchApp();
+    }, [shortcut, store]);
+
+    useEffect(() => {
+        if (initialRoutes !== null) {
+            splashScreen.hide();
+            store.getState().actions.loadRemainingState();
+        }
+    }, [initialRoutes, splashScreen, store]);
+
+    return initialRoutes;
+}

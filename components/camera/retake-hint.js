@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../design-system/text';
+import { GUTTER } from '../design-system/theme';
+import { Thumbnail } from '../photos/thumbnail';
+
+export function RetakeHint({ photo, size }) {
+    return (
+        <View style={styles.hint}>
+            <Thumbnail photo={photo} size={size} />
+            <Text variant="small" tone="muted">
+                This photo stays until the new one is saved.
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    hint: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingHorizontal: GUTTER,
+    },
+});

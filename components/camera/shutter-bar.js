@@ -1,0 +1,89 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '../design-system/button';
+import { Icon } from '../design-system/icon';
+import { useBottomPadding } from '../design-system/screen';
+import { Text } from '../design-system/text';
+import { INK, RADIUS, WHITE } from '../design-system/theme';
+import { TouchTarget } from '../design-system/touch-target';
+
+function SideButton({ button }) {
+    return (
+        <View style={styles.side}>
+            {button && (
+                <Button
+                    size="large"
+                    variant="secondary"
+                    style={styles.sideButton}
+                    {...button}
+                />
+            )}
+        </View>
+    );
+}
+
+/** `leftButton` and `rightButton` hold Button props. */
+export function ShutterBar({
+    hasPhoto,
+    isSaving,
+    isDisabled,
+    leftButton,
+    rightButton,
+    onShutterPress,
+}) {
+    const paddingBottom = useBottomPadding();
+    const label = hasPhoto ? 'Add another' : 'Take photo';
+
+    return (
+        <View style={[styles.bar, { paddingBottom }]}>
+            <View style={styles.row}>
+                <SideButton button={leftButton} />
+                <TouchTarget
+                    aria-label={label}
+                    aria-busy={isSaving}
+                    isDisabled={isDisabled}
+                    isLocked={isSaving}
+                    style={styles.ring}
+                    onPress={onShutterPress}
+                >
+                    <View aria-hidden style={styles.disc}>
+                        {isSaving && <ActivityIndicator color={INK} />}
+                        {!isSaving && hasPhoto && (
+                            <Icon name="add" size={24} color={INK} />
+                        )}
+                    </View>
+                </TouchTarget>
+                <SideButton button={rightButton} />
+            </View>
+            <Text
+                aria-hidden
+                variant="smallStrong"
+                tone={isDisabled ? 'muted' : 'text'}
+                isCentered
+            >
+                {isSaving ? 'Saving photo' : label}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { gap: 2, paddingTop: 10, paddingHorizontal: 12 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 20 },
+    side: { flex: 1 },
+    sideButton: { paddingHorizontal: 4 },
+    ring: {
+        width: 84,
+        height: 84,
+        padding: 4,
+        borderWidth: 4,
+        borderColor: WHITE,
+        borderRadius: RADIUS.pill,
+    },
+    disc: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.pill,
+        backgroundColor: WHITE,
+    },
+});

@@ -1,0 +1,34 @@
+import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
+import { MAX_LENGTHS, photoFormSchema } from '../../lib/domain/form-schemas';
+import { useActions } from '../../lib/store/store-context';
+import { FormScreen } from '../forms/form-screen';
+import { TextField } from '../forms/text-field';
+import { ToggleField } from '../forms/toggle-field';
+import { useRecordItem } from '../navigation/record-scope';
+
+export function CaptionScreen() {
+    const photo = useRecordItem('photos');
+    const { updateListItem } = useActions();
+
+    return (
+        <FormScreen
+            title={CAPTURE_STEPS[photo.step].label}
+            schema={photoFormSchema}
+            defaultValues={photo}
+            referencePhotos={[photo]}
+            onSave={(values) => updateListItem('photos', photo, values)}
+        >
+            <TextField
+                name="caption"
+                label="Caption"
+                type="sentence"
+                maxLength={MAX_LENGTHS.caption}
+            />
+            <ToggleField
+                name="isExcluded"
+                label="Leave out of the report"
+                description="The photo stays on this phone. The report says how many were left out."
+            />
+        </FormScreen>
+    );
+}

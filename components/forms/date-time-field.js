@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+    formatDate,
+    formatIsoDate,
+    toLocalTime,
+    toTwelveHourTime,
+} from '../../lib/domain/local-time';
+import { useServices } from '../../lib/store/services-context';
+import { LinkButton } from '../design-system/button';
+import { Icon } from '../design-system/icon';
+import { Text } from '../design-system/text';
+import { TouchTarget } from '../design-system/touch-target';
+import { FormField, useFieldStyles } from './form-field';
+import { useFormLayout } from './form-layout';
+
+const MODES = {
+    date: { icon: 'calendar', formatValue: formatDate },
+    time: { icon: 'clock', formatValue: toTwelveHourTime },
+};
+
+function getToday(clock) {
+    const utcOffsetMinutes = clock.getUtcOffsetMinutes();
+
+    return formatIsoDate(
+        toLocalTime(clock.getTimestamp(), { utcOffsetMinutes }),
+    );
+}
+
+/** Opens the system picker. Only a date can be `isClearable`, to null. */
+export function DateTimeField({ name, label, mode, isClearable }) {
+    const fieldStyles = useFieldStyles();
+    const { clock, DatePicker } = useServices();
+    const { scrollToField } = useFormLayout();
+    const {
+        field: { value, onChange },
+        fieldState: { error },
+    } = useController({ name });
+    const [isOpen, setIsOpen] = useState(false);
+    const { icon, formatValue } = MODES[mode];
+    const valueText = value === null ? 'Choose a date' : formatValue(value);
+
+    function togglePicker() {
+        Keyboard.dismiss();
+        setIsOpen(!isOpen);
+    }
+
+    function handleClear() {
+        setIsOpen(false);
+        onChange(null);
+    }
+
+    return (
+        <FormField name={name} label={label} error={error}>
+            <View style={styles.row}>
+                <TouchTarget
+                    aria-label={`${label}: ${valueText}`}
+                    aria-expanded={isOpen}
+                    style={[
+                        fieldStyles.box,
+                        styles.button,
+                        isOpen && fieldStyles.focusedBox,
+                        error && fieldStyles.invalidBox,
+                    ]}
+                    onPress={togglePicker}
+                >
+                    <Text tone={value === null ? 'muted' : 'text'}>
+                        {valueText}
+                    </Text>
+                    <Icon name={icon} tone="muted" />
+                </TouchTarget>
+                {isClearable && value !== null && (
+                    <LinkButton
+                        label="Clear"
+                        aria-label={`Clear ${label}`}
+                        onPress={handleClear}
+                    />
+                )}
+            </View>
+            {isOpen && (
+                // An inline picker can open below the visible part of the form.
+                <View onLayout={() => scrollToField(name)}>
+                    <DatePicker
+                        mode={mode}
+                        label={label}
+                        value={value ?? getToday(clock)}
+                        onChange={onChange}
+                        onClose={() => setIsOpen(false)}
+                    />
+                </View>
+            )}
+        </FormField>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    button: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+    },
+});

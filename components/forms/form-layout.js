@@ -1,0 +1,93 @@
+import { createContext, use, useRef, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import {
+    KeyboardAwareScrollView,
+    KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../design-system/button';
+import { ActionBar, useIsShortScreen } from '../design-system/screen';
+import { GUTTER } from '../design-system/theme';
+import { useAsyncAction } from '../design-system/use-async-action';
+import { SaveErrorNotice } from './save-error-notice';
+
+// Room below the focused input for its padding and its error message.
+const FIELD_CLEARANCE = 44;
+
+const FormLayoutContext = createContext(null);
+
+export function useFormLayout() {
+    return use(FormLayoutContext);
+}
+
+/** Keeps the focused field and Save above the keyboard. */
+export function FormLayout({ reference, onSubmit, children }) {
+    const { handleSubmit } = useFormContext();
+    const insets = useSafeAreaInsets();
+    const isShortScreen = useIsShortScreen();
+    const scrollViewRef = useRef(null);
+    const fieldOffsetsRef = useRef({});
+    const [actionBarHeight, setActionBarHeight] = useState(0);
+
+    // The keyboard covers the home indicator, so that padding slides under it.
+    const coveredHeight = Math.max(insets.bottom - 8, 0);
+
+    function setFieldOffset(fieldName, y) {
+        fieldOffsetsRef.current[fieldName] = y;
+    }
+
+    /** Scrolls to the topmost of the fields. */
+    function scrollToField(...fieldNames) {
+        const offsets = fieldNames.map((name) => fieldOffsetsRef.current[name]);
+
+        scrollViewRef.current.scrollTo({
+            y: Math.min(...offsets) - GUTTER,
+            animated: false,
+        });
+    }
+
+    const submission = useAsyncAction(() =>
+        handleSubmit(onSubmit, (errors) =>
+            scrollToField(...Object.keys(errors)),
+        )(),
+    );
+
+    return (
+        <FormLayoutContext value={{ scrollToField, setFieldOffset }}>
+            {!isShortScreen && reference}
+            <KeyboardAwareScrollView
+                ref={scrollViewRef}
+                bottomOffset={actionBarHeight - coveredHeight + FIELD_CLEARANCE}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
+                {isShortScreen && reference && (
+                    <View style={styles.inlineReference}>{reference}</View>
+                )}
+                {children}
+            </KeyboardAwareScrollView>
+            <KeyboardStickyView offset={{ opened: coveredHeight }}>
+                <ActionBar
+                    onLayout={(event) =>
+                        setActionBarHeight(event.nativeEvent.layout.height)
+                    }
+                >
+                    {submission.error && (
+                        <SaveErrorNotice error={submission.error} />
+                    )}
+                    <Button
+                        label="Save"
+                        isLocked={submission.isRunning}
+                        onPress={submission.runAction}
+                    />
+                </ActionBar>
+            </KeyboardStickyView>
+        </FormLayoutContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: 14, padding: GUTTER },
+    inlineReference: { marginTop: -GUTTER, marginHorizontal: -GUTTER },
+});

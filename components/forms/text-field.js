@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, TextInput } from 'react-native';
+import { countCharacters } from '../../lib/domain/normalization';
+import { MAX_FONT_SCALE, Text } from '../design-system/text';
+import { TYPOGRAPHY } from '../design-system/theme';
+import { useColors } from '../design-system/use-theme';
+import { FormField, useFieldStyles } from './form-field';
+
+const VERBATIM = { autoCorrect: false, spellCheck: false };
+
+const KEYBOARD_PROPS = {
+    name: { ...VERBATIM, autoCapitalize: 'words' },
+    identifier: { ...VERBATIM, autoCapitalize: 'characters' },
+    phone: { ...VERBATIM, inputMode: 'tel' },
+    digits: { ...VERBATIM, inputMode: 'numeric' },
+    // A sentence wraps but has no line breaks, so Return closes the keyboard.
+    sentence: { autoCapitalize: 'sentences', multiline: true },
+    paragraphs: {
+        autoCapitalize: 'sentences',
+        multiline: true,
+        enterKeyHint: 'enter',
+        submitBehavior: 'newline',
+    },
+};
+
+function CharacterCounter({ text, maxLength }) {
+    const count = countCharacters(text);
+
+    return (
+        <Text variant="mono" tone={count > maxLength ? 'danger' : 'muted'}>
+            {`${count} / ${maxLength}`}
+        </Text>
+    );
+}
+
+/**
+ * `type` selects the keyboard. Return moves to the field `nextName`.
+ * `maxLength` only shows a counter, so that pasted text is never cut.
+ */
+export function TextField({
+    name,
+    label,
+    type,
+    nextName,
+    maxLength,
+    ...inputProps
+}) {
+    const fieldStyles = useFieldStyles();
+    const colors = useColors();
+    const { setFocus } = useFormContext();
+    const {
+        field: { ref, value, onChange },
+        fieldState: { error },
+    } = useController({ name });
+    const [isFocused, setIsFocused] = useState(false);
+
+    return (
+        <FormField
+            name={name}
+            label={label}
+            error={error}
+            counter={
+                maxLength && (
+                    <CharacterCounter text={value} maxLength={maxLength} />
+                )
+            }
+        >
+            <TextInput
+                ref={ref}
+                aria-label={label}
+                value={value}
+                // Autofill services must not store other people's details.
+                autoComplete="off"
+                importantForAutofill="no"
+                enterKeyHint={nextName ? 'next' : 'done'}
+                submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={[
+                    fieldStyles.box,
+                    styles.input,
+                    styles[type],
+                    { color: colors.text },
+                    isFocused && fieldStyles.focusedBox,
+                    error && fieldStyles.invalidBox,
+                ]}
+                onChangeText={onChange}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => setIsFocused(false)}
+                onSubmitEditing={nextName && (() => setFocus(nextName))}
+                {...KEYBOARD_PROPS[type]}
+                {...inputProps}
+            />
+        </FormField>
+    );
+}
+
+const styles = StyleSheet.create({
+    input: { fontFamily: TYPOGRAPHY.body.fontFamily, fontSize: 17 },
+    sentence: { minHeight: 96, textAlignVertical: 'top' },
+    paragraphs: { minHeight: 200, textAlignVertical: 'top' },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../design-system/icon';
+import { useIsShortScreen } from '../design-system/screen';
+import { Text } from '../design-system/text';
+import { useAnnouncement } from '../design-system/use-announcement';
+
+export function GuideHeading({ icon, tone, title, message, children }) {
+    const isShortScreen = useIsShortScreen();
+
+    useAnnouncement(title);
+
+    return (
+        <View style={[styles.heading, !isShortScreen && styles.spacious]}>
+            <IconTile name={icon} tone={tone} isLarge={!isShortScreen} />
+            <Text role="heading" variant="display">
+                {title}
+            </Text>
+            <Text variant="lead" tone="muted">
+                {message}
+            </Text>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { gap: 12, paddingHorizontal: 4, paddingBottom: 16 },
+    spacious: { paddingTop: 24 },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import {
+    formatDate,
+    formatTwelveHourTime,
+    toLocalTime,
+} from '../../lib/domain/local-time';
+import { useActions } from '../../lib/store/store-context';
+import { Button } from '../design-system/button';
+import { Card } from '../design-system/card';
+import { IconTile } from '../design-system/icon';
+import { IconButton } from '../design-system/icon-button';
+import { Text } from '../design-system/text';
+import { useAnnouncement } from '../design-system/use-announcement';
+import { useRecord } from '../navigation/record-scope';
+import { openGuide } from './open-guide';
+
+export function ResumeBanner({ onDismiss }) {
+    const navigation = useNavigation();
+    const record = useRecord();
+    const { startRecord } = useActions();
+    const startTime = toLocalTime(record.createdAt, record);
+    const title = record.isPractice
+        ? 'Continuing a practice run'
+        : 'Continuing a record';
+    const message = `Started ${formatDate(startTime)}, ${formatTwelveHourTime(startTime)}`;
+
+    useAnnouncement(`${title}. ${message}`);
+
+    return (
+        <Card style={styles.banner}>
+            <View style={styles.row}>
+                <IconTile name="clock" tone="accent" />
+                <View style={styles.text}>
+                    <Text variant="bodyStrong">{title}</Text>
+                    <Text variant="small" tone="muted">
+                        {message}
+                    </Text>
+                </View>
+                <IconButton label="Dismiss" icon="close" onPress={onDismiss} />
+            </View>
+            <Button
+                label="Start a new record"
+                variant="secondary"
+                size="small"
+                onPress={() =>
+                    openGuide(navigation, startRecord({ isPractice: false }))
+                }
+            />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { gap: 8, padding: 12 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    text: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../design-system/icon-button';
+import { HEADER_FONT_SCALE, Text } from '../design-system/text';
+import { GUTTER } from '../design-system/theme';
+import { createStylesHook } from '../design-system/use-theme';
+import { PracticeBand } from './practice-marks';
+import { useRecord } from './record-scope';
+import { useGoBack } from './use-go-back';
+
+export function ScreenHeader({ title, subtitle, badge, isModal }) {
+    const styles = useStyles();
+    const goBack = useGoBack();
+    const insets = useSafeAreaInsets();
+    const record = useRecord();
+
+    return (
+        <View>
+            <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
+                <IconButton
+                    label={isModal ? 'Close' : 'Back'}
+                    icon={isModal ? 'close' : 'back'}
+                    onPress={goBack}
+                />
+                <View style={styles.content}>
+                    <View style={styles.titles}>
+                        <Text
+                            role="heading"
+                            variant="heading"
+                            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+                        >
+                            {title}
+                        </Text>
+                        {Boolean(subtitle) && (
+                            <Text
+                                variant="mono"
+                                tone="muted"
+                                maxFontSizeMultiplier={HEADER_FONT_SCALE}
+                            >
+                                {subtitle}
+                            </Text>
+                        )}
+                    </View>
+                    {badge}
+                </View>
+            </View>
+            {record?.isPractice && <PracticeBand />}
+        </View>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingLeft: 4,
+        paddingRight: GUTTER,
+        paddingBottom: 8,
+        borderBottomWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: 4,
+    },
+    titles: { maxWidth: '100%' },
+}));

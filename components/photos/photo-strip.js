@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../design-system/theme';
+import { ThumbnailButton } from './thumbnail';
+
+const THUMBNAIL_MARGIN = 4;
+
+/** With `followsNewest`, the strip scrolls to each photo as it is added. */
+export function PhotoStrip({ photos, size, followsNewest }) {
+    const listRef = useRef(null);
+
+    function handleContentSizeChange() {
+        if (followsNewest) {
+            listRef.current?.scrollToEnd({ animated: false });
+        }
+    }
+
+    return (
+        <View style={{ height: size }}>
+            <FlashList
+                ref={listRef}
+                horizontal
+                data={photos}
+                keyExtractor={(photo) => photo.id}
+                renderItem={({ item }) => (
+                    <View style={styles.item}>
+                        <ThumbnailButton photo={item} size={size} />
+                    </View>
+                )}
+                contentContainerStyle={styles.content}
+                maintainVisibleContentPosition={{ disabled: true }}
+                showsHorizontalScrollIndicator={false}
+                onContentSizeChange={handleContentSizeChange}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: GUTTER - THUMBNAIL_MARGIN },
+    item: { paddingHorizontal: THUMBNAIL_MARGIN },
+});

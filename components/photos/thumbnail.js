@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
+import { Icon } from '../design-system/icon';
+import { OVERLAY, RADIUS, WHITE } from '../design-system/theme';
+import { TouchTarget } from '../design-system/touch-target';
+import { createStylesHook } from '../design-system/use-theme';
+import { useOpenRecordScreen } from '../navigation/record-scope';
+import { PhotoImage } from './photo-image';
+import { STEP_ICONS } from './step-icons';
+
+/** The placeholder icon shows when there is no `photo`, or no file for it. */
+export function Thumbnail({ photo, size }) {
+    const styles = useStyles();
+
+    return (
+        <View style={[styles.thumbnail, { width: size, height: size }]}>
+            <Icon name="image" tone="controlBorder" />
+            {photo && (
+                <PhotoImage
+                    photo={photo}
+                    enforceEarlyResizing
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+        </View>
+    );
+}
+
+/** A thumbnail with its step icon, which opens the photo viewer. */
+export const ThumbnailButton = memo(function ThumbnailButton({ photo, size }) {
+    const styles = useStyles();
+    const openScreen = useOpenRecordScreen();
+
+    return (
+        <TouchTarget
+            aria-label={`View photo: ${CAPTURE_STEPS[photo.step].label}`}
+            onPress={() => openScreen('PhotoViewer', { itemId: photo.id })}
+        >
+            <Thumbnail photo={photo} size={size} />
+            <View style={styles.stepIcon}>
+                <Icon name={STEP_ICONS[photo.step]} size={12} color={WHITE} />
+            </View>
+        </TouchTarget>
+    );
+});
+
+const useStyles = createStylesHook((colors) => ({
+    thumbnail: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderRadius: RADIUS.field,
+        backgroundColor: colors.surfaceMuted,
+    },
+    stepIcon: {
+        position: 'absolute',
+        bottom: 3,
+        left: 3,
+        padding: 5,
+        borderRadius: RADIUS.pill,
+        backgroundColor: OVERLAY,
+    },
+}));

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import {
+    formatTwelveHourTime,
+    formatWeekdayDate,
+    toLocalTime,
+} from '../../lib/domain/local-time';
+import { Card } from '../design-system/card';
+import { Section } from '../design-system/section';
+import { Text } from '../design-system/text';
+import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
+
+function formatAccidentTime(timestamp, record) {
+    const localTime = toLocalTime(timestamp, record);
+
+    return `${formatWeekdayDate(localTime)}, ${formatTwelveHourTime(localTime)}`;
+}
+
+export function AccidentTimeCard() {
+    const record = useRecord();
+    const openScreen = useOpenRecordScreen();
+    const edit = record.accidentAtEdited;
+    const editAction = {
+        label: 'Edit',
+        'aria-label': 'Edit accident time',
+        onPress: () => openScreen('AccidentTimeEditor'),
+    };
+
+    return (
+        <Card style={styles.card}>
+            <Section title="Accident time" action={edit === null && editAction}>
+                <Text variant="title" style={styles.time}>
+                    {formatAccidentTime(record.accidentAt, record)}
+                </Text>
+                {edit && (
+                    <Text variant="small" tone="muted">
+                        {`Edited. Originally ${formatAccidentTime(edit.original, record)}. Reason: ${edit.reason}`}
+                    </Text>
+                )}
+            </Section>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingTop: 0 },
+    time: { marginTop: -10, paddingBottom: 2, pointerEvents: 'none' },
+});

@@ -1,0 +1,130 @@
+import {
+    getDriverFacts,
+    getPoliceFacts,
+    getProfileFacts,
+    getSafetyFacts,
+    getVehicleFacts,
+} from '../../lib/domain/labels';
+import { hasAnyValue } from '../../lib/domain/record';
+import { Card } from '../design-system/card';
+import { Text } from '../design-system/text';
+import { EditableSection } from './editable-section';
+import { FactGrid } from './fact-grid';
+
+function FactSection({ facts, ...sectionProps }) {
+    return (
+        <EditableSection
+            isEmpty={facts.every(([, value]) => !value)}
+            {...sectionProps}
+        >
+            <FactGrid facts={facts} />
+        </EditableSection>
+    );
+}
+
+function TextSection({ text, ...sectionProps }) {
+    return (
+        <EditableSection isEmpty={text === ''} {...sectionProps}>
+            <Card>
+                <Text>{text}</Text>
+            </Card>
+        </EditableSection>
+    );
+}
+
+export function SafetySection({ safety }) {
+    return (
+        <FactSection
+            title="Safety answers"
+            routeName="SafetyEditor"
+            facts={getSafetyFacts(safety)}
+        />
+    );
+}
+
+export function OtherDriverSection({ driver }) {
+    return (
+        <FactSection
+            title="Other driver"
+            routeName="OtherDriverEditor"
+            facts={getDriverFacts(driver)}
+            emptyRow={{
+                icon: 'license',
+                title: 'Add the other driver',
+                subtitle: 'Name, phone, license and insurer',
+            }}
+        />
+    );
+}
+
+export function OtherVehicleSection({ vehicle }) {
+    return (
+        <FactSection
+            title="Other vehicle"
+            routeName="OtherVehicleEditor"
+            facts={getVehicleFacts(vehicle)}
+            emptyRow={{
+                icon: 'carSide',
+                title: 'Add the other vehicle',
+                subtitle: 'Plate, make, model and color',
+            }}
+        />
+    );
+}
+
+export function PoliceSection({ police }) {
+    return (
+        hasAnyValue(police) && (
+            <FactSection
+                title="Police"
+                routeName="PoliceEditor"
+                facts={getPoliceFacts(police)}
+            />
+        )
+    );
+}
+
+export function LocationSection({ locationText }) {
+    return (
+        <TextSection
+            title="Location"
+            routeName="LocationEditor"
+            text={locationText}
+            emptyRow={{
+                icon: 'location',
+                title: 'Add the location',
+                subtitle: 'Street, junction or landmark',
+            }}
+        />
+    );
+}
+
+export function NotesSection({ notes }) {
+    return (
+        <TextSection
+            title="Notes"
+            routeName="NotesEditor"
+            text={notes}
+            emptyRow={{
+                icon: 'notes',
+                title: 'Add notes',
+                subtitle: 'What you remember, in your own words',
+            }}
+        />
+    );
+}
+
+export function MyVehicleSection({ myDetails }) {
+    return (
+        <FactSection
+            title="My vehicle"
+            routeName="MyVehicleEditor"
+            facts={getProfileFacts(myDetails)}
+            emptyRow={{
+                icon: 'car',
+                title: 'Add my vehicle',
+                subtitle: 'Your name, car and policy',
+            }}
+        />
+    );
+}

@@ -1,0 +1,50 @@
+import { useWindowDimensions, View } from 'react-native';
+import { NOT_RECORDED } from '../../lib/domain/labels';
+import { Card } from '../design-system/card';
+import { Text } from '../design-system/text';
+import { RADIUS } from '../design-system/theme';
+import { createStylesHook } from '../design-system/use-theme';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+/** `facts` holds `[label, value]` pairs. */
+export function FactGrid({ facts }) {
+    const styles = useStyles();
+    const isSingleColumn =
+        useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+
+    return (
+        <Card style={styles.grid}>
+            {facts.map(([label, value]) => (
+                <View
+                    key={label}
+                    accessible
+                    style={[styles.fact, isSingleColumn && styles.wideFact]}
+                >
+                    <Text variant="label" tone="muted">
+                        {label}
+                    </Text>
+                    {value ? (
+                        <Text variant="bodyStrong">{value}</Text>
+                    ) : (
+                        <Text tone="muted">{NOT_RECORDED}</Text>
+                    )}
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 8 },
+    fact: {
+        flexGrow: 1,
+        flexBasis: '40%',
+        gap: 2,
+        paddingHorizontal: 12,
+        paddingVertical: 9,
+        borderRadius: RADIUS.field,
+        backgroundColor: colors.surfaceMuted,
+    },
+    wideFact: { flexBasis: '100%' },
+}));

@@ -1,0 +1,121 @@
+import {
+    getPartyTitle,
+    joinNonEmpty,
+    POSITION_LABELS,
+} from '../../lib/domain/labels';
+import { ListCard } from '../design-system/card';
+import { ListRow } from '../design-system/list-row';
+import { Section } from '../design-system/section';
+import { useOpenRecordScreen } from '../navigation/record-scope';
+import { EmptySection } from './editable-section';
+
+const NO_NAME = 'Name not recorded';
+const INJURY_SUMMARIES = {
+    yes: 'Hurt',
+    no: 'Not hurt',
+    unsure: 'Not sure if hurt',
+};
+
+/** `rows` holds an id and ListRow props. With no rows, nothing shows. */
+function ListSection({ title, noun, icon, routeName, rows }) {
+    const openScreen = useOpenRecordScreen();
+
+    if (rows.length === 0) {
+        return null;
+    }
+
+    return (
+        <Section
+            title={title}
+            action={{
+                label: 'Add',
+                'aria-label': `Add a ${noun}`,
+                onPress: () => openScreen(routeName),
+            }}
+        >
+            <ListCard>
+                {rows.map(({ id, ...rowProps }) => (
+                    <ListRow
+                        key={id}
+                        icon={icon}
+                        {...rowProps}
+                        onPress={() => openScreen(routeName, { itemId: id })}
+                    />
+                ))}
+            </ListCard>
+        </Section>
+    );
+}
+
+export function WitnessesSection({ witnesses }) {
+    const openScreen = useOpenRecordScreen();
+
+    if (witnesses.length === 0) {
+        return (
+            <EmptySection
+                title="Witnesses"
+                emptyRow={{
+                    icon: 'addPerson',
+                    title: 'Add a witness',
+                    subtitle: 'A name and phone number',
+                }}
+                onPress={() => openScreen('WitnessEditor')}
+            />
+        );
+    }
+
+    const rows = witnesses.map(({ id, name, phone }) => ({
+        id,
+        title: name || NO_NAME,
+        subtitle: phone,
+    }));
+
+    return (
+        <ListSection
+            title="Witnesses"
+            noun="witness"
+            icon="person"
+            routeName="WitnessEditor"
+            rows={rows}
+        />
+    );
+}
+
+export function PartiesSection({ parties }) {
+    const rows = parties.map(({ id, driver, vehicle }, index) => ({
+        id,
+        title: getPartyTitle(index),
+        subtitle: joinNonEmpty([vehicle.plate, vehicle.make, driver.name]),
+    }));
+
+    return (
+        <ListSection
+            title="More vehicles"
+            noun="vehicle"
+            icon="carSide"
+            routeName="PartyEditor"
+            rows={rows}
+        />
+    );
+}
+
+export function PeopleSection({ people }) {
+    const rows = people.map(({ id, name, position, injured }) => ({
+        id,
+        title: name || NO_NAME,
+        subtitle: joinNonEmpty([
+            POSITION_LABELS.get(position),
+            INJURY_SUMMARIES[injured],
+        ]),
+    }));
+
+    return (
+        <ListSection
+            title="Passengers and others"
+            noun="person"
+            icon="person"
+            routeName="PersonEditor"
+            rows={rows}
+        />
+    );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatCount } from '../../lib/domain/labels';
+import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
+import { Button, LinkButton } from '../design-system/button';
+import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
+import { GUTTER } from '../design-system/theme';
+import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
+import { ScreenHeader } from '../navigation/screen-header';
+import { useGoBack } from '../navigation/use-go-back';
+import { DeleteRecordSheet } from '../records/delete-record-sheet';
+import { StatusBadge } from '../records/status-badge';
+import { AccidentTimeCard } from './accident-time-card';
+import { AddMoreSection } from './add-more-section';
+import { CompletionPrompt } from './completion-prompt';
+import {
+    LocationSection,
+    MyVehicleSection,
+    NotesSection,
+    OtherDriverSection,
+    OtherVehicleSection,
+    PoliceSection,
+    SafetySection,
+} from './detail-sections';
+import {
+    PartiesSection,
+    PeopleSection,
+    WitnessesSection,
+} from './list-sections';
+import { PhotosSection } from './photos-section';
+
+export function RecordDetailScreen() {
+    const record = useRecord();
+    const openScreen = useOpenRecordScreen();
+    const goBack = useGoBack();
+    const [isDeleting, setIsDeleting] = useState(false);
+    const date = formatDate(getAccidentLocalTime(record));
+
+    return (
+        <Screen
+            sheet={
+                isDeleting && (
+                    <DeleteRecordSheet
+                        record={record}
+                        onDeleted={goBack}
+                        onCancel={() => setIsDeleting(false)}
+                    />
+                )
+            }
+        >
+            <ScreenHeader
+                title="Accident record"
+                subtitle={`${date} · ${formatCount(record.photos.length, 'photo')}`}
+                badge={<StatusBadge status={record.status} />}
+            />
+            <ScreenScrollView style={styles.content}>
+                <AccidentTimeCard />
+                <CompletionPrompt />
+                <SafetySection safety={record.safety} />
+                <PhotosSection />
+                <OtherDriverSection driver={record.otherDriver} />
+                <OtherVehicleSection vehicle={record.otherVehicle} />
+                <PartiesSection parties={record.additionalParties} />
+                <WitnessesSection witnesses={record.witnesses} />
+                <PeopleSection people={record.people} />
+                <PoliceSection police={record.police} />
+                <LocationSection locationText={record.locationText} />
+                <NotesSection notes={record.notes} />
+                <MyVehicleSection myDetails={record.myDetails} />
+                <AddMoreSection />
+                <LinkButton
+                    label="Delete record"
+                    icon="delete"
+                    tone="danger"
+                    style={styles.deleteButton}
+                    onPress={() => setIsDeleting(true)}
+                />
+            </ScreenScrollView>
+            <ActionBar>
+                <Button
+                    label="Preview report"
+                    icon="report"
+                    onPress={() => openScreen('Report')}
+                />
+            </ActionBar>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: 4, paddingTop: GUTTER, paddingBottom: GUTTER },
+    deleteButton: { marginTop: 20 },
+});

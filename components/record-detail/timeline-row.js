@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
+import { formatOffset, isAddedLater } from '../../lib/domain/offsets';
+import { Badge } from '../design-system/badge';
+import { Icon } from '../design-system/icon';
+import { Text } from '../design-system/text';
+import { TouchTarget } from '../design-system/touch-target';
+import { useOpenRecordScreen } from '../navigation/record-scope';
+import { ThumbnailButton } from '../photos/thumbnail';
+
+export const TimelineRow = memo(function TimelineRow({ photo }) {
+    const openScreen = useOpenRecordScreen();
+
+    return (
+        <View style={styles.row}>
+            <ThumbnailButton photo={photo} size={60} />
+            <TouchTarget
+                accessibilityHint="Edits the caption"
+                style={styles.captionButton}
+                onPress={() =>
+                    openScreen('CaptionEditor', { itemId: photo.id })
+                }
+            >
+                <View style={styles.text}>
+                    <Text variant="mono" tone="accent">
+                        {formatOffset(photo.offsetSeconds)}
+                    </Text>
+                    <View style={styles.titleRow}>
+                        <Text variant="bodyStrong">
+                            {CAPTURE_STEPS[photo.step].label}
+                        </Text>
+                        {isAddedLater(photo) && <Badge label="added later" />}
+                        {photo.isExcluded && (
+                            <Badge label="left out of report" icon="hidden" />
+                        )}
+                    </View>
+                    <Text variant="small" tone="muted">
+                        {photo.caption || 'Add a caption'}
+                    </Text>
+                </View>
+                <Icon name="forward" tone="muted" size={13} />
+            </TouchTarget>
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: 12,
+        paddingVertical: 12,
+    },
+    captionButton: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+    },
+    text: { flex: 1 },
+    titleRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 6,
+        rowGap: 2,
+    },
+});

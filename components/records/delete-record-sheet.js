@@ -1,0 +1,28 @@
+import { formatCount } from '../../lib/domain/labels';
+import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
+import { useActions } from '../../lib/store/store-context';
+import { ConfirmationSheet } from '../design-system/confirmation-sheet';
+
+export function DeleteRecordSheet({ record, onDeleted, onCancel }) {
+    const { deleteRecord } = useActions();
+    const noun = record.isPractice ? 'practice run' : 'record';
+    const date = formatDate(getAccidentLocalTime(record));
+    const photoCount = record.photos.length;
+    const photoClause =
+        photoCount > 0 ? `, its ${formatCount(photoCount, 'photo')}` : '';
+
+    async function handleConfirm() {
+        await deleteRecord(record.id);
+        onDeleted();
+    }
+
+    return (
+        <ConfirmationSheet
+            title={`Delete this ${noun}?`}
+            message={`The ${noun} of ${date}${photoClause} and its report will be removed from this phone for good.`}
+            confirmLabel={`Delete ${noun}`}
+            onConfirm={handleConfirm}
+            onCancel={onCancel}
+        />
+    );
+}

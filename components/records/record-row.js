@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatCount } from '../../lib/domain/labels';
+import {
+    formatDate,
+    formatTwelveHourTime,
+    getAccidentLocalTime,
+} from '../../lib/domain/local-time';
+import { findCoverPhoto } from '../../lib/domain/photos';
+import { isCapturing } from '../../lib/domain/record';
+import { getCardStyle } from '../design-system/card';
+import { Text } from '../design-system/text';
+import { RADIUS } from '../design-system/theme';
+import { TouchTarget } from '../design-system/touch-target';
+import { createStylesHook } from '../design-system/use-theme';
+import { PracticeBadge } from '../navigation/practice-marks';
+import { Thumbnail } from '../photos/thumbnail';
+import { StatusBadge } from './status-badge';
+
+export function RecordRow({ record, ...props }) {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const localTime = getAccidentLocalTime(record);
+    const photoCount = formatCount(record.photos.length, 'photo');
+    const routeName = isCapturing(record) ? 'Guide' : 'RecordDetail';
+
+    return (
+        <TouchTarget
+            style={styles.row}
+            onPress={() =>
+                navigation.navigate(routeName, { recordId: record.id })
+            }
+            {...props}
+        >
+            <Thumbnail photo={findCoverPhoto(record.photos)} size={52} />
+            <View style={styles.content}>
+                <View style={styles.line}>
+                    <Text variant="bodyStrong">{formatDate(localTime)}</Text>
+                    <StatusBadge status={record.status} />
+                </View>
+                <View style={styles.line}>
+                    <Text variant="mono" tone="muted">
+                        {`${formatTwelveHourTime(localTime)} · ${photoCount}`}
+                    </Text>
+                    {record.isPractice && <PracticeBadge />}
+                </View>
+            </View>
+        </TouchTarget>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    row: {
+        ...getCardStyle(colors),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        padding: 10,
+        borderRadius: RADIUS.row,
+    },
+    content: { flex: 1, gap: 3 },
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: 4,
+    },
+}));

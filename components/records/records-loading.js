@@ -1,0 +1,16 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useColors } from '../design-system/use-theme';
+
+export function RecordsLoading() {
+    const colors = useColors();
+
+    return (
+        <ActivityIndicator
+            aria-label="Loading records"
+            color={colors.muted}
+            style={styles.indicator}
+        />
+    );
+}
+
+const styles = StyleSheet.create({ indicator: { padding: 36 } });

@@ -1,0 +1,12 @@
+import { STATUS_LABELS } from '../../lib/domain/labels';
+import { Badge } from '../design-system/badge';
+
+const APPEARANCES = {
+    capturing: { icon: 'camera', tone: 'muted' },
+    needs_details: { icon: 'edit', tone: 'accent' },
+    complete: { icon: 'check', tone: 'success' },
+};
+
+export function StatusBadge({ status }) {
+    return <Badge label={STATUS_LABELS[status]} {...APPEARANCES[status]} />;
+}

@@ -1,0 +1,24 @@
+import { formatCount } from '../../lib/domain/labels';
+
+const MAX_LISTED_PHOTO_COUNT = 5;
+
+export function formatFileSize(byteCount) {
+    const kilobytes = Math.ceil(byteCount / 1000);
+
+    return kilobytes < 1000
+        ? `${kilobytes} KB`
+        : `${(kilobytes / 1000).toFixed(1)} MB`;
+}
+
+export function describeMissingPhotos(photoNumbers) {
+    if (photoNumbers.length === 1) {
+        return `Photo ${photoNumbers[0]} is missing or damaged`;
+    }
+
+    const subject =
+        photoNumbers.length > MAX_LISTED_PHOTO_COUNT
+            ? formatCount(photoNumbers.length, 'photo')
+            : `Photos ${photoNumbers.join(', ')}`;
+
+    return `${subject} are missing or damaged`;
+}

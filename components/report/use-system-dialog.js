@@ -1,0 +1,13 @@
+import { useAsyncAction } from '../design-system/use-async-action';
+
+const DIALOG_OPENING_MS = 600;
+
+/** Android resolves before its dialog is up, so the action stays busy longer. */
+export function useSystemDialog(openDialog) {
+    return useAsyncAction(() =>
+        Promise.all([
+            openDialog(),
+            new Promise((resolve) => setTimeout(resolve, DIALOG_OPENING_MS)),
+        ]),
+    );
+}

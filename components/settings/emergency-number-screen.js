@@ -1,0 +1,29 @@
+import { emergencyNumberFormSchema } from '../../lib/domain/form-schemas';
+import { useActions, useAppStore } from '../../lib/store/store-context';
+import { Text } from '../design-system/text';
+import { FormScreen } from '../forms/form-screen';
+import { TextField } from '../forms/text-field';
+
+export function EmergencyNumberScreen() {
+    const settings = useAppStore((state) => state.settings);
+    const { updateSettings } = useActions();
+
+    return (
+        <FormScreen
+            title="Emergency number"
+            schema={emergencyNumberFormSchema}
+            defaultValues={settings}
+            onSave={updateSettings}
+        >
+            <Text tone="muted">
+                The call button in the safety check opens your dialer with this
+                number.
+            </Text>
+            <TextField
+                name="emergencyNumber"
+                label="Emergency number"
+                type="digits"
+            />
+        </FormScreen>
+    );
+}

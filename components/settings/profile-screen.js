@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormContext } from 'react-hook-form';
+import { profileFormSchema } from '../../lib/domain/form-schemas';
+import { EMPTY_PROFILE } from '../../lib/domain/profile';
+import { useActions, useAppStore } from '../../lib/store/store-context';
+import { Button } from '../design-system/button';
+import { Text } from '../design-system/text';
+import { FormScreen } from '../forms/form-screen';
+import { ProfileFields } from '../forms/profile-fields';
+
+function ShowDetailsButton() {
+    const navigation = useNavigation();
+    const { getValues } = useFormContext();
+
+    return (
+        <Button
+            label="Show my details"
+            icon="license"
+            variant="secondary"
+            onPress={() =>
+                navigation.navigate('ShowDetails', { details: getValues() })
+            }
+        />
+    );
+}
+
+export function ProfileScreen() {
+    const profile = useAppStore((state) => state.profile);
+    const { saveProfile } = useActions();
+
+    return (
+        <FormScreen
+            title="My vehicle and policy"
+            schema={profileFormSchema}
+            defaultValues={profile ?? EMPTY_PROFILE}
+            onSave={saveProfile}
+        >
+            <Text tone="muted">
+                Filled into every new record. Records you already have stay as
+                they are.
+            </Text>
+            <ShowDetailsButton />
+            <ProfileFields />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatCount, joinNonEmpty } from '../../lib/domain/labels';
+import { EMPTY_PROFILE } from '../../lib/domain/profile';
+import {
+    useActions,
+    useAppStore,
+    useRecords,
+} from '../../lib/store/store-context';
+import { ListCard } from '../design-system/card';
+import { ConfirmationSheet } from '../design-system/confirmation-sheet';
+import { ListRow } from '../design-system/list-row';
+import { Screen, ScreenScrollView } from '../design-system/screen';
+import { Section } from '../design-system/section';
+import { ScreenHeader } from '../navigation/screen-header';
+import { AboutCard } from './about-card';
+
+function describeProfile({ vehicleMake, vehicleModel, plate }) {
+    const vehicle = joinNonEmpty([vehicleMake, vehicleModel], ' ');
+
+    return joinNonEmpty([vehicle, plate]) || 'Filled into every new record';
+}
+
+function countRecordsAndPhotos(records) {
+    const photoCount = records.flatMap((record) => record.photos).length;
+
+    return [
+        formatCount(records.length, 'record'),
+        formatCount(photoCount, 'photo'),
+    ];
+}
+
+function DeletePracticeSheet({ counts, onClose }) {
+    const { deletePracticeRecords } = useActions();
+
+    async function handleConfirm() {
+        await deletePracticeRecords();
+        onClose();
+    }
+
+    return (
+        <ConfirmationSheet
+            title="Delete all practice records?"
+            message={`${counts.join(' and ')} will be removed from this phone for good. Real records stay as they are.`}
+            confirmLabel="Delete practice records"
+            onConfirm={handleConfirm}
+            onCancel={onClose}
+        />
+    );
+}
+
+export function SettingsScreen({ navigation }) {
+    const profile = useAppStore((state) => state.profile);
+    const { emergencyNumber } = useAppStore((state) => state.settings);
+    const practiceRecords = useRecords({ isPractice: true });
+    const [countsToDelete, setCountsToDelete] = useState(null);
+    const practiceCounts = countRecordsAndPhotos(practiceRecords);
+    const hasPracticeRecords = practiceRecords.length > 0;
+
+    return (
+        <Screen
+            sheet={
+                countsToDelete && (
+                    <DeletePracticeSheet
+                        counts={countsToDelete}
+                        onClose={() => setCountsToDelete(null)}
+                    />
+                )
+            }
+        >
+            <ScreenHeader title="Settings" />
+            <ScreenScrollView style={styles.content}>
+                <Section title="Be ready">
+                    <ListCard>
+                        <ListRow
+                            icon="car"
+                            title="My vehicle and policy"
+                            subtitle={describeProfile(profile ?? EMPTY_PROFILE)}
+                            onPress={() => navigation.navigate('Profile')}
+                        />
+                        <ListRow
+                            icon="phone"
+                            title="Emergency number"
+                            subtitle="Opened by the call button"
+                            value={emergencyNumber}
+                            onPress={() =>
+                                navigation.navigate('EmergencyNumber')
+                            }
+                        />
+                    </ListCard>
+                </Section>
+                <Section title="Practice">
+                    <ListCard>
+                        <ListRow
+                            icon="delete"
+                            tone={hasPracticeRecords ? 'danger' : 'muted'}
+                            title="Delete all practice records"
+                            subtitle={
+                                hasPracticeRecords
+                                    ? joinNonEmpty(practiceCounts)
+                                    : 'No practice records'
+                            }
+                            hasChevron={false}
+                            isLocked={!hasPracticeRecords}
+                            onPress={() => setCountsToDelete(practiceCounts)}
+                        />
+                    </ListCard>
+                </Section>
+                <Section title="About">
+                    <AboutCard />
+                </Section>
+            </ScreenScrollView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ content: { gap: 4, paddingTop: 8 } });
