@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../metro.config');
+const { addPrintEndpoint } = require('./server/print-endpoint');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.server.enhanceMiddleware = addPrintEndpoint;
+config.transformer.getTransformOptions =
+    phoneConfig.transformer.getTransformOptions;
+
+module.exports = config;
