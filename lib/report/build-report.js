@@ -4,12 +4,7 @@ import { findCoverPhoto, getReportPhotos } from '../domain/photos';
 import { yieldToEventLoop } from './cancellation';
 import { renderCoverPage } from './cover-page';
 import { renderDetailsPage } from './details-page';
-import {
-    CAPTION_HEIGHT,
-    COVER_HEADER_HEIGHT,
-    FRAME_HEIGHT,
-    groupPhotosByPage,
-} from './page-layout';
+import { COVER_FRAME, getPhotoFrame, groupPhotosByPage } from './page-layout';
 import { drawPhoto, embedFonts, stampPages } from './pdf-drawing';
 import { selectPhotoFormat } from './photo-formats';
 import { renderPhotoPage } from './photo-page';
@@ -91,17 +86,12 @@ export async function buildReport({
         const format = selectPhotoFormat(photo.step, photos.length);
         const jpegBytes = await loadPhoto(photo, format);
         const image = jpegBytes && (await pdf.embedJpg(jpegBytes));
-        const frameOffset = slotIndex * (FRAME_HEIGHT + CAPTION_HEIGHT);
+        const frame = getPhotoFrame(photo, slotIndex);
 
-        drawPhoto({ page, frameOffset, image, fonts });
+        drawPhoto({ page, frame, image, fonts });
 
         if (photo === coverPhoto) {
-            drawPhoto({
-                page: coverPage,
-                frameOffset: COVER_HEADER_HEIGHT,
-                image,
-                fonts,
-            });
+            drawPhoto({ page: coverPage, frame: COVER_FRAME, image, fonts });
         }
 
         if (image === null) {

@@ -89,7 +89,8 @@ export function renderCoverPage({ record, builtAt, photoCount, hasPhoto }) {
     ];
 
     return html`<section>
-        ${renderHeader(record)} ${hasPhoto && html`<div class="frame"></div>`}
+        ${renderHeader(record)}
+        ${hasPhoto && html`<div class="frame cover-frame"></div>`}
         ${renderAccidentTime(record)} ${renderLocation(record)}
         <div class="fact">${renderFactTable(facts)}</div>
         <div class="fact unbroken">

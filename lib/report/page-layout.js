@@ -9,19 +9,24 @@ export const PAGE = {
 export const CONTENT_WIDTH =
     PAGE.width - PAGE.margins.left - PAGE.margins.right;
 
-export const PHOTOS_PER_PAGE = 2;
-export const FRAME_HEIGHT = 280;
-export const CAPTION_HEIGHT = 92;
-export const COVER_HEADER_HEIGHT = 132;
+const PHOTOS_PER_PAGE = 2;
 
-/** `offset` is the distance below the top margin. PDF's y axis points up. */
-export function getFrameRectangle(page, offset) {
-    return {
-        x: PAGE.margins.left,
-        y: page.getHeight() - PAGE.margins.top - offset - FRAME_HEIGHT,
-        width: CONTENT_WIDTH,
-        height: FRAME_HEIGHT,
-    };
+/** A slot holds one photo's frame and its caption. */
+export const SLOT_HEIGHT = 372;
+
+// A frame's `top` is its distance below the page's top margin.
+export const COVER_FRAME = { top: 132, width: CONTENT_WIDTH, height: 290 };
+export const LANDSCAPE_FRAME = { width: CONTENT_WIDTH, height: 280 };
+export const PORTRAIT_FRAME = { width: 270, height: 360 };
+
+export function isPortrait(photo) {
+    return photo.height > photo.width;
+}
+
+export function getPhotoFrame(photo, slotIndex) {
+    const frame = isPortrait(photo) ? PORTRAIT_FRAME : LANDSCAPE_FRAME;
+
+    return { ...frame, top: slotIndex * SLOT_HEIGHT };
 }
 
 export function groupPhotosByPage(photos) {

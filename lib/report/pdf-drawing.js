@@ -1,7 +1,7 @@
 import { rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { formatShortId, joinNonEmpty } from '../domain/labels';
 import { formatDate, getAccidentLocalTime } from '../domain/local-time';
-import { getFrameRectangle, PAGE } from './page-layout';
+import { PAGE } from './page-layout';
 
 const MUTED_COLOR = rgb(0.29, 0.34, 0.39);
 const PRACTICE_COLOR = rgb(0.09, 0.34, 0.71);
@@ -18,16 +18,20 @@ export async function embedFonts(pdf) {
 function drawCenteredText(page, text, options) {
     const textWidth = options.font.widthOfTextAtSize(text, options.size);
 
-    page.drawText(text, { ...options, x: (page.getWidth() - textWidth) / 2 });
+    page.drawText(text, { ...options, x: options.x - textWidth / 2 });
 }
 
 /** Draws `image` whole inside a frame, or a placeholder when it is null. */
-export function drawPhoto({ page, frameOffset, image, fonts }) {
-    const frame = getFrameRectangle(page, frameOffset);
+export function drawPhoto({ page, frame, image, fonts }) {
+    // PDF's y axis points up.
+    const centerX = PAGE.margins.left + frame.width / 2;
+    const centerY =
+        page.getHeight() - PAGE.margins.top - frame.top - frame.height / 2;
 
     if (image === null) {
         drawCenteredText(page, 'Photo file missing or damaged', {
-            y: frame.y + frame.height / 2,
+            x: centerX,
+            y: centerY,
             font: fonts.bold,
             size: 12,
             color: MUTED_COLOR,
@@ -39,8 +43,8 @@ export function drawPhoto({ page, frameOffset, image, fonts }) {
     const { width, height } = image.scaleToFit(frame.width, frame.height);
 
     page.drawImage(image, {
-        x: frame.x + (frame.width - width) / 2,
-        y: frame.y + (frame.height - height) / 2,
+        x: centerX - width / 2,
+        y: centerY - height / 2,
         width,
         height,
     });
@@ -76,6 +80,7 @@ export function stampPages({ pdf, record, fonts }) {
 
         if (record.isPractice) {
             drawCenteredText(page, 'PRACTICE', {
+                x: page.getWidth() / 2,
                 y: page.getHeight() - PRACTICE_MARK_BASELINE_FROM_TOP,
                 font: fonts.bold,
                 size: 14,

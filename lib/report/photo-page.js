@@ -3,6 +3,7 @@ import { joinNonEmpty } from '../domain/labels';
 import { formatDateTime, toLocalTime } from '../domain/local-time';
 import { formatOffset, isAddedLater } from '../domain/offsets';
 import { html } from './html';
+import { isPortrait } from './page-layout';
 
 function renderPhotoSlot(record, photo) {
     const title = joinNonEmpty([
@@ -10,24 +11,30 @@ function renderPhotoSlot(record, photo) {
         CAPTURE_STEPS[photo.step].label,
         isAddedLater(photo) && 'added later',
     ]);
-    const time = joinNonEmpty([
-        formatOffset(photo.offsetSeconds),
-        formatDateTime(toLocalTime(photo.capturedAt, record)),
-    ]);
+    const localTime = toLocalTime(photo.capturedAt, record);
+    const orientation = isPortrait(photo) ? 'portrait' : 'landscape';
 
-    return html`<div class="frame"></div>
-        <div class="fixed caption-band">
-            <div>
-                <div class="split">
-                    <strong>${title}</strong>
-                    <p class="monospace">${time}</p>
-                </div>
-                <p dir="auto">${photo.caption}</p>
-                <p class="monospace muted checksum">
-                    SHA-256 checksum of the full-size file: ${photo.sha256}
+    return html`<div class="fixed slot ${orientation}">
+        <div class="frame"></div>
+        <div class="caption">
+            <div class="caption-title">
+                <strong>${title}</strong>
+                <p class="monospace">
+                    <span class="segment"
+                        >${formatOffset(photo.offsetSeconds)}</span
+                    >
+                    <span class="segment">${formatDateTime(localTime)}</span>
                 </p>
             </div>
-        </div>`;
+            <p dir="auto">${photo.caption}</p>
+            <p class="muted checksum">
+                <span class="segment"
+                    >SHA-256 checksum of the full-size file</span
+                >
+                <span class="segment digest">${photo.sha256}</span>
+            </p>
+        </div>
+    </div>`;
 }
 
 /** The frames stay empty; drawPhoto fills them in the printed PDF. */

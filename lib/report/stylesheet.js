@@ -1,17 +1,18 @@
 import {
-    CAPTION_HEIGHT,
     CONTENT_WIDTH,
-    COVER_HEADER_HEIGHT,
-    FRAME_HEIGHT,
+    COVER_FRAME,
+    LANDSCAPE_FRAME,
     PAGE,
+    PORTRAIT_FRAME,
+    SLOT_HEIGHT,
 } from './page-layout';
 
 const { top, right, bottom, left } = PAGE.margins;
 
 // WebKit prints absolute lengths 6.7% too large. A vertical padding in percent
 // refers to the content width, which is the same in every engine.
-function toPercent(height) {
-    return `${(100 * height) / CONTENT_WIDTH}%`;
+function toPercent(length) {
+    return `${(100 * length) / CONTENT_WIDTH}%`;
 }
 
 export const STYLESHEET = `
@@ -32,7 +33,8 @@ section + section { page-break-before: always; }
 h1 { margin-top: 36pt; font-size: 30pt; line-height: 1.1; letter-spacing: -0.4pt; }
 h2 { padding-bottom: 7pt; font-size: 14pt; }
 [dir="auto"] { text-align: left; }
-.monospace { font-family: ui-monospace, Menlo, monospace; font-size: 8pt; }
+.monospace, .digest { font-family: ui-monospace, Menlo, monospace; }
+.monospace { font-size: 8pt; }
 .muted { color: #4B5664; }
 .multiline { white-space: pre-line; }
 .note { padding-bottom: 8pt; color: #4B5664; font-size: 9pt; }
@@ -46,12 +48,24 @@ h2 { padding-bottom: 7pt; font-size: 14pt; }
 
 .fixed { position: relative; overflow: hidden; }
 .fixed > div { position: absolute; top: 0; right: 0; left: 0; }
-.frame { padding-top: ${toPercent(FRAME_HEIGHT)}; background: #F4F6F8; }
-.caption-band { padding-top: ${toPercent(CAPTION_HEIGHT)}; font-size: 9pt; line-height: 11pt; }
-.caption-band .split { padding: 6pt 0 2pt; white-space: nowrap; }
-.checksum { padding-top: 1pt; font-size: 6.5pt; line-height: 9pt; }
+.frame { background: #F4F6F8; }
 
-.cover-header { padding-top: ${toPercent(COVER_HEADER_HEIGHT)}; }
+.slot { padding-top: ${toPercent(SLOT_HEIGHT)}; }
+.landscape .frame { padding-top: ${toPercent(LANDSCAPE_FRAME.height)}; }
+.landscape .caption { padding-top: ${toPercent(LANDSCAPE_FRAME.height + 6)}; font-size: 9pt; line-height: 11pt; }
+.landscape .caption-title { display: flex; justify-content: space-between; padding-bottom: 2pt; white-space: nowrap; }
+.landscape .checksum { padding-top: 1pt; font-size: 6.5pt; line-height: 9pt; }
+.portrait .frame { width: ${toPercent(PORTRAIT_FRAME.width)}; padding-top: ${toPercent(PORTRAIT_FRAME.height)}; }
+.portrait .caption { padding-left: ${toPercent(PORTRAIT_FRAME.width + 14)}; font-size: 10.5pt; }
+.portrait .caption-title { padding-bottom: 10pt; }
+.portrait .caption-title strong { display: block; padding-bottom: 4pt; font-size: 12pt; }
+.portrait .checksum { padding-top: 10pt; font-size: 6.5pt; }
+.portrait .segment { display: block; }
+.portrait .digest { font-size: 5.4pt; }
+.landscape .segment + .segment { padding-left: 4pt; }
+
+.cover-header { padding-top: ${toPercent(COVER_FRAME.top)}; }
+.cover-frame { padding-top: ${toPercent(COVER_FRAME.height)}; }
 .brand { display: flex; align-items: center; font-size: 13pt; font-weight: 700; }
 .brand svg { width: 24pt; height: 24pt; margin-right: 8pt; }
 .accent-rule { width: 54pt; margin-top: 9pt; border-top: 3pt solid #FFB81F; }
