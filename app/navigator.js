@@ -11,8 +11,7 @@ import {
     useColors,
     useIsDarkTheme,
 } from '../components/design-system/use-theme';
-import { GuideScreen } from '../components/guide/guide-screen';
-import { openGuide } from '../components/guide/open-guide';
+import { CAMERA_ROUTE_NAMES, openGuide } from '../components/guide/open-guide';
 import { RecordScope } from '../components/navigation/record-scope';
 import { useServices } from '../lib/store/services-context';
 import { useActions } from '../lib/store/store-context';
@@ -64,13 +63,12 @@ export function Navigator({ initialRoutes }) {
                         key={name}
                         name={name}
                         component={component}
+                        // A swipe would unmount the camera during a capture.
+                        options={{
+                            gestureEnabled: !CAMERA_ROUTE_NAMES.includes(name),
+                        }}
                     />
                 ))}
-                <Stack.Screen
-                    name="Guide"
-                    component={GuideScreen}
-                    options={{ gestureEnabled: false }}
-                />
             </Stack.Navigator>
         </NavigationContainer>
     );

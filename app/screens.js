@@ -14,6 +14,7 @@ import {
 } from '../components/editors/record-text-screens';
 import { SafetyAnswersScreen } from '../components/editors/safety-answers-screen';
 import { WitnessScreen } from '../components/editors/witness-screen';
+import { GuideScreen } from '../components/guide/guide-screen';
 import { HomeScreen } from '../components/home/home-screen';
 import { PhotoViewerScreen } from '../components/photos/photo-viewer-screen';
 import { RecordDetailScreen } from '../components/record-detail/record-detail-screen';
@@ -28,6 +29,7 @@ import { ShowDetailsScreen } from '../components/settings/show-details-screen';
 /** Components by route name. A record's screens take a recordId param. */
 export const SCREENS = {
     Home: HomeScreen,
+    Guide: GuideScreen,
     Records: RecordsScreen,
     RecordDetail: RecordDetailScreen,
     Timeline: TimelineScreen,

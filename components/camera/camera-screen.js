@@ -74,6 +74,7 @@ function CameraLayout({
                         ref={viewfinderRef}
                         step={step}
                         isTorchOn={isTorchOn}
+                        status={status}
                         setStatus={setViewfinderStatus}
                     />
                 )}

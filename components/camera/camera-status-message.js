@@ -1,11 +1,10 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../lib/store/services-context';
 import { Button } from '../design-system/button';
 import { StateMessage } from '../design-system/state-message';
 import { Text } from '../design-system/text';
 import { AMBER } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
-import { createStylesHook } from '../design-system/use-theme';
 
 function CameraDeniedMessage() {
     const { linking } = useServices();
@@ -27,24 +26,20 @@ function CameraDeniedMessage() {
 }
 
 export function CameraStatusMessage({ status, onRetry }) {
-    const styles = useStyles();
-
     if (status === 'denied') {
         return <CameraDeniedMessage />;
     }
 
     if (status === 'failed') {
         return (
-            <View style={styles.failure}>
-                <StateMessage
-                    icon="warning"
-                    tone="danger"
-                    title="The camera did not start"
-                    message="Another app may be using it. You can also go on without photos."
-                >
-                    <Button label="Try again" size="large" onPress={onRetry} />
-                </StateMessage>
-            </View>
+            <StateMessage
+                icon="warning"
+                tone="danger"
+                title="The camera did not start"
+                message="Another app may be using it. You can also go on without photos."
+            >
+                <Button label="Try again" size="large" onPress={onRetry} />
+            </StateMessage>
         );
     }
 
@@ -56,12 +51,11 @@ export function CameraStatusMessage({ status, onRetry }) {
     );
 }
 
-const useStyles = createStylesHook((colors) => ({
-    failure: { flex: 1, backgroundColor: colors.background },
+const styles = StyleSheet.create({
     starting: {
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 12,
     },
-}));
+});

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../../lib/store/services-context';
+import { DARK_COLORS } from '../design-system/theme';
 
 export const CAMERA_START_TIMEOUT_MS = 15_000;
 
@@ -14,7 +15,7 @@ function endStartupWith(outcome) {
 }
 
 /** Sets the status to 'ready' or 'failed', and to 'starting' on unmount. */
-export function LiveViewfinder({ setStatus, ...viewfinderProps }) {
+export function LiveViewfinder({ status, setStatus, ...viewfinderProps }) {
     const { Viewfinder } = useServices().camera;
     const maxHeight = useSafeAreaFrame().width / ASPECT_RATIO;
 
@@ -39,11 +40,15 @@ export function LiveViewfinder({ setStatus, ...viewfinderProps }) {
                     onError={() => setStatus('failed')}
                 />
             </View>
+            {status === 'failed' && (
+                <View style={[StyleSheet.absoluteFill, styles.cover]} />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     container: { alignItems: 'center' },
+    cover: { backgroundColor: DARK_COLORS.background },
     viewfinder: { flex: 1, aspectRatio: ASPECT_RATIO, overflow: 'hidden' },
 });

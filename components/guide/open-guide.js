@@ -1,6 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 
-const CAMERA_ROUTE_NAMES = ['Guide', 'ExtraPhotos', 'Retake', 'PhotoViewer'];
+export const CAMERA_ROUTE_NAMES = ['Guide', 'ExtraPhotos', 'Retake'];
+
+const REPLACED_ROUTE_NAMES = [...CAMERA_ROUTE_NAMES, 'PhotoViewer'];
 
 /** Other screens stay below the guide, so an open editor keeps its text. */
 export function openGuide(navigation, recordId) {
@@ -11,7 +13,7 @@ export function openGuide(navigation, recordId) {
         );
         const routes = [
             ...state.routes.filter(
-                ({ name }) => !CAMERA_ROUTE_NAMES.includes(name),
+                ({ name }) => !REPLACED_ROUTE_NAMES.includes(name),
             ),
             openRoute ?? { name: 'Guide', params: { recordId } },
         ];

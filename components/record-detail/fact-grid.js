@@ -6,12 +6,14 @@ import { RADIUS } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MAX_TWO_COLUMN_VALUE_LENGTH = 40;
 
 /** `facts` holds `[label, value]` pairs. */
 export function FactGrid({ facts }) {
     const styles = useStyles();
     const isSingleColumn =
-        useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+        useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ||
+        facts.some(([, value]) => value?.length > MAX_TWO_COLUMN_VALUE_LENGTH);
 
     return (
         <Card style={styles.grid}>

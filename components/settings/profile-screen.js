@@ -39,7 +39,7 @@ export function ProfileScreen() {
                 Filled into every new record. Records you already have stay as
                 they are.
             </Text>
-            <ShowDetailsButton />
+            {profile && <ShowDetailsButton />}
             <ProfileFields />
         </FormScreen>
     );
