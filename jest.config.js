@@ -20,6 +20,7 @@ function createProject(platform) {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/**/__tests__/**/*.test.js'],
+        testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
         setupFiles: ['<rootDir>/test/setup.js'],
         modulePathIgnorePatterns: ['<rootDir>/(dist|output)/'],
         moduleNameMapper: {

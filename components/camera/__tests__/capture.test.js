@@ -1,0 +1,119 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { deferNextCall } from '../../../test/deferred-call';
+import { repeatStep } from '../../../test/launch-store';
+import {
+    advanceTimers,
+    createPhoneWithRecords,
+    getButton,
+    getStoredRecord,
+    pressButtons,
+    queryThumbnails,
+    renderApp,
+    renderFirstCaptureStep,
+    renderRecordDetail,
+} from '../../../test/render-app';
+
+test('the fourth tap from Home saves a photo, with a haptic tick', async () => {
+    const phone = await renderApp();
+
+    await pressButtons(
+        'I had an accident',
+        'No',
+        "Yes, I'm safe",
+        'Take photo',
+    );
+
+    expect(getStoredRecord(phone).photos).toHaveLength(1);
+    expect(phone.haptics.playTick).toHaveBeenCalledTimes(1);
+});
+
+test('the thumbnail does not appear before the record is written', async () => {
+    const phone = await renderFirstCaptureStep();
+
+    deferNextCall(phone.keyValueStorage, 'setItem');
+    await pressButtons('Take photo');
+
+    expect(queryThumbnails()).toHaveLength(0);
+});
+
+test('capturedAt is the time of the shutter press', async () => {
+    const phone = await renderFirstCaptureStep();
+    const resumeCapture = deferNextCall(phone.imageResizer, 'saveJpeg');
+
+    await pressButtons('Take photo');
+    phone.clock.advanceSeconds(5);
+    resumeCapture();
+    await advanceTimers();
+
+    expect(getStoredRecord(phone).photos[0].offsetSeconds).toBe(0);
+});
+
+test('Next during a save keeps the photo under the step where it was taken', async () => {
+    const phone = await renderFirstCaptureStep();
+    const resumeSave = deferNextCall(phone.imageResizer, 'saveJpeg');
+
+    await pressButtons('Take photo', 'Next');
+    resumeSave();
+    await advanceTimers();
+
+    expect(getStoredRecord(phone)).toMatchObject({
+        currentStep: 'other_car',
+        photos: [{ step: 'scene_wide' }],
+    });
+});
+
+test('finishing during a save waits for the photo', async () => {
+    const phone = await renderFirstCaptureStep();
+    const resumeSave = deferNextCall(phone.imageResizer, 'saveJpeg');
+
+    await pressButtons('Take photo', 'Finish now', 'Finish now');
+    resumeSave();
+    await advanceTimers();
+
+    expect(screen.getByText('1 photo saved')).toBeVisible();
+});
+
+test('one camera view serves every step', async () => {
+    const phone = await renderFirstCaptureStep();
+
+    await pressButtons('Take photo', 'Next', 'Skip', 'Back');
+
+    expect(phone.camera.startPreview).toHaveBeenCalledTimes(1);
+});
+
+test('the torch stays on across steps', async () => {
+    await renderFirstCaptureStep();
+
+    await userEvent.press(screen.getByRole('switch', { name: 'Light' }));
+    await pressButtons('Skip');
+
+    expect(screen.getByTestId('viewfinder')).toHaveProp('isTorchOn', true);
+});
+
+test('the display stays awake', async () => {
+    await renderFirstCaptureStep();
+
+    expect(screen.getByTestId('keep-awake')).toBeOnTheScreen();
+});
+
+test('"Add more photos" saves under the extra step', async () => {
+    await renderRecordDetail();
+
+    await pressButtons('Add more photos', 'Take photo', 'Done');
+
+    expect(getButton('Extra photo')).toHaveTextContent(
+        /\+24:00:00 after accident.*added later/,
+    );
+});
+
+test('at a limit, the shutter is disabled and the screen says why', async () => {
+    await renderApp(
+        await createPhoneWithRecords({
+            steps: repeatStep('damage', 20),
+            currentStep: 'damage',
+        }),
+    );
+
+    expect(getButton('Add another')).toBeDisabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(/limit of 20 photos/);
+});

@@ -1,0 +1,152 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { launchStore } from '../../../test/launch-store';
+import {
+    getStoredRecord,
+    getTexts,
+    pressButtons,
+    renderRecordDetail,
+    saveForm,
+} from '../../../test/render-app';
+
+function chooseOption(name) {
+    return userEvent.press(screen.getByRole('radio', { name }));
+}
+
+test.each([
+    [
+        'Add the other driver',
+        { Phone: '202.555.0126' },
+        { otherDriver: { phone: '202 555 0126' } },
+    ],
+    [
+        'Add the other vehicle',
+        { Plate: '7trw - 204' },
+        { otherVehicle: { plate: '7TRW-204' } },
+    ],
+    [
+        'Add the location',
+        { Location: 'Mill Road' },
+        { locationText: 'Mill Road' },
+    ],
+    ['Add notes', { Notes: 'Wet\nroad' }, { notes: 'Wet\nroad' }],
+    [
+        'Add my vehicle',
+        { Address: '4 Birch Lane' },
+        { myDetails: { address: '4 Birch Lane' } },
+    ],
+    [
+        'Add a caption',
+        { Caption: 'Rear door' },
+        { photos: [{ caption: 'Rear door' }] },
+    ],
+    [
+        'Police',
+        { 'Report number': '27-114' },
+        { police: { reportNumber: '27-114' } },
+    ],
+    [
+        'Another vehicle',
+        { Plate: 'ab 1', Name: 'Lee' },
+        {
+            additionalParties: [
+                { vehicle: { plate: 'AB 1' }, driver: { name: 'Lee' } },
+            ],
+            status: 'needs_details',
+        },
+    ],
+])('%j saves %j', async (buttonName, values, expectedFields) => {
+    const phone = await renderRecordDetail({ steps: ['damage'] });
+
+    await saveForm(buttonName, values);
+
+    const { getRecord } = await launchStore(phone);
+
+    expect(getRecord(getStoredRecord(phone).id)).toMatchObject(expectedFields);
+});
+
+describe.each([
+    ['witness', 'Add a witness', 'witnesses'],
+    ['person', 'Passenger or other person', 'people'],
+    ['vehicle', 'Another vehicle', 'additionalParties'],
+])('a %s', (noun, addButtonName, listName) => {
+    test('can be edited', async () => {
+        await renderRecordDetail();
+        await saveForm(addButtonName, { Name: 'Priya' });
+
+        await saveForm('Priya', { Name: 'Priya Nair' });
+
+        expect(getTexts(/Priya/)).toEqual(['Priya Nair']);
+    });
+
+    test('can be deleted without affecting another', async () => {
+        await renderRecordDetail();
+        await saveForm(addButtonName, { Name: 'Priya' });
+        await saveForm(`Add a ${noun}`, { Name: 'Lee' });
+
+        await pressButtons('Priya', `Delete ${noun}`, `Delete ${noun}`);
+
+        expect(getTexts(/Priya|Lee/)).toEqual(['Lee']);
+    });
+
+    test('is not added when every field is blank', async () => {
+        const phone = await renderRecordDetail();
+
+        await saveForm(addButtonName, { Name: '  ' });
+
+        expect(getStoredRecord(phone)[listName]).toEqual([]);
+    });
+});
+
+test('a person has a position and an injury answer', async () => {
+    const phone = await renderRecordDetail();
+
+    await pressButtons('Passenger or other person');
+    await chooseOption('In my car');
+    await chooseOption('Yes');
+    await pressButtons('Save');
+
+    expect(getStoredRecord(phone).people).toMatchObject([
+        { position: 'my_car', injured: 'yes' },
+    ]);
+});
+
+test('editing the safety answers keeps callTapped', async () => {
+    const phone = await renderRecordDetail({
+        safety: { injured: 'yes', safePlace: null, callTapped: true },
+    });
+
+    await pressButtons('Edit safety answers');
+    await chooseOption('Not sure');
+    await pressButtons('Save');
+
+    expect(getStoredRecord(phone).safety).toMatchObject({
+        injured: 'unsure',
+        callTapped: true,
+    });
+});
+
+test('the timeline marks a photo that is left out', async () => {
+    await renderRecordDetail({ steps: ['other_license'] });
+
+    await pressButtons('Add a caption');
+    await userEvent.press(
+        screen.getByRole('switch', { name: 'Leave out of the report' }),
+    );
+    await pressButtons('Save');
+
+    expect(screen.getByText('left out of report')).toBeVisible();
+});
+
+test.each([
+    [['Add the other vehicle'], 'License plate'],
+    [['Add the other driver'], "Driver's license"],
+    [['Add the other driver', '1 of 2'], 'Insurance card'],
+])('%j shows the %s photo to type from', async (buttonNames, stepLabel) => {
+    await renderRecordDetail({
+        steps: ['damage', 'plate', 'other_license', 'other_insurance'],
+    });
+
+    await pressButtons(...buttonNames);
+
+    expect(screen.getByLabelText(`Photo: ${stepLabel}`)).toBeOnTheScreen();
+});

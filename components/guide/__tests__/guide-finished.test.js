@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { listFilePaths } from '../../../test/fakes/disk';
+import {
+    getButton,
+    pressButtons,
+    queryThumbnails,
+    renderApp,
+    saveForm,
+} from '../../../test/render-app';
+
+async function renderGuideFinished(startButtonName = 'I had an accident') {
+    const phone = await renderApp();
+
+    await pressButtons(
+        startButtonName,
+        'No',
+        "Yes, I'm safe",
+        'Take photo',
+        'Add another',
+        'Finish now',
+        'Finish now',
+    );
+
+    return phone;
+}
+
+test('shows the photo count and the strip', async () => {
+    await renderGuideFinished();
+
+    expect(screen.getByText('2 photos saved')).toBeVisible();
+    expect(queryThumbnails()).toHaveLength(2);
+});
+
+test.each([
+    ['Add a witness', { Name: 'Priya Nair' }, '1 added'],
+    ['Note where you are', { Location: 'Mill Road' }, 'Mill Road'],
+])(
+    '%j returns here and confirms the entry',
+    async (buttonName, values, expectedText) => {
+        await renderGuideFinished();
+
+        await saveForm(buttonName, values);
+
+        expect(getButton(buttonName)).toHaveTextContent(expectedText, {
+            exact: false,
+        });
+    },
+);
+
+test('offers to delete a practice run', async () => {
+    const phone = await renderGuideFinished('Practice run');
+
+    await pressButtons('Delete this practice run', 'Delete practice run');
+
+    expect(getButton('I had an accident')).toBeVisible();
+    expect(listFilePaths(phone.disk)).toEqual([]);
+});
+
+test.each([
+    [[]],
+    [['Show my details']],
+    [['Add a witness']],
+    [['Add details now']],
+    [['Add details now', 'Add more photos']],
+    [['Add details now', 'Preview report']],
+])('a practice run is marked after pressing %j', async (buttonNames) => {
+    await renderGuideFinished('Practice run');
+
+    await pressButtons(...buttonNames);
+
+    expect(screen.getByText('Practice')).toBeVisible();
+});

@@ -1,0 +1,175 @@
+import { listFilePaths } from '../../../test/fakes/disk';
+import { launchStore, repeatStep } from '../../../test/launch-store';
+import { isPdfCurrent } from '../../domain/record';
+
+async function launchWithRecord(options) {
+    const app = await launchStore();
+
+    return {
+        app,
+        record: await app.addRecord({
+            steps: repeatStep('damage', 3),
+            ...options,
+        }),
+    };
+}
+
+function listOutputPaths({ phone }) {
+    return listFilePaths(phone.disk).filter((path) =>
+        /\.pdf$|^temporary/.test(path),
+    );
+}
+
+test.each([
+    [false, 'accident-report-2027-01-08.pdf'],
+    [true, 'practice-report-2027-01-08.pdf'],
+])(
+    'with isPractice %s, the file is named %s',
+    async (isPractice, expectedName) => {
+        const { app, record } = await launchWithRecord({ isPractice });
+
+        const { pdfPath } = await app.buildReport(record.id);
+
+        expect(pdfPath.split('/').at(-1)).toBe(expectedName);
+    },
+);
+
+test('an unchanged record reuses its PDF after a relaunch', async () => {
+    const { app, record } = await launchWithRecord();
+    const { pdfPath } = await app.buildReport(record.id);
+
+    const relaunchedApp = await launchStore(app.phone);
+
+    expect((await relaunchedApp.buildReport(record.id)).pdfPath).toBe(pdfPath);
+});
+
+test.each([
+    [
+        'a note',
+        ({ actions }, { id }) =>
+            actions.updateRecord(id, { notes: 'Wet road' }),
+    ],
+    [
+        'a caption',
+        ({ actions }, { photos }) =>
+            actions.updateListItem('photos', photos[0], { caption: 'Door' }),
+    ],
+    [
+        'a witness',
+        ({ actions }, { id }) =>
+            actions.addListItem('witnesses', id, {
+                name: 'Priya',
+                phone: '',
+                statement: '',
+            }),
+    ],
+    ['a new photo', (app, { id }) => app.takePhoto(id)],
+    [
+        'a deleted photo',
+        ({ actions }, { photos }) => actions.deletePhoto(photos[0]),
+    ],
+    [
+        'a lost PDF file',
+        ({ phone }, { pdfPath }) => phone.fileStorage.remove(pdfPath),
+    ],
+])(
+    '%s rebuilds the PDF, even after the clock moved backwards',
+    async (_, applyChange) => {
+        const { app, record } = await launchWithRecord();
+        const builtRecord = await app.buildReport(record.id);
+
+        app.phone.clock.advanceSeconds(-3600);
+        await applyChange(app, builtRecord);
+
+        expect((await app.buildReport(record.id)).pdfPath).not.toBe(
+            builtRecord.pdfPath,
+        );
+    },
+);
+
+test('a change made during a build reaches the PDF', async () => {
+    const { app, record } = await launchWithRecord();
+    const renderPdf = jest.spyOn(app.phone.printer, 'renderPdf');
+    const onProgress = jest
+        .fn()
+        .mockImplementationOnce(() =>
+            app.actions.updateListItem('photos', record.photos[0], {
+                caption: 'Late caption',
+            }),
+        );
+
+    await app.buildReport(record.id, { onProgress });
+
+    expect(renderPdf.mock.lastCall[0].html).toContain('Late caption');
+    expect(listOutputPaths(app)).toHaveLength(1);
+});
+
+test('a rebuild after a caption edit resizes nothing', async () => {
+    const { app, record } = await launchWithRecord();
+
+    await app.buildReport(record.id);
+    await app.actions.updateListItem('photos', record.photos[0], {
+        caption: 'Door',
+    });
+
+    const saveJpeg = jest.spyOn(app.phone.imageResizer, 'saveJpeg');
+
+    await app.buildReport(record.id);
+
+    expect(saveJpeg).not.toHaveBeenCalled();
+});
+
+test('a superseded PDF stays on disk for an open print dialog', async () => {
+    const { app, record } = await launchWithRecord();
+    const { pdfPath } = await app.buildReport(record.id);
+
+    await app.actions.updateRecord(record.id, { notes: 'Wet road' });
+    await app.buildReport(record.id);
+
+    expect(listOutputPaths(app)).toContain(pdfPath);
+});
+
+test('progress is reported after each photo page', async () => {
+    const { app, record } = await launchWithRecord();
+    const onProgress = jest.fn();
+
+    await app.buildReport(record.id, { onProgress });
+
+    expect(onProgress.mock.calls.flat()).toEqual([
+        { completedCount: 1, totalCount: 2 },
+        { completedCount: 2, totalCount: 2 },
+    ]);
+});
+
+test.each([
+    ['is cancelled', ({ controller }) => controller.abort()],
+    ['runs out of space', ({ disk }) => Object.assign(disk, { isFull: true })],
+])(
+    'a build that %s leaves no file and no current PDF',
+    async (_, interruptBuild) => {
+        const { app, record } = await launchWithRecord({ steps: ['damage'] });
+        const controller = new AbortController();
+
+        const build = app.buildReport(record.id, {
+            signal: controller.signal,
+            onProgress: () =>
+                interruptBuild({ controller, disk: app.phone.disk }),
+        });
+
+        await expect(build).rejects.toThrow();
+        expect(listOutputPaths(app)).toEqual([]);
+        expect(isPdfCurrent(app.getRecord(record.id))).toBe(false);
+    },
+);
+
+test('a build fails when the printer adds a photo page', async () => {
+    const { app, record } = await launchWithRecord();
+    const { renderPdf } = app.phone.printer;
+
+    app.phone.printer.renderPdf = (request) =>
+        renderPdf({ ...request, html: `${request.html}<section>` });
+
+    await expect(app.buildReport(record.id)).rejects.toThrow(
+        'Expected photo pageCount 2, got 3',
+    );
+});

@@ -1,0 +1,55 @@
+// Unlike desktop timings, these counts carry over to a phone.
+import { interceptStorageCalls } from '../../../test/fakes/phone';
+import { launchStore, repeatStep } from '../../../test/launch-store';
+import { createAppStore } from '../create-app-store';
+
+async function countStorageCalls(phone, action) {
+    const interceptor = jest.fn((_, args, method) => method(...args));
+
+    interceptStorageCalls(phone, interceptor);
+    await action();
+
+    return interceptor.mock.calls.length;
+}
+
+async function createStoreWithRecords(recordCount) {
+    const { addRecord, phone } = await launchStore();
+
+    for (let index = 0; index < recordCount; index++) {
+        await addRecord({ steps: ['damage'] });
+    }
+
+    return { phone, actions: createAppStore(phone).getState().actions };
+}
+
+test.each([1, 200])(
+    'saving photo %d takes 9 storage calls',
+    async (photoNumber) => {
+        const app = await launchStore();
+        const { id } = await app.addRecord({
+            steps: repeatStep('extra', photoNumber - 1),
+        });
+
+        expect(
+            await countStorageCalls(app.phone, () => app.takePhoto(id)),
+        ).toBe(9);
+    },
+);
+
+describe.each([1, 100])('with %d records', (recordCount) => {
+    test('the first screen waits for 9 storage calls', async () => {
+        const { phone, actions } = await createStoreWithRecords(recordCount);
+
+        expect(await countStorageCalls(phone, actions.loadLaunchState)).toBe(9);
+    });
+
+    test('each further record costs 2 calls after the first screen', async () => {
+        const { phone, actions } = await createStoreWithRecords(recordCount);
+
+        await actions.loadLaunchState();
+
+        expect(await countStorageCalls(phone, actions.loadRemainingState)).toBe(
+            6 + 2 * (recordCount - 1),
+        );
+    });
+});

@@ -1,0 +1,17 @@
+import { throwIfFull } from './disk';
+
+export function createFakeKeyValueStorage(disk) {
+    return {
+        getAllKeys: async () => [...disk.keyValues.keys()],
+        getItem: async (key) => disk.keyValues.get(key) ?? null,
+
+        async setItem(key, value) {
+            throwIfFull(disk);
+            disk.keyValues.set(key, value);
+        },
+
+        async removeItem(key) {
+            disk.keyValues.delete(key);
+        },
+    };
+}

@@ -1,0 +1,39 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createFakeClock } from './clock';
+import { createDisk } from './disk';
+import { createFakeFileStorage } from './file-storage';
+import { createFakeImageResizer } from './image-resizer';
+import { createFakeKeyValueStorage } from './key-value-storage';
+import { createFakePrinter } from './printer';
+
+/** The services that the store needs, plus the `disk` behind them. */
+export function createFakePhone(disk = createDisk()) {
+    const fileStorage = createFakeFileStorage(disk);
+
+    return {
+        disk,
+        clock: createFakeClock(),
+        crypto: {
+            createId: randomUUID,
+            computeSha256: async (bytes) =>
+                createHash('sha256').update(bytes).digest('hex'),
+        },
+        fileStorage,
+        imageResizer: createFakeImageResizer(fileStorage),
+        keyValueStorage: createFakeKeyValueStorage(disk),
+        printer: createFakePrinter(),
+    };
+}
+
+/** Routes each storage call through `interceptor(methodName, args, method)`. */
+export function interceptStorageCalls(phone, interceptor) {
+    for (const storage of [phone.fileStorage, phone.keyValueStorage]) {
+        for (const [methodName, method] of Object.entries(storage)) {
+            // getUri is string arithmetic, not a call to storage.
+            if (methodName !== 'getUri') {
+                storage[methodName] = (...args) =>
+                    interceptor(methodName, args, method);
+            }
+        }
+    }
+}

@@ -1,0 +1,18 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+
+/** Prints one empty page for each section element. */
+export function createFakePrinter() {
+    return {
+        async renderPdf({ html, width, height }) {
+            const pdf = await PDFDocument.create();
+
+            html.match(/<section>/g).forEach(() =>
+                pdf.addPage([width, height]),
+            );
+
+            return pdf.save({ useObjectStreams: false });
+        },
+
+        printFile: async () => {},
+    };
+}

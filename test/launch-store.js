@@ -1,0 +1,75 @@
+import { createAppStore } from '../lib/store/create-app-store';
+import { createFakeImage } from './fakes/image-resizer';
+import { createFakePhone } from './fakes/phone';
+
+const PHOTO_INTERVAL_SECONDS = 30;
+
+export function createExportOptions(options) {
+    return {
+        signal: new AbortController().signal,
+        onProgress: () => {},
+        ...options,
+    };
+}
+
+export function repeatStep(step, count) {
+    return Array(count).fill(step);
+}
+
+/** Launches the store on `phone`, and adds factories that use its actions. */
+export async function launchStore(phone = createFakePhone()) {
+    const store = createAppStore(phone);
+    const { actions } = store.getState();
+
+    function getRecord(recordId) {
+        return store.getState().records[recordId];
+    }
+
+    function createShot(image = createFakeImage()) {
+        return { image, capturedAt: phone.clock.getTimestamp() };
+    }
+
+    function takePhoto(recordId, step = 'damage', image) {
+        return actions.addPhoto(recordId, { ...createShot(image), step });
+    }
+
+    /** Resolves with a finished record that has one photo for each of `steps`. */
+    async function addRecord({
+        isPractice = false,
+        steps = [],
+        images = [],
+        ...fields
+    } = {}) {
+        const recordId = actions.startRecord({ isPractice });
+
+        for (const [index, step] of steps.entries()) {
+            phone.clock.advanceSeconds(PHOTO_INTERVAL_SECONDS);
+            await takePhoto(recordId, step, images[index]);
+        }
+
+        await actions.updateRecord(recordId, { currentStep: null, ...fields });
+
+        return getRecord(recordId);
+    }
+
+    /** Resolves with the record, once its PDF is current. */
+    async function buildReport(recordId, options) {
+        await actions.prepareReport(recordId, createExportOptions(options));
+
+        return getRecord(recordId);
+    }
+
+    await actions.loadLaunchState();
+    await actions.loadRemainingState();
+
+    return {
+        actions,
+        addRecord,
+        buildReport,
+        createShot,
+        getRecord,
+        getState: store.getState,
+        phone,
+        takePhoto,
+    };
+}
