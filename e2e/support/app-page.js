@@ -1,0 +1,140 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+const CAPTURE_STEP_COUNT = 7;
+
+/** Drives the dev entry point as a user would, by accessible names. */
+export class AppPage {
+    constructor(page) {
+        this.page = page;
+        this.phone = page.getByRole('main');
+        this.panel = page.getByRole('complementary');
+    }
+
+    /** A string must equal the name; a regular expression can match a part. */
+    getButton(name) {
+        return this.phone.getByRole('button', { name, exact: true }).first();
+    }
+
+    getText(text) {
+        return this.phone.getByText(text).filter({ visible: true }).first();
+    }
+
+    getThumbnails() {
+        return this.phone.getByRole('button', { name: /^View photo/ });
+    }
+
+    async open(phoneName = 'medium') {
+        await this.page.goto(`/?phone=${phoneName}`);
+        await this.phone.getByRole('heading').first().waitFor();
+    }
+
+    async pressButtons(...names) {
+        for (const name of names) {
+            await this.getButton(name).click();
+        }
+    }
+
+    async swipeLeft(buttonName) {
+        const { x, y } = await this.getButton(buttonName).boundingBox();
+
+        await this.page.mouse.move(x + 250, y + 30);
+        await this.page.mouse.down();
+        await this.page.mouse.move(x + 100, y + 30, { steps: 10 });
+        await this.page.mouse.up();
+    }
+
+    async fillFields(valuesByLabel) {
+        for (const [name, value] of Object.entries(valuesByLabel)) {
+            await this.phone
+                .getByRole('textbox', { name, exact: true })
+                .fill(value);
+        }
+    }
+
+    async saveForm(openingButtonName, valuesByLabel) {
+        await this.pressButtons(openingButtonName);
+        await this.fillFields(valuesByLabel);
+        await this.pressButtons('Save');
+        await this.getButton('Save').waitFor({ state: 'hidden' });
+    }
+
+    setFault(name, isOn = true) {
+        return this.panel.getByRole('checkbox', { name }).setChecked(isOn);
+    }
+
+    async pressControl(name) {
+        const button = this.panel.getByRole('button', { name });
+
+        await button.click();
+        await expect(button).toBeEnabled({ timeout: 300_000 });
+    }
+
+    openCamera(startButtonName = 'I had an accident') {
+        return this.pressButtons(startButtonName, 'No', "Yes, I'm safe");
+    }
+
+    async takePhoto() {
+        await this.pressButtons(/^(Take photo|Add another)$/);
+        await this.getText('Saving photo').waitFor({ state: 'hidden' });
+    }
+
+    async photographAllSteps() {
+        for (let index = 0; index < CAPTURE_STEP_COUNT; index++) {
+            await this.takePhoto();
+            await this.pressButtons('Next');
+        }
+    }
+
+    finishGuideEarly() {
+        return this.pressButtons('Finish now', 'Finish now');
+    }
+
+    async downloadFile(buttonName) {
+        const [download] = await Promise.all([
+            this.page.waitForEvent('download', { timeout: 300_000 }),
+            this.getButton(buttonName).click({ timeout: 300_000 }),
+        ]);
+
+        return {
+            fileName: download.suggestedFilename(),
+            bytes: await readFile(await download.path()),
+        };
+    }
+}
+
+function isLocalUrl(url) {
+    const { hostname, protocol } = new URL(url);
+
+    return hostname === 'localhost' || ['blob:', 'data:'].includes(protocol);
+}
+
+/** Every test fails on an uncaught error or a request that leaves loopback. */
+export const test = baseTest.extend({
+    app: async ({ context, page }, runTest) => {
+        const externalUrls = [];
+        const errors = [];
+
+        await context.route(
+            (url) => !isLocalUrl(url),
+            (route) => {
+                externalUrls.push(route.request().url());
+
+                return route.abort();
+            },
+        );
+        page.on('pageerror', (error) => errors.push(error.message));
+        page.on('console', (message) => {
+            if (message.type() === 'error') {
+                errors.push(message.text());
+            }
+        });
+
+        await runTest(new AppPage(page));
+
+        expect({ errors, externalUrls }).toEqual({
+            errors: [],
+            externalUrls: [],
+        });
+    },
+});

@@ -1,0 +1,41 @@
+/** Makes calls to a stand-in wait, until the returned function is called. */
+export async function pauseService({ page }, serviceName, methodName) {
+    await page.evaluate(
+        ([service, method]) => {
+            const standIn = window.scenekeepServices[service];
+            const originalMethod = standIn[method];
+            const { promise, resolve } = Promise.withResolvers();
+
+            standIn[method] = (...args) =>
+                promise.then(() => originalMethod(...args));
+            window.resumeService = resolve;
+        },
+        [serviceName, methodName],
+    );
+
+    return () => page.evaluate(() => window.resumeService());
+}
+
+export function readStoredRecords({ page }) {
+    return page.evaluate(() =>
+        Object.entries(localStorage)
+            .filter(([key]) => key.startsWith('record:'))
+            .map(([, json]) => JSON.parse(json)),
+    );
+}
+
+export async function readStoredFile({ page }, filePath) {
+    const bytes = await page.evaluate(
+        (path) => window.scenekeepServices.fileStorage.readBytes(path),
+        filePath,
+    );
+
+    return Buffer.from(bytes);
+}
+
+export function removeStoredFile({ page }, filePath) {
+    return page.evaluate(
+        (path) => window.scenekeepServices.fileStorage.remove(path),
+        filePath,
+    );
+}

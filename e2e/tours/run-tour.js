@@ -1,0 +1,25 @@
+import { GUIDE_TOURS } from './guide-tours';
+import { RECORD_TOURS } from './record-tours';
+
+// Longer than any transition, image decode or tap lock.
+const SETTLE_MS = 400;
+
+// A tour calls inspectScreen(screenName, expectedText) on each state it reaches.
+const TOURS = { ...GUIDE_TOURS, ...RECORD_TOURS };
+
+export const TOUR_NAMES = Object.keys(TOURS);
+
+/** Calls `onScreen(screenName, colorScheme)` for each state, in each scheme. */
+export async function runTour(app, { tourName, phoneName, onScreen }) {
+    await app.page.emulateMedia({ reducedMotion: 'reduce' });
+    await app.open(phoneName);
+    await TOURS[tourName](app, async (screenName, expectedText = /./) => {
+        await app.getText(expectedText).waitFor();
+
+        for (const colorScheme of ['light', 'dark']) {
+            await app.page.emulateMedia({ colorScheme });
+            await app.page.waitForTimeout(SETTLE_MS);
+            await onScreen(`${tourName}-${screenName}`, colorScheme);
+        }
+    });
+}
