@@ -1,3 +1,4 @@
+import { mergeUint8Arrays } from '@cantoo/pdf-lib';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import { getArchivePhotos } from '../domain/photos';
 import { yieldToEventLoop } from './cancellation';
@@ -14,10 +15,8 @@ function createZipWriter(writeChunk) {
         pendingChunks.push(chunk);
     });
 
-    async function flushChunks() {
-        for (const chunk of pendingChunks.splice(0)) {
-            await writeChunk(chunk);
-        }
+    function flushChunks() {
+        return writeChunk(mergeUint8Arrays(pendingChunks.splice(0)));
     }
 
     function addFile(fileName, bytes) {

@@ -1,15 +1,11 @@
-import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { APP_NAME } from '../domain/brand';
 import { findCoverPhoto, getReportPhotos } from '../domain/photos';
-import { yieldToEventLoop } from './cancellation';
-import { renderCoverPage } from './cover-page';
-import { renderDetailsPage } from './details-page';
+import { runConcurrently, yieldToEventLoop } from './cancellation';
 import { COVER_FRAME, getPhotoFrame, groupPhotosByPage } from './page-layout';
 import { drawPhoto, embedFonts, stampPages } from './pdf-drawing';
 import { selectPhotoFormat } from './photo-formats';
-import { renderPhotoPage } from './photo-page';
-import { renderDocument } from './template-parts';
-import { renderTimelinePage } from './timeline-page';
+import { printPages } from './print-pages';
 
 async function createDocument() {
     const pdf = await PDFDocument.create({ updateMetadata: false });
@@ -21,19 +17,52 @@ async function createDocument() {
     return pdf;
 }
 
-/** Prints HTML sections, appends their pages to `pdf` and resolves with them. */
-async function appendSections(pdf, sections, { renderPdf, signal }) {
-    if (sections.length === 0) {
-        return [];
+/** Resolves with a Map from each photo to its PDFImage, or to null. */
+async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
+    const photoGroups = groupPhotosByPage(photos);
+    const images = new Map();
+
+    for (const [pageIndex, group] of photoGroups.entries()) {
+        // One photo at a time: a decoded one takes 20 MB.
+        for (const photo of group) {
+            const format = selectPhotoFormat(photo.step, photos.length);
+            const jpegBytes = await loadPhoto(photo, format);
+
+            images.set(photo, jpegBytes && (await pdf.embedJpg(jpegBytes)));
+        }
+
+        onProgress({
+            completedCount: pageIndex + 1,
+            totalCount: photoGroups.length,
+        });
+        await yieldToEventLoop(signal);
     }
 
-    const bytes = await renderPdf(renderDocument(sections), signal);
-    const printedPdf = await PDFDocument.load(bytes, {
-        parseSpeed: ParseSpeeds.Fast,
-    });
-    const pages = await pdf.copyPages(printedPdf, printedPdf.getPageIndices());
+    return images;
+}
 
-    return pages.map((page) => pdf.addPage(page));
+function placePhotos({ photos, images, coverPage, photoPages, fonts }) {
+    const coverPhoto = findCoverPhoto(photos);
+
+    if (coverPhoto) {
+        drawPhoto({
+            page: coverPage,
+            frame: COVER_FRAME,
+            image: images.get(coverPhoto),
+            fonts,
+        });
+    }
+
+    for (const [pageIndex, group] of groupPhotosByPage(photos).entries()) {
+        for (const [slotIndex, photo] of group.entries()) {
+            drawPhoto({
+                page: photoPages[pageIndex],
+                frame: getPhotoFrame(photo, slotIndex),
+                image: images.get(photo),
+                fonts,
+            });
+        }
+    }
 }
 
 /**
@@ -49,68 +78,18 @@ export async function buildReport({
     loadPhoto,
     renderPdf,
     onProgress,
-    signal,
+    signal: buildSignal,
 }) {
     const photos = getReportPhotos(record);
-    const coverPhoto = findCoverPhoto(photos);
-    const photoGroups = groupPhotosByPage(photos);
-    const textSections = [
-        renderCoverPage({
-            record,
-            builtAt,
-            photoCount: photos.length,
-            hasPhoto: coverPhoto !== undefined,
-        }),
-        renderDetailsPage(record),
-        renderTimelinePage(record, photos),
-    ];
-    const photoSections = photoGroups.map((group) =>
-        renderPhotoPage(record, group),
-    );
-
     const pdf = await createDocument();
-    const fonts = await embedFonts(pdf);
-    const printOptions = { renderPdf, signal };
-    const [coverPage] = await appendSections(pdf, textSections, printOptions);
-    const photoPages = await appendSections(pdf, photoSections, printOptions);
+    const [pages, images, fonts] = await runConcurrently(buildSignal, [
+        (signal) =>
+            printPages({ pdf, record, photos, builtAt, renderPdf, signal }),
+        (signal) => embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }),
+        () => embedFonts(pdf),
+    ]);
 
-    if (photoPages.length !== photoGroups.length) {
-        throw new Error(
-            `Expected photo pageCount ${photoGroups.length}, got ${photoPages.length}`,
-        );
-    }
-
-    const missingPhotoNumbers = [];
-
-    async function addPhoto(photo, page, slotIndex) {
-        const format = selectPhotoFormat(photo.step, photos.length);
-        const jpegBytes = await loadPhoto(photo, format);
-        const image = jpegBytes && (await pdf.embedJpg(jpegBytes));
-        const frame = getPhotoFrame(photo, slotIndex);
-
-        drawPhoto({ page, frame, image, fonts });
-
-        if (photo === coverPhoto) {
-            drawPhoto({ page: coverPage, frame: COVER_FRAME, image, fonts });
-        }
-
-        if (image === null) {
-            missingPhotoNumbers.push(photo.number);
-        }
-    }
-
-    for (const [pageIndex, page] of photoPages.entries()) {
-        for (const [slotIndex, photo] of photoGroups[pageIndex].entries()) {
-            await addPhoto(photo, page, slotIndex);
-        }
-
-        onProgress({
-            completedCount: pageIndex + 1,
-            totalCount: photoPages.length,
-        });
-        await yieldToEventLoop(signal);
-    }
-
+    placePhotos({ photos, images, fonts, ...pages });
     stampPages({ pdf, record, fonts });
 
     const bytes = await pdf.save({ useObjectStreams: false });
@@ -119,6 +98,8 @@ export async function buildReport({
         bytes,
         byteCount: bytes.length,
         pageCount: pdf.getPageCount(),
-        missingPhotoNumbers,
+        missingPhotoNumbers: photos
+            .filter((photo) => images.get(photo) === null)
+            .map((photo) => photo.number),
     };
 }

@@ -2,6 +2,7 @@ import { rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { formatShortId, joinNonEmpty } from '../domain/labels';
 import { formatDate, getAccidentLocalTime } from '../domain/local-time';
 import { PAGE } from './page-layout';
+import { appendImage, appendText } from './pdf-operators';
 
 const MUTED_COLOR = rgb(0.29, 0.34, 0.39);
 const PRACTICE_COLOR = rgb(0.09, 0.34, 0.71);
@@ -15,12 +16,6 @@ export async function embedFonts(pdf) {
     };
 }
 
-function drawCenteredText(page, text, options) {
-    const textWidth = options.font.widthOfTextAtSize(text, options.size);
-
-    page.drawText(text, { ...options, x: options.x - textWidth / 2 });
-}
-
 /** Draws `image` whole inside a frame, or a placeholder when it is null. */
 export function drawPhoto({ page, frame, image, fonts }) {
     // PDF's y axis points up.
@@ -29,7 +24,8 @@ export function drawPhoto({ page, frame, image, fonts }) {
         page.getHeight() - PAGE.margins.top - frame.top - frame.height / 2;
 
     if (image === null) {
-        drawCenteredText(page, 'Photo file missing or damaged', {
+        appendText(page, 'Photo file missing or damaged', {
+            anchor: 0.5,
             x: centerX,
             y: centerY,
             font: fonts.bold,
@@ -42,7 +38,7 @@ export function drawPhoto({ page, frame, image, fonts }) {
 
     const { width, height } = image.scaleToFit(frame.width, frame.height);
 
-    page.drawImage(image, {
+    appendImage(page, image, {
         x: centerX - width / 2,
         y: centerY - height / 2,
         width,
@@ -67,19 +63,17 @@ export function stampPages({ pdf, record, fonts }) {
 
     pages.forEach((page, pageIndex) => {
         const pageLabel = `Page ${pageIndex + 1} of ${pages.length}`;
-        const labelWidth = footer.font.widthOfTextAtSize(
-            pageLabel,
-            footer.size,
-        );
 
-        page.drawText(title, { ...footer, x: PAGE.margins.left });
-        page.drawText(pageLabel, {
+        appendText(page, title, { ...footer, x: PAGE.margins.left });
+        appendText(page, pageLabel, {
             ...footer,
-            x: page.getWidth() - PAGE.margins.right - labelWidth,
+            x: page.getWidth() - PAGE.margins.right,
+            anchor: 1,
         });
 
         if (record.isPractice) {
-            drawCenteredText(page, 'PRACTICE', {
+            appendText(page, 'PRACTICE', {
+                anchor: 0.5,
                 x: page.getWidth() / 2,
                 y: page.getHeight() - PRACTICE_MARK_BASELINE_FROM_TOP,
                 font: fonts.bold,

@@ -90,13 +90,11 @@ test.each([
 test('a change made during a build reaches the PDF', async () => {
     const { app, record } = await launchWithRecord();
     const renderPdf = jest.spyOn(app.phone.printer, 'renderPdf');
-    const onProgress = jest
-        .fn()
-        .mockImplementationOnce(() =>
-            app.actions.updateListItem('photos', record.photos[0], {
-                caption: 'Late caption',
-            }),
-        );
+    const onProgress = jest.fn().mockImplementationOnce(() =>
+        app.actions.updateListItem('photos', record.photos[0], {
+            caption: 'Late caption',
+        }),
+    );
 
     await app.buildReport(record.id, { onProgress });
 
@@ -172,4 +170,20 @@ test('a build fails when the printer adds a photo page', async () => {
     await expect(app.buildReport(record.id)).rejects.toThrow(
         'Expected photo pageCount 2, got 3',
     );
+});
+
+test('a failed print call stops the resizing', async () => {
+    const { app, record } = await launchWithRecord({
+        steps: repeatStep('damage', 20),
+    });
+    const saveJpeg = jest.spyOn(app.phone.imageResizer, 'saveJpeg');
+
+    jest.spyOn(app.phone.printer, 'renderPdf').mockRejectedValue(
+        new Error('Renderer crashed'),
+    );
+
+    await expect(app.buildReport(record.id)).rejects.toThrow(
+        'Renderer crashed',
+    );
+    expect(saveJpeg).toHaveBeenCalledTimes(2);
 });
