@@ -1,11 +1,17 @@
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICONS } from './icon-definitions';
 import { RADIUS } from './theme';
 import { useColors } from './use-theme';
 
 /** Decorative. `color` overrides `tone` on a fill that no theme changes. */
-export function Icon({ name, size = 18, tone = 'text', color }) {
+export const Icon = memo(function Icon({
+    name,
+    size = 18,
+    tone = 'text',
+    color,
+}) {
     const colors = useColors();
 
     return (
@@ -17,7 +23,7 @@ export function Icon({ name, size = 18, tone = 'text', color }) {
             />
         </View>
     );
-}
+});
 
 export function IconTile({ name, tone = 'muted', isLarge }) {
     const colors = useColors();

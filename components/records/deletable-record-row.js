@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../design-system/icon';
@@ -10,7 +10,10 @@ import { RecordRow } from './record-row';
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** Calls onDelete after a swipe, a long press or a screen reader's action. */
-export function DeletableRecordRow({ record, onDelete }) {
+export const DeletableRecordRow = memo(function DeletableRecordRow({
+    record,
+    onDelete,
+}) {
     const swipeableRef = useRef(null);
     const [isSwiped, setIsSwiped] = useState(false);
 
@@ -59,7 +62,7 @@ export function DeletableRecordRow({ record, onDelete }) {
             />
         </ReanimatedSwipeable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     container: { marginBottom: 8 },

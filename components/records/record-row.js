@@ -22,16 +22,20 @@ export function RecordRow({ record, ...props }) {
     const navigation = useNavigation();
     const localTime = getAccidentLocalTime(record);
     const photoCount = formatCount(record.photos.length, 'photo');
-    const routeName = isCapturing(record) ? 'Guide' : 'RecordDetail';
+
+    function openRecord() {
+        if (isCapturing(record)) {
+            navigation.navigate('Guide', {
+                recordId: record.id,
+                isResumed: true,
+            });
+        } else {
+            navigation.navigate('RecordDetail', { recordId: record.id });
+        }
+    }
 
     return (
-        <TouchTarget
-            style={styles.row}
-            onPress={() =>
-                navigation.navigate(routeName, { recordId: record.id })
-            }
-            {...props}
-        >
+        <TouchTarget style={styles.row} onPress={openRecord} {...props}>
             <Thumbnail photo={findCoverPhoto(record.photos)} size={52} />
             <View style={styles.content}>
                 <View style={styles.line}>

@@ -20,14 +20,14 @@ import { parseValue, serializeValue } from './serialization';
 
 const RECORD_KEY_PREFIX = 'record:';
 
-// Names the only record that can be resumed, so a launch need not read the rest.
-const LATEST_RECORD_KEY = 'latest-record';
+// Names the record to resume, or null, so that a launch need read no other.
+const OPEN_GUIDE_KEY = 'open-guide';
 
-const latestRecordSchema = z.object({ id: z.uuid() });
+const openGuideSchema = z.object({ recordId: z.uuid().nullable() });
 
 export function createRecordRepository(services) {
     const { fileStorage, keyValueStorage } = services;
-    let latestRecordId = null;
+    let openRecordId = null;
 
     async function readKey(key, schema) {
         const json = await keyValueStorage.getItem(key);
@@ -35,10 +35,21 @@ export function createRecordRepository(services) {
         return json === null ? null : parseValue(json, schema);
     }
 
-    async function readLatestRecordId() {
-        const value = await readKey(LATEST_RECORD_KEY, latestRecordSchema);
+    /** Resolves with null when the key is missing. */
+    async function readOpenGuide() {
+        const openGuide = await readKey(OPEN_GUIDE_KEY, openGuideSchema);
 
-        return value?.id ?? null;
+        openRecordId = openGuide?.recordId;
+
+        return openGuide;
+    }
+
+    async function writeOpenGuide(recordId) {
+        await keyValueStorage.setItem(
+            OPEN_GUIDE_KEY,
+            serializeValue({ recordId }),
+        );
+        openRecordId = recordId;
     }
 
     async function listDeletedRecordIds() {
@@ -66,12 +77,10 @@ export function createRecordRepository(services) {
     }
 
     async function writeRecord(record) {
-        if (isCapturing(record) && record.id !== latestRecordId) {
-            await keyValueStorage.setItem(
-                LATEST_RECORD_KEY,
-                serializeValue({ id: record.id }),
-            );
-            latestRecordId = record.id;
+        if (isCapturing(record) && record.id !== openRecordId) {
+            await writeOpenGuide(record.id);
+        } else if (!isCapturing(record) && record.id === openRecordId) {
+            await writeOpenGuide(null);
         }
 
         await keyValueStorage.setItem(
@@ -135,12 +144,18 @@ export function createRecordRepository(services) {
 
     async function purgeDeletedRecords() {
         for (const recordId of await listDeletedRecordIds()) {
+            const key = RECORD_KEY_PREFIX + recordId;
             const tombstonePath = getRecordTombstonePath(recordId);
 
-            // The files go first, since removing a key can need free space.
+            try {
+                await keyValueStorage.removeItem(key);
+            } catch {
+                // Removing a key can need the space that the files take.
+                await emptyDirectory(fileStorage, tombstonePath);
+                await keyValueStorage.removeItem(key);
+            }
+
             // The tombstone goes last, since it hides the key until then.
-            await emptyDirectory(fileStorage, tombstonePath);
-            await keyValueStorage.removeItem(RECORD_KEY_PREFIX + recordId);
             await fileStorage.remove(tombstonePath);
         }
     }
@@ -151,7 +166,7 @@ export function createRecordRepository(services) {
         markDeleted,
         purgeDeletedRecords,
         readCopy,
-        readLatestRecordId,
+        readOpenGuide,
         readRecord,
         writeCopy,
         writeRecord,

@@ -70,16 +70,19 @@ export function createLaunchActions({ services, storage, store, writer }) {
     }
 
     async function listResumableRecordIds() {
-        const recordId = await recordRepository.readLatestRecordId();
+        const openGuide = await recordRepository.readOpenGuide();
 
-        // The id is missing on a new install and after an AsyncStorage reset.
-        if (recordId === null) {
+        // The key is missing on a new install and after an AsyncStorage reset.
+        if (openGuide === null) {
             return listUnloadedRecordIds();
         }
 
-        const isDeleted = await recordRepository.isMarkedDeleted(recordId);
+        const { recordId } = openGuide;
+        const isResumable =
+            recordId !== null &&
+            !(await recordRepository.isMarkedDeleted(recordId));
 
-        return isDeleted ? [] : [recordId];
+        return isResumable ? [recordId] : [];
     }
 
     async function loadLaunchState() {

@@ -161,3 +161,18 @@ describe.each([
         expect(listMediaPaths(app)).toEqual([]);
     });
 });
+
+test('deleting a record frees its files first when removing its key needs space', async () => {
+    const app = await launchStore();
+    const { id } = await app.addRecord({ steps: ['damage'] });
+    const { keyValueStorage } = app.phone;
+    const { removeItem } = keyValueStorage;
+
+    keyValueStorage.removeItem = (key) =>
+        listMediaPaths(app).length > 0
+            ? Promise.reject(new Error('SQLITE_FULL'))
+            : removeItem(key);
+    await app.actions.deleteRecord(id);
+
+    expect(await keyValueStorage.getItem(`record:${id}`)).toBeNull();
+});
