@@ -5,7 +5,6 @@ import { openFileStorage } from '../stand-ins/file-storage';
 import { services } from '../stand-ins/services';
 import { ControlPanel } from './control-panel';
 import { PhoneFrame } from './phone-frame';
-import './preview.css';
 
 // For the browser console, the browser tests and the benchmark.
 window.scenekeepServices = services;

@@ -1,6 +1,14 @@
 :root {
     color-scheme: light dark;
 }
+body {
+    margin: 0;
+}
+#root {
+    position: fixed;
+    inset: 0;
+    display: flex;
+}
 .preview {
     display: flex;
     flex: 1;
