@@ -6,7 +6,7 @@ const VARIANTS = [
     { directory: '390x844', phoneName: 'medium' },
     { directory: '360x640', phoneName: 'small' },
     { directory: '430x932', phoneName: 'large' },
-    { directory: 'large-text', phoneName: 'medium', hasLargeText: true },
+    { directory: 'large-text', phoneName: 'small', hasLargeText: true },
 ];
 
 for (const { directory, phoneName, hasLargeText } of VARIANTS) {

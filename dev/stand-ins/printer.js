@@ -1,5 +1,12 @@
 import { showSystemRequest, useFaults } from '../controls';
-import { getBlob } from './file-storage';
+import { fileStorage } from './file-storage';
+import { renderPages } from './pdf-pages';
+
+const PRINT_STYLESHEET = `
+@page { size: A4; margin: 0; }
+body { margin: 0; }
+canvas { display: block; height: 296mm; }
+`;
 
 async function renderPdf({ html }) {
     if (useFaults.getState().isReportFailing) {
@@ -18,15 +25,17 @@ async function renderPdf({ html }) {
     return new Uint8Array(await response.arrayBuffer());
 }
 
+// Headless Chromium crashes when a frame that shows a PDF itself is printed.
 async function printFile(path) {
-    const frame = Object.assign(document.createElement('iframe'), {
-        src: URL.createObjectURL(getBlob(path, 'application/pdf')),
-        hidden: true,
-        onload: () => frame.contentWindow.print(),
-    });
+    const frame = document.body.appendChild(document.createElement('iframe'));
+    const { body } = frame.contentDocument;
 
-    document.body.append(frame);
+    frame.hidden = true;
+    body.innerHTML = `<style>${PRINT_STYLESHEET}</style>`;
     showSystemRequest('Print dialog', path.split('/').at(-1));
+    await renderPages(fileStorage.getUri(path), body);
+    frame.contentWindow.print();
+    frame.remove();
 }
 
 export const printer = { printFile, renderPdf };

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { SIMULATED_ERROR_MESSAGE } from './stand-in-access';
 
 const CAPTURE_STEP_COUNT = 7;
 
@@ -125,7 +126,10 @@ export const test = baseTest.extend({
         );
         page.on('pageerror', (error) => errors.push(error.message));
         page.on('console', (message) => {
-            if (message.type() === 'error') {
+            if (
+                message.type() === 'error' &&
+                !message.text().includes(SIMULATED_ERROR_MESSAGE)
+            ) {
                 errors.push(message.text());
             }
         });

@@ -39,3 +39,15 @@ export function removeStoredFile({ page }, filePath) {
         filePath,
     );
 }
+
+export const SIMULATED_ERROR_MESSAGE = 'Simulated render error';
+
+export async function failNextCameraRender({ page }) {
+    // Expo's development overlay would cover the recovery screen.
+    await page.addStyleTag({ content: 'body > :not(#root) { display: none }' });
+    await page.evaluate((message) => {
+        window.scenekeepServices.KeepAwake = () => {
+            throw new Error(message);
+        };
+    }, SIMULATED_ERROR_MESSAGE);
+}

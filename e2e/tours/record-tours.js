@@ -1,14 +1,4 @@
-import {
-    pauseService,
-    readStoredRecords,
-    removeStoredFile,
-} from '../support/stand-in-access';
-
-function scrollToSection(app, name) {
-    return app.phone
-        .getByRole('heading', { name, exact: true })
-        .evaluate((heading) => heading.parentElement.scrollIntoView());
-}
+import { pauseService } from '../support/stand-in-access';
 
 async function visitRecords(app, inspectScreen) {
     await app.pressButtons('All records');
@@ -23,9 +13,9 @@ async function visitRecords(app, inspectScreen) {
     await inspectScreen('delete');
     await app.pressButtons('Cancel', /Complete/);
     await inspectScreen('detail');
-    await scrollToSection(app, 'Other driver');
+    await app.scrollToSection('Other driver');
     await inspectScreen('detail-middle');
-    await scrollToSection(app, 'Add more');
+    await app.scrollToSection('Add more');
     await inspectScreen('detail-end');
     await app.pressButtons('Add more photos');
     await inspectScreen('extra-photos');
@@ -111,60 +101,10 @@ async function visitSettings(app, inspectScreen) {
     await app.pressButtons('Cancel', /Emergency number/);
     await inspectScreen('emergency-number');
     await app.pressButtons('Back', /My vehicle and policy/);
-    await scrollToSection(app, 'Vehicle');
+    await app.scrollToSection('Vehicle');
     await inspectScreen('profile');
     await app.pressButtons('Show my details');
     await inspectScreen('my-details');
-}
-
-async function visitLongestText(app, inspectScreen) {
-    await app.pressControl('Load longest text');
-    await app.pressButtons(/Complete/);
-    await inspectScreen('detail');
-
-    for (const section of ['Photos', 'Other vehicle', 'Witnesses']) {
-        await scrollToSection(app, section);
-        await inspectScreen(section.toLowerCase().replace(' ', '-'));
-    }
-
-    await app.pressButtons('Back', 'My vehicle and policy', 'Show my details');
-    await inspectScreen('my-details');
-}
-
-async function visitLargestRecord(app, inspectScreen) {
-    await app.pressControl('Load 200 photos');
-    await app.pressButtons(/200 photos/);
-    await scrollToSection(app, 'Photos');
-    await inspectScreen('detail');
-    await app.pressButtons('Show all 200 photos');
-    await inspectScreen('timeline');
-    await app.pressButtons('Back', 'Add more photos');
-    await inspectScreen('limit');
-}
-
-async function visitDamagedData(app, inspectScreen) {
-    await app.openCamera();
-    await app.takePhoto();
-    await app.finishGuideEarly();
-    await app.pressButtons('Add details now', 'Add more photos');
-    await app.takePhoto();
-
-    const [{ photos }] = await readStoredRecords(app);
-
-    await removeStoredFile(app, photos[0].filePath);
-    await app.page.evaluate(() => localStorage.setItem('record:damaged', '{'));
-    await app.page.reload();
-    await inspectScreen('home', '1 record could not be opened');
-    await app.pressButtons(/2 photos/, 'View photo: Wide view');
-    await inspectScreen('viewer', 'missing or damaged');
-    await app.pressButtons('Close', 'Preview report');
-    await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
-    await inspectScreen('report');
-    await app.pressButtons('Share full-size photos');
-    await app.phone
-        .getByRole('switch', { name: 'Include extra photos' })
-        .click();
-    await inspectScreen('archive');
 }
 
 export const RECORD_TOURS = {
@@ -172,7 +112,4 @@ export const RECORD_TOURS = {
     editors: visitEditors,
     report: visitReport,
     settings: visitSettings,
-    'longest-text': visitLongestText,
-    'largest-record': visitLargestRecord,
-    'damaged-data': visitDamagedData,
 };

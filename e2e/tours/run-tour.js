@@ -1,3 +1,4 @@
+import { EDGE_CASE_TOURS } from './edge-case-tours';
 import { GUIDE_TOURS } from './guide-tours';
 import { RECORD_TOURS } from './record-tours';
 
@@ -5,7 +6,7 @@ import { RECORD_TOURS } from './record-tours';
 const SETTLE_MS = 400;
 
 // A tour calls inspectScreen(screenName, expectedText) on each state it reaches.
-const TOURS = { ...GUIDE_TOURS, ...RECORD_TOURS };
+const TOURS = { ...GUIDE_TOURS, ...RECORD_TOURS, ...EDGE_CASE_TOURS };
 
 export const TOUR_NAMES = Object.keys(TOURS);
 

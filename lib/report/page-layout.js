@@ -17,7 +17,7 @@ export const SLOT_HEIGHT = 372;
 // A frame's `top` is its distance below the page's top margin.
 export const COVER_FRAME = { top: 132, width: CONTENT_WIDTH, height: 290 };
 export const LANDSCAPE_FRAME = { width: CONTENT_WIDTH, height: 280 };
-export const PORTRAIT_FRAME = { width: 270, height: 360 };
+export const PORTRAIT_FRAME = { width: 261, height: 348 };
 
 export function isPortrait(photo) {
     return photo.height > photo.width;

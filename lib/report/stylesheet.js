@@ -54,15 +54,14 @@ h2 { padding-bottom: 7pt; font-size: 14pt; }
 .landscape .frame { padding-top: ${toPercent(LANDSCAPE_FRAME.height)}; }
 .landscape .caption { padding-top: ${toPercent(LANDSCAPE_FRAME.height + 6)}; font-size: 9pt; line-height: 11pt; }
 .landscape .caption-title { display: flex; justify-content: space-between; padding-bottom: 2pt; white-space: nowrap; }
-.landscape .checksum { padding-top: 1pt; font-size: 6.5pt; line-height: 9pt; }
 .portrait .frame { width: ${toPercent(PORTRAIT_FRAME.width)}; padding-top: ${toPercent(PORTRAIT_FRAME.height)}; }
 .portrait .caption { padding-left: ${toPercent(PORTRAIT_FRAME.width + 14)}; font-size: 10.5pt; }
 .portrait .caption-title { padding-bottom: 10pt; }
 .portrait .caption-title strong { display: block; padding-bottom: 4pt; font-size: 12pt; }
-.portrait .checksum { padding-top: 10pt; font-size: 6.5pt; }
-.portrait .segment { display: block; }
-.portrait .digest { font-size: 5.4pt; }
-.landscape .segment + .segment { padding-left: 4pt; }
+.portrait .caption-title .segment { display: block; }
+.portrait .checksum { position: absolute; top: 0; left: 0; padding-top: ${toPercent(PORTRAIT_FRAME.height + 4)}; }
+.segment:first-child { padding-right: 4pt; }
+.checksum { padding-top: 1pt; font-size: 6.5pt; line-height: 9pt; }
 
 .cover-header { padding-top: ${toPercent(COVER_FRAME.top)}; }
 .cover-frame { padding-top: ${toPercent(COVER_FRAME.height)}; }
@@ -73,6 +72,6 @@ h2 { padding-bottom: 7pt; font-size: 14pt; }
 .fact-label { color: #4B5664; font-size: 8.5pt; font-weight: 700; }
 .fact-value { font-size: 14pt; font-weight: 700; line-height: 1.3; }
 .fact-value.long { font-size: 9.5pt; }
-.fact-value .muted { font-weight: 400; }
-.statement { padding: 10pt 12pt; border: 1.2pt solid #12161C; font-size: 11pt; font-weight: 700; }
+.fact-value .muted, strong .muted { font-weight: 400; }
+.statement { margin-right: 1pt; padding: 10pt 12pt; border: 1.2pt solid #12161C; font-size: 11pt; font-weight: 700; }
 `;

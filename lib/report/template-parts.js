@@ -26,6 +26,11 @@ export function renderValue(text) {
         return html`<p class="muted">${NOT_RECORDED}</p>`;
     }
 
+    // Groups of Arabic digits in a phone number would otherwise swap order.
+    if (/^[\p{Nd}+() -]+$/u.test(text)) {
+        return html`<p><bdo dir="ltr">${text}</bdo></p>`;
+    }
+
     // A long run of empty lines would print as a blank page.
     const lines = text.replace(/\n\s*\n/g, '\n\n');
 
