@@ -52,7 +52,6 @@ export function Navigator({ initialRoutes }) {
             ref={navigationRef}
             theme={theme}
             initialState={{ routes: initialRoutes }}
-            documentTitle={{ enabled: false }}
         >
             <Stack.Navigator
                 screenLayout={renderScreenLayout}

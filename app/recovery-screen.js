@@ -1,29 +1,39 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/design-system/button';
 import { StateMessage } from '../components/design-system/state-message';
 import { useDialer } from '../components/guide/use-dialer';
 
 export function RecoveryScreen({ onRestart }) {
+    const insets = useSafeAreaInsets();
     const { emergencyNumber, openDialer } = useDialer();
 
     return (
-        <StateMessage
-            icon="warning"
-            tone="danger"
-            title="Something went wrong"
-            message="This screen could not be shown. Your saved photos and details are safe."
+        <View
+            style={{
+                flex: 1,
+                paddingTop: insets.top,
+                paddingBottom: insets.bottom,
+            }}
         >
-            <View style={styles.buttons}>
-                <Button label="Back to Home" onPress={onRestart} />
-                <Button
-                    label={`Emergency? Call ${emergencyNumber}`}
-                    icon="phone"
-                    variant="secondary"
-                    tone="danger"
-                    onPress={openDialer}
-                />
-            </View>
-        </StateMessage>
+            <StateMessage
+                icon="warning"
+                tone="danger"
+                title="Something went wrong"
+                message="This screen could not be shown. Your saved photos and details are safe."
+            >
+                <View style={styles.buttons}>
+                    <Button label="Back to Home" onPress={onRestart} />
+                    <Button
+                        label={`Emergency? Call ${emergencyNumber}`}
+                        icon="phone"
+                        variant="secondary"
+                        tone="danger"
+                        onPress={openDialer}
+                    />
+                </View>
+            </StateMessage>
+        </View>
     );
 }
 

@@ -16,15 +16,17 @@ export function ListRow({
     return (
         <TouchTarget style={[styles.row, style]} {...props}>
             <IconTile name={icon} tone={tone} />
-            <View style={styles.text}>
-                <Text variant="bodyStrong">{title}</Text>
-                {Boolean(subtitle) && (
-                    <Text variant="small" tone="muted">
-                        {subtitle}
-                    </Text>
-                )}
+            <View style={styles.content}>
+                <View style={styles.text}>
+                    <Text variant="bodyStrong">{title}</Text>
+                    {Boolean(subtitle) && (
+                        <Text variant="small" tone="muted">
+                            {subtitle}
+                        </Text>
+                    )}
+                </View>
+                {Boolean(value) && <Text variant="monoLarge">{value}</Text>}
             </View>
-            {Boolean(value) && <Text variant="monoLarge">{value}</Text>}
             {hasChevron && <Icon name="forward" tone="muted" size={13} />}
         </TouchTarget>
     );
@@ -37,5 +39,13 @@ const styles = StyleSheet.create({
         gap: 12,
         paddingVertical: 12,
     },
-    text: { flex: 1, gap: 1 },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 8,
+    },
+    text: { gap: 1, maxWidth: '100%' },
 });

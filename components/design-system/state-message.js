@@ -1,14 +1,20 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconTile } from './icon';
+import { useBottomPadding } from './screen';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
 /** Fills its parent with an empty, waiting or failed state. */
 export function StateMessage({ icon, tone, title, message, children }) {
+    const paddingBottom = useBottomPadding();
+
     useAnnouncement(title);
 
     return (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
             <IconTile name={icon} tone={tone} isLarge />
             <Text role="heading" aria-level={2} variant="title" isCentered>
                 {title}
@@ -28,7 +34,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 12,
         paddingHorizontal: 28,
-        paddingVertical: 12,
+        paddingTop: 12,
     },
     action: { minWidth: 240, maxWidth: '100%', paddingTop: 4 },
 });

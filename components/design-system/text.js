@@ -7,8 +7,14 @@ export const MAX_FONT_SCALE = 2;
 // A header does not scroll, so its text grows less than the content's.
 export const HEADER_FONT_SCALE = 1.3;
 
-// Beyond these scales, one word or number is wider than a small phone.
-const MAX_FONT_SCALES = { display: 1.5, monoDisplay: 1.4 };
+// Type that is large already grows less, so that a word still fits a line.
+const MAX_FONT_SCALES = {
+    buttonLarge: 1.6,
+    display: 1.5,
+    monoDisplay: 1.4,
+    prompt: 1.6,
+    title: 1.6,
+};
 
 /** `variant` names a TYPOGRAPHY style, and `tone` a theme color. */
 export function Text({

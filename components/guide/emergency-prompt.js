@@ -3,7 +3,12 @@ import { Notice } from '../design-system/notice';
 import { Text } from '../design-system/text';
 import { SafetyPrompt } from './safety-prompt';
 
-export function EmergencyPrompt({ dialer, isLocked, onCall, onContinue }) {
+export function EmergencyPrompt({
+    dialer,
+    onCall,
+    onContinue,
+    ...promptProps
+}) {
     const { emergencyNumber } = dialer;
 
     return (
@@ -12,7 +17,7 @@ export function EmergencyPrompt({ dialer, isLocked, onCall, onContinue }) {
             tone="danger"
             title="Get help first"
             message="Photos can wait. The button opens your dialer with"
-            isLocked={isLocked}
+            {...promptProps}
             buttons={[
                 {
                     label: 'Call emergency services',

@@ -24,6 +24,11 @@ export function GuideHeading({ icon, tone, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-    heading: { gap: 12, paddingHorizontal: 4, paddingBottom: 16 },
+    heading: {
+        gap: 12,
+        paddingTop: 8,
+        paddingHorizontal: 4,
+        paddingBottom: 16,
+    },
     spacious: { paddingTop: 24 },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextStep, SAFETY_STEP } from '../../lib/domain/capture-steps';
 import { useActions } from '../../lib/store/store-context';
 import { IconButton } from '../design-system/icon-button';
-import { Screen, ScreenScrollView } from '../design-system/screen';
+import { Screen } from '../design-system/screen';
 import { GUTTER } from '../design-system/theme';
 import { useAndroidBack } from '../design-system/use-android-back';
 import { PracticeBadge } from '../navigation/practice-marks';
@@ -100,26 +100,25 @@ export function SafetyCheck({ banner }) {
         ),
     };
 
+    const promptProps = { banner, isLocked };
     const prompts = {
-        injury: (
-            <InjuryPrompt isLocked={isLocked} onAnswer={handleInjuryAnswer} />
-        ),
+        injury: <InjuryPrompt {...promptProps} onAnswer={handleInjuryAnswer} />,
         emergency: (
             <EmergencyPrompt
                 dialer={dialer}
-                isLocked={isLocked}
+                {...promptProps}
                 onCall={handleCall}
                 onContinue={handleContinue}
             />
         ),
         safePlace: (
             <SafePlacePrompt
-                isLocked={isLocked}
+                {...promptProps}
                 onAnswer={handleSafePlaceAnswer}
             />
         ),
         reminder: (
-            <ReminderPrompt isLocked={isLocked} onContinue={handleContinue} />
+            <ReminderPrompt {...promptProps} onContinue={handleContinue} />
         ),
     };
 
@@ -133,10 +132,7 @@ export function SafetyCheck({ banner }) {
                 />
                 {record.isPractice && <PracticeBadge />}
             </View>
-            <ScreenScrollView key={promptName} style={styles.content}>
-                {banner}
-                {prompts[promptName]}
-            </ScreenScrollView>
+            {prompts[promptName]}
         </Screen>
     );
 }
@@ -149,5 +145,4 @@ const styles = StyleSheet.create({
         paddingLeft: 4,
         paddingRight: GUTTER,
     },
-    content: { gap: 12, paddingTop: 4 },
 });

@@ -1,16 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../design-system/button';
-import { useIsShortScreen } from '../design-system/screen';
+import {
+    ScreenScrollView,
+    useBottomPadding,
+    useIsShortScreen,
+} from '../design-system/screen';
+import { GUTTER } from '../design-system/theme';
 import { GuideHeading } from './guide-heading';
 
-/** `buttons` holds Button props. They sit at the bottom, in reach of a thumb. */
-export function SafetyPrompt({ buttons, isLocked, ...headingProps }) {
+/** `buttons` holds Button props. They never scroll out of a thumb's reach. */
+export function SafetyPrompt({ banner, buttons, isLocked, ...headingProps }) {
     const isShortScreen = useIsShortScreen();
+    const paddingBottom = useBottomPadding();
 
     return (
-        <View style={styles.prompt}>
-            <GuideHeading {...headingProps} />
-            <View style={styles.buttons}>
+        <>
+            <ScreenScrollView style={styles.content}>
+                {banner}
+                <GuideHeading {...headingProps} />
+            </ScreenScrollView>
+            <View style={[styles.buttons, { paddingBottom }]}>
                 {buttons.map((button) => (
                     <Button
                         key={button.label}
@@ -22,12 +31,12 @@ export function SafetyPrompt({ buttons, isLocked, ...headingProps }) {
                     />
                 ))}
             </View>
-        </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    prompt: { flexGrow: 1, justifyContent: 'space-between' },
-    buttons: { gap: 12 },
+    content: { paddingTop: 4, paddingBottom: 0 },
+    buttons: { gap: 12, paddingTop: 8, paddingHorizontal: GUTTER },
     tallButton: { minHeight: 72 },
 });

@@ -1,14 +1,14 @@
 import { INJURY_LABELS } from '../../lib/domain/labels';
 import { SafetyPrompt } from './safety-prompt';
 
-export function InjuryPrompt({ isLocked, onAnswer }) {
+export function InjuryPrompt({ onAnswer, ...promptProps }) {
     return (
         <SafetyPrompt
             icon="health"
             tone="danger"
             title="Is anyone hurt?"
             message="Check yourself, your passengers and everyone else. Take your time."
-            isLocked={isLocked}
+            {...promptProps}
             buttons={[...INJURY_LABELS].map(([answer, label]) => ({
                 label,
                 onPress: () => onAnswer(answer),
@@ -17,14 +17,14 @@ export function InjuryPrompt({ isLocked, onAnswer }) {
     );
 }
 
-export function SafePlacePrompt({ isLocked, onAnswer }) {
+export function SafePlacePrompt({ onAnswer, ...promptProps }) {
     return (
         <SafetyPrompt
             icon="safety"
             tone="accent"
             title="Are you in a safe place?"
             message="Somewhere away from moving traffic."
-            isLocked={isLocked}
+            {...promptProps}
             buttons={[
                 {
                     label: "Yes, I'm safe",
@@ -40,14 +40,14 @@ export function SafePlacePrompt({ isLocked, onAnswer }) {
     );
 }
 
-export function ReminderPrompt({ isLocked, onContinue }) {
+export function ReminderPrompt({ onContinue, ...promptProps }) {
     return (
         <SafetyPrompt
             icon="walk"
             tone="accent"
             title="Move to safety first"
             message="Get away from moving traffic. Photos can wait, and there is no time limit."
-            isLocked={isLocked}
+            {...promptProps}
             buttons={[
                 { label: 'Continue', variant: 'primary', onPress: onContinue },
             ]}

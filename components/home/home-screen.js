@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     },
     title: { flex: 1, paddingLeft: 10 },
     actions: { gap: 12, paddingVertical: 6 },
-    footer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 24 },
+    footer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 16 },
 });

@@ -38,6 +38,6 @@ export function RecentRecords() {
 }
 
 const styles = StyleSheet.create({
-    empty: { paddingVertical: 28 },
+    empty: { paddingVertical: 22 },
     rows: { gap: 8 },
 });

@@ -34,7 +34,7 @@ export function ZoomablePhoto({ photo, fillsWidth }) {
                     accessible
                     accessibilityLabel={`Photo: ${CAPTURE_STEPS[photo.step].label}`}
                     allowDownscaling={false}
-                    draggable={false}
+
                     style={imageSize}
                     onError={() => setHasFailed(true)}
                 />

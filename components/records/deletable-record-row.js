@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 4,
         minWidth: 88,
+        paddingHorizontal: 10,
         marginRight: GUTTER,
         borderRadius: RADIUS.row,
         backgroundColor: RED,

@@ -26,6 +26,9 @@ main {
 main * {
     scrollbar-width: none;
 }
+main img {
+    -webkit-user-drag: none;
+}
 .viewfinder {
     width: 100%;
     height: 100%;

@@ -36,6 +36,12 @@ export class AppPage {
         }
     }
 
+    scrollToSection(name) {
+        return this.phone
+            .getByRole('heading', { name, exact: true })
+            .evaluate((heading) => heading.parentElement.scrollIntoView());
+    }
+
     async swipeLeft(buttonName) {
         const { x, y } = await this.getButton(buttonName).boundingBox();
 

@@ -101,7 +101,7 @@ async function visitSettings(app, inspectScreen) {
     await app.pressButtons('Cancel', /Emergency number/);
     await inspectScreen('emergency-number');
     await app.pressButtons('Back', /My vehicle and policy/);
-    await app.scrollToSection('Vehicle');
+    await app.pressButtons(/^Policy expiry/);
     await inspectScreen('profile');
     await app.pressButtons('Show my details');
     await inspectScreen('my-details');
