@@ -3,7 +3,6 @@ import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
-import { faBuildingShield } from '@fortawesome/free-solid-svg-icons/faBuildingShield';
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
@@ -40,7 +39,6 @@ import { faTrafficLight } from '@fortawesome/free-solid-svg-icons/faTrafficLight
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
-import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 
@@ -72,11 +70,9 @@ export const ICONS = {
     lock: faLock,
     notes: faAlignLeft,
     panorama: faPanorama,
-    people: faUserGroup,
     person: faUser,
     phone: faPhone,
     plate: faHashtag,
-    police: faBuildingShield,
     practice: faGraduationCap,
     print: faPrint,
     report: faFileLines,

@@ -24,15 +24,6 @@ export function readStoredRecords({ page }) {
     );
 }
 
-export async function readStoredFile({ page }, filePath) {
-    const bytes = await page.evaluate(
-        (path) => window.scenekeepServices.fileStorage.readBytes(path),
-        filePath,
-    );
-
-    return Buffer.from(bytes);
-}
-
 export function removeStoredFile({ page }, filePath) {
     return page.evaluate(
         (path) => window.scenekeepServices.fileStorage.remove(path),

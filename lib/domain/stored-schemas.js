@@ -32,7 +32,7 @@ export const settingsSchema = z.object({
     profileBannerDismissed: z.boolean(),
 });
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
     id: z.uuid(),
     recordId: z.uuid(),
     step: z.enum(Object.keys(CAPTURE_STEPS)),
