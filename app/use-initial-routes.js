@@ -58,7 +58,9 @@ export function useInitialRoutes() {
     useEffect(() => {
         if (initialRoutes !== null) {
             splashScreen.hide();
-            store.getState().actions.loadRemainingState();
+
+            // In a later task, so that the first screen is drawn before it.
+            setTimeout(store.getState().actions.loadRemainingState);
         }
     }, [initialRoutes, splashScreen, store]);
 

@@ -1,5 +1,8 @@
 import { isCapturing, sortNewestFirst } from '../domain/record';
 
+// A tap on the start button is handled between two batches.
+const RECORDS_PER_BATCH = 10;
+
 /**
  * A launch has two phases. loadLaunchState precedes the first screen, and its
  * cost does not depend on the record count. loadRemainingState follows it.
@@ -51,7 +54,11 @@ export function createLaunchActions({ services, storage, store, writer }) {
         let unreadableRecordCount = 0;
 
         // One task for each record, so that a photo never waits for them all.
-        for (const recordId of recordIds) {
+        for (const [index, recordId] of recordIds.entries()) {
+            if (index > 0 && index % RECORDS_PER_BATCH === 0) {
+                await new Promise((resolve) => setTimeout(resolve));
+            }
+
             try {
                 const record = await writer.enqueueTask(() =>
                     recordRecovery.loadRecord(recordId),
