@@ -1,9 +1,21 @@
 import { getReachedLimit } from '../domain/photos';
 import { NO_PDF } from '../domain/record';
+import { isFormatFinal, selectPhotoFormat } from '../report/photo-formats';
 
 export function createPhotoActions({ services, storage, writer }) {
     const { fileStorage } = services;
     const { exportRepository, photoRepository } = storage;
+
+    /** Between shots, so that a large report has fewer photos to resize. */
+    function prepareReducedCopy(photo, photoCount) {
+        const format = selectPhotoFormat(photo.step, photoCount);
+
+        writer
+            .enqueueTask(() => photoRepository.loadReducedCopy(photo, format))
+            .catch(() => {
+                // The report build creates any copy that is missing.
+            });
+    }
 
     async function commitPhoto(recordId, image, fields) {
         const record = writer.getRecord(recordId);
@@ -17,6 +29,12 @@ export function createPhotoActions({ services, storage, writer }) {
             await photoRepository.markDeleted(photo);
             await photoRepository.purgeDeletedPhoto(photo);
             throw error;
+        }
+
+        const photoCount = record.photos.length + 1;
+
+        if (isFormatFinal(photoCount)) {
+            prepareReducedCopy(photo, photoCount);
         }
 
         return photo;

@@ -187,3 +187,14 @@ test('a failed print call stops the resizing', async () => {
     );
     expect(saveJpeg).toHaveBeenCalledTimes(2);
 });
+
+test('photos after the 95th are reduced before the first build', async () => {
+    const { app, record } = await launchWithRecord({
+        steps: repeatStep('extra', 100),
+    });
+    const saveJpeg = jest.spyOn(app.phone.imageResizer, 'saveJpeg');
+
+    await app.buildReport(record.id);
+
+    expect(saveJpeg).toHaveBeenCalledTimes(95);
+});
