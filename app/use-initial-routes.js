@@ -59,8 +59,10 @@ export function useInitialRoutes() {
         if (initialRoutes !== null) {
             splashScreen.hide();
 
-            // In a later task, so that the first screen is drawn before it.
-            setTimeout(store.getState().actions.loadRemainingState);
+            // After the next frame, so that the first screen is drawn before it.
+            requestAnimationFrame(() =>
+                setTimeout(store.getState().actions.loadRemainingState),
+            );
         }
     }, [initialRoutes, splashScreen, store]);
 
