@@ -26,8 +26,10 @@ export function Preview() {
     const [isStorageOpen, setIsStorageOpen] = useState(false);
 
     useEffect(() => {
-        openFileStorage().then(() => {
-            // A phone has no such step, so launch timings start after it.
+        openFileStorage().then(async () => {
+            // A phone has no such step. The benchmark lets the browser finish
+            // it, and starts its launch timer afterwards.
+            await window.waitUntilIdle?.();
             performance.mark('launch-start');
             setIsStorageOpen(true);
         });
