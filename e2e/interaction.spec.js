@@ -70,9 +70,9 @@ test('the print endpoint refuses a request from another origin', async ({
     request,
 }) => {
     const response = await request.post('/print-to-file', {
-        headers: { Origin: 'null' },
+        headers: { Origin: 'http://localhost' },
         data: 'text',
     });
 
-    expect(response.ok()).toBe(false);
+    expect(response.status()).toBe(403);
 });
