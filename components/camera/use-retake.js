@@ -1,10 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRecord } from '../navigation/record-scope';
+import { useGoBack } from '../navigation/use-go-back';
 import { useRetainedValue } from '../navigation/use-retained-value';
 
 /** Returns null unless the route's retakePhotoId param asks for a retake. */
 export function useRetake() {
     const navigation = useNavigation();
+    const goBack = useGoBack();
     const route = useRoute();
     const { retakePhotoId } = route.params;
     const photo = useRetainedValue(
@@ -13,7 +15,7 @@ export function useRetake() {
 
     function endRetake() {
         if (route.name === 'Retake') {
-            navigation.goBack();
+            goBack();
         } else {
             navigation.setParams({ retakePhotoId: undefined });
         }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { hasAnswersOrPhotos } from '../../lib/domain/record';
 import { useActions } from '../../lib/store/store-context';
 import { LinkButton } from '../design-system/button';
@@ -6,16 +5,17 @@ import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { Notice } from '../design-system/notice';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { useRecord } from '../navigation/record-scope';
+import { useGoBack } from '../navigation/use-go-back';
 
 export function ExitSheet({ onFinish, onCancel }) {
-    const navigation = useNavigation();
+    const goBack = useGoBack();
     const record = useRecord();
     const { deleteRecord } = useActions();
     const isEmpty = !hasAnswersOrPhotos(record);
 
     const discard = useAsyncAction(async () => {
         await deleteRecord(record.id);
-        navigation.goBack();
+        goBack();
     });
 
     return (

@@ -10,11 +10,13 @@ import { ActionBar, Screen } from '../design-system/screen';
 import { DarkThemeContext } from '../design-system/use-theme';
 import { useRecord, useRecordItem } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
+import { useGoBack } from '../navigation/use-go-back';
 import { ZoomablePhoto } from './zoomable-photo';
 
 export function PhotoViewerScreen({ navigation, route }) {
     const record = useRecord();
     const photo = useRecordItem('photos');
+    const goBack = useGoBack();
     const { deletePhoto } = useActions();
     const [openSheet, setOpenSheet] = useState(null);
 
@@ -32,7 +34,7 @@ export function PhotoViewerScreen({ navigation, route }) {
 
     async function handleDelete() {
         await deletePhoto(photo);
-        navigation.goBack();
+        goBack();
     }
 
     const sheets = {
