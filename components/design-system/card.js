@@ -3,12 +3,23 @@ import { View } from 'react-native';
 import { RADIUS } from './theme';
 import { createStylesHook } from './use-theme';
 
-export function getCardStyle(colors) {
+function getCardStyle(colors) {
     return {
         borderWidth: 1,
         borderColor: colors.border,
         borderRadius: RADIUS.card,
         backgroundColor: colors.surface,
+    };
+}
+
+/** A card that is itself one pressable row. */
+export function getRowCardStyle(colors) {
+    return {
+        ...getCardStyle(colors),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        borderRadius: RADIUS.row,
     };
 }
 

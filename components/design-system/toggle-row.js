@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getCardStyle } from './card';
+import { getRowCardStyle } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
 import { AMBER, INK, RADIUS } from './theme';
@@ -36,14 +36,7 @@ export function ToggleRow({ label, description, value, onChange, ...props }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    row: {
-        ...getCardStyle(colors),
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        padding: 14,
-        borderRadius: RADIUS.row,
-    },
+    row: { ...getRowCardStyle(colors), padding: 14 },
     text: { flex: 1 },
     track: {
         width: 52,

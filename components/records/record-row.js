@@ -8,9 +8,8 @@ import {
 } from '../../lib/domain/local-time';
 import { findCoverPhoto } from '../../lib/domain/photos';
 import { isCapturing } from '../../lib/domain/record';
-import { getCardStyle } from '../design-system/card';
+import { getRowCardStyle } from '../design-system/card';
 import { Text } from '../design-system/text';
-import { RADIUS } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { PracticeBadge } from '../navigation/practice-marks';
@@ -54,14 +53,7 @@ export function RecordRow({ record, ...props }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    row: {
-        ...getCardStyle(colors),
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        padding: 10,
-        borderRadius: RADIUS.row,
-    },
+    row: { ...getRowCardStyle(colors), padding: 10 },
     content: { flex: 1, gap: 3 },
     line: {
         flexDirection: 'row',
