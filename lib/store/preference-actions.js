@@ -1,25 +1,28 @@
 export function createPreferenceActions({ services, storage, store, writer }) {
     const { profileRepository, settingsRepository } = storage;
 
-    function saveProfile(fields) {
-        return writer.enqueueTask(async () => {
-            const updatedAt = services.clock.getTimestamp();
-            const profile = { ...fields, updatedAt };
+    async function commitPreference(stateKey, repository, value) {
+        await repository.writeValue(value);
+        store.setState({ [stateKey]: value });
+        await writer.writeUnsavedRecords();
+    }
 
-            await profileRepository.writeValue(profile);
-            store.setState({ profile });
-            await writer.writeUnsavedRecords();
-        });
+    function saveProfile(fields) {
+        return writer.enqueueTask(() =>
+            commitPreference('profile', profileRepository, {
+                ...fields,
+                updatedAt: services.clock.getTimestamp(),
+            }),
+        );
     }
 
     function updateSettings(fields) {
-        return writer.enqueueTask(async () => {
-            const settings = { ...store.getState().settings, ...fields };
-
-            await settingsRepository.writeValue(settings);
-            store.setState({ settings });
-            await writer.writeUnsavedRecords();
-        });
+        return writer.enqueueTask(() =>
+            commitPreference('settings', settingsRepository, {
+                ...store.getState().settings,
+                ...fields,
+            }),
+        );
     }
 
     return { saveProfile, updateSettings };
