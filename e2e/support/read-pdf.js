@@ -89,3 +89,34 @@ export function findOverlaps({ textItems, images }) {
         boxes.some((other) => other !== box && areOverlapping(box, other)),
     );
 }
+
+function areAligned(firstPosition, secondPosition) {
+    return Math.abs(firstPosition - secondPosition) < 2;
+}
+
+/** The row label and the column label of each occurrence of `value`. */
+function findValueLabels(pages, value) {
+    return pages.flatMap(({ textItems }) =>
+        textItems
+            .filter(({ text }) => text === value)
+            .flatMap(({ left, bottom }) => [
+                textItems.find((item) => areAligned(item.bottom, bottom)),
+                textItems.findLast(
+                    (item) =>
+                        areAligned(item.left, left) && item.bottom > bottom,
+                ),
+            ])
+            .map((item) => item?.text ?? ''),
+    );
+}
+
+// The report sets some labels in upper case, with letter spacing.
+function normalizeLabel(label) {
+    return label.replace(/ /g, '').toLowerCase();
+}
+
+export function hasLabeledValue(pages, label, value) {
+    return findValueLabels(pages, value)
+        .map(normalizeLabel)
+        .includes(normalizeLabel(label));
+}
