@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
 
 /** Replaces Android's Back on the focused screen. The last one mounted wins. */
 export function useAndroidBack(onBack) {

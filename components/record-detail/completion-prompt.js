@@ -1,10 +1,10 @@
+import { joinNonEmpty } from '../../lib/domain/labels';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
 import { RADIUS } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
-import { joinNonEmpty } from '../../lib/domain/labels';
 
 export function CompletionPrompt() {
     const styles = useStyles();

@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { setItems } from 'expo-quick-actions';
 import { AppState } from 'react-native';
-
 import shortcutAction from './shortcut-action.json';
 
 // A file can be read synchronously, so a launch never waits in AsyncStorage's

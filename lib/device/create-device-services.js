@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Linking } from 'react-native';
-
 import { camera } from './camera';
 import { clock } from './clock';
 import { crypto } from './crypto';

@@ -1,5 +1,4 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-
 import { clearCaches } from './caches';
 import {
     createParentDirectory,

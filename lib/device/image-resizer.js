@@ -1,6 +1,5 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
 import { ImageDecodeError } from '../domain/errors';
 import { createParentDirectory, getUri } from './data-directory';
 

@@ -1,6 +1,5 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-
 import { clearPrintCache } from './caches';
 import { getUri } from './data-directory';
 

@@ -1,5 +1,4 @@
 import { shareAsync } from 'expo-sharing';
-
 import { getUri } from './data-directory';
 
 async function shareFile(path, mimeType) {

@@ -1,6 +1,5 @@
 import { addListener, initial } from 'expo-quick-actions';
 import { Platform } from 'react-native';
-
 import { registerAndroidShortcut } from './android-shortcut';
 import shortcutAction from './shortcut-action.json';
 

@@ -1,7 +1,6 @@
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 import { Platform } from 'react-native';
-
 import shortcutAction from '../../lib/device/shortcut-action.json';
 import packageJson from '../../package.json';
 import { createProject, readLibraryManifests } from './prebuild-project';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ImageDecodeError } from '../../../lib/domain/errors';
 import { deferNextCall } from '../../../test/deferred-call';
 import {
     advanceTimers,
@@ -9,7 +10,6 @@ import {
     renderFirstCaptureStep,
     returnToApp,
 } from '../../../test/render-app';
-import { ImageDecodeError } from '../../../lib/domain/errors';
 import { CAMERA_START_TIMEOUT_MS } from '../live-viewfinder';
 import { CAPTURE_TIMEOUT_MS } from '../use-photo-capture';
 

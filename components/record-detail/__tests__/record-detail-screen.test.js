@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { EMPTY_DRIVER, EMPTY_VEHICLE } from '../../../lib/domain/record';
 import { repeatStep } from '../../../test/launch-store';
 import {
     createPhoneWithRecords,
@@ -9,7 +10,6 @@ import {
     renderApp,
     renderRecordDetail,
 } from '../../../test/render-app';
-import { EMPTY_DRIVER, EMPTY_VEHICLE } from '../../../lib/domain/record';
 
 test.each([
     ["the other driver's name and the other car's plate", {}],

@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { createRef } from 'react';
-
 import { camera } from '../camera';
 
 jest.mock('expo-camera', () => ({

@@ -1,5 +1,4 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-
 import { createDeviceServices } from '../create-device-services';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

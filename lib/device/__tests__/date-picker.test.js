@@ -1,7 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
 import { DatePicker } from '../date-picker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -2,7 +2,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-
 import { fileStorage } from '../file-storage';
 import {
     createFile,

@@ -1,6 +1,5 @@
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
-
 import { haptics } from '../haptics';
 
 jest.mock('expo-haptics');

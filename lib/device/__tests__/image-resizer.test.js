@@ -1,6 +1,5 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-
 import { ImageDecodeError } from '../../domain/errors';
 import { imageResizer } from '../image-resizer';
 import {

@@ -1,6 +1,5 @@
 import { render } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-
 import { KeepAwake } from '../keep-awake';
 
 jest.mock('expo-keep-awake');

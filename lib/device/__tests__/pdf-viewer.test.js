@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
-
 import { PdfViewer } from '../pdf-viewer';
 
 // The library's JavaScript runs; only its native view is replaced.

@@ -1,6 +1,5 @@
 import { Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-
 import { printer } from '../printer';
 import {
     createFile,

@@ -1,5 +1,4 @@
 import { shareAsync } from 'expo-sharing';
-
 import { sharing } from '../sharing';
 import { DATA_DIRECTORY_URI } from './mock-file-system';
 

@@ -1,8 +1,6 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { File } from 'expo-file-system';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { AppState, Platform } from 'react-native';
-
 import { createShortcut } from '../shortcut';
 import shortcutAction from '../shortcut-action.json';
 import { resetFileSystem, throwDiskFullError } from './mock-file-system';
