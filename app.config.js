@@ -82,6 +82,15 @@ module.exports = {
         ],
         ['expo-dev-client', { addGeneratedScheme: IS_DEVELOPMENT }],
         [
+            'expo-image-picker',
+            {
+                // The system picker needs no permission, but App Store
+                // validation requires this string.
+                photosPermission:
+                    'Scenekeep adds only the photos you choose to an accident record. They stay on this phone until you share them.',
+            },
+        ],
+        [
             'expo-quick-actions',
             {
                 androidIcons: {

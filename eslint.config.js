@@ -14,7 +14,9 @@ const PHONE_ONLY_PACKAGES = [
     'expo-file-system',
     'expo-haptics',
     'expo-image-manipulator',
+    'expo-image-picker',
     'expo-keep-awake',
+    'expo-localization',
     'expo-print',
     'expo-quick-actions',
     'expo-sharing',
@@ -43,6 +45,27 @@ const layerZones = LAYERS.flatMap((directories, layerIndex) =>
         ].filter((directory) => directory !== target),
     })),
 );
+
+// A feature may import only from the features after its own.
+const FEATURES = [
+    'home',
+    'settings',
+    'record-detail',
+    'report',
+    'editors',
+    'guide',
+    'camera',
+    'records',
+    'forms',
+    'photos',
+    'navigation',
+    'design-system',
+].map((name) => `components/${name}`);
+
+const featureZones = FEATURES.slice(1).map((target, index) => ({
+    target,
+    from: FEATURES.slice(0, index + 1),
+}));
 
 module.exports = defineConfig([
     globalIgnores(['**/.expo', 'android', 'ios', 'dist', 'output']),
@@ -76,6 +99,7 @@ module.exports = defineConfig([
                 {
                     zones: [
                         ...layerZones,
+                        ...featureZones,
                         { target: 'index.js', from: ['dev', 'test'] },
                         {
                             target: 'lib/device',
@@ -105,6 +129,11 @@ module.exports = defineConfig([
                 {
                     selector: 'Literal[value="web"], Property[key.name="web"]',
                     message: 'Browser-specific code belongs in dev/.',
+                },
+                {
+                    selector:
+                        'Property[key.name=/^(gap|rowGap|columnGap|(margin|padding)([A-Z].*)?)$/] Literal[value>0]',
+                    message: 'Use a SPACING value from the theme.',
                 },
             ],
         },

@@ -22,6 +22,7 @@ function createProject(platform) {
         testMatch: ['<rootDir>/**/__tests__/**/*.test.js'],
         testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
         setupFiles: ['<rootDir>/test/setup.js'],
+        setupFilesAfterEnv: ['<rootDir>/test/fail-on-reported-errors.js'],
         modulePathIgnorePatterns: ['<rootDir>/(dist|output)/'],
         moduleNameMapper: {
             // Metro uses these sources; the compiled files lack worklets.

@@ -11,7 +11,10 @@ import {
     useColors,
     useIsDarkTheme,
 } from '../components/design-system/use-theme';
-import { CAMERA_ROUTE_NAMES, openGuide } from '../components/guide/open-guide';
+import {
+    CAMERA_ROUTE_NAMES,
+    openGuide,
+} from '../components/navigation/open-guide';
 import { RecordScope } from '../components/navigation/record-scope';
 import { useServices } from '../lib/store/services-context';
 import { useActions } from '../lib/store/store-context';

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/design-system/button';
 import { StateMessage } from '../components/design-system/state-message';
+import { SPACING } from '../components/design-system/theme';
 import { useDialer } from '../components/guide/use-dialer';
 
 export function RecoveryScreen({ onRestart }) {
@@ -37,4 +38,4 @@ export function RecoveryScreen({ onRestart }) {
     );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: 12 } });
+const styles = StyleSheet.create({ buttons: { gap: SPACING.md } });

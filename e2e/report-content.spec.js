@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { SAMPLE_DETAILS } from '../dev/sample-data/sample-details';
-import { EMPTY_DRIVER } from '../lib/domain/record';
+import { EMPTY_DRIVER } from '../lib/domain/driver';
 import { createImage, getImageSize, test } from './support/report-app';
 
 // Extraction yields right-to-left text in visual order and shaped forms.

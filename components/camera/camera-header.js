@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/button';
 import { IconButton } from '../design-system/icon-button';
+import { SPACING } from '../design-system/theme';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useRecord } from '../navigation/record-scope';
 
@@ -17,7 +18,7 @@ export function CameraHeader({
     const { isPractice } = useRecord();
 
     return (
-        <View style={[styles.header, { paddingTop: insets.top + 2 }]}>
+        <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
             <IconButton
                 label="Back"
                 icon="back"
@@ -46,9 +47,9 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'flex-end',
-        gap: 8,
-        paddingHorizontal: 12,
-        paddingBottom: 8,
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.md,
+        paddingBottom: SPACING.sm,
     },
     center: { flexGrow: 1, alignItems: 'center' },
 });

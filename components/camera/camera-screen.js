@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { countStepPhotos, getReachedLimit } from '../../lib/domain/photos';
 import { useServices } from '../../lib/store/services-context';
 import { Screen } from '../design-system/screen';
-import { BLACK, DARK_COLORS } from '../design-system/theme';
+import { BLACK, DARK_COLORS, SPACING } from '../design-system/theme';
 import { useAndroidBack } from '../design-system/use-android-back';
 import { DarkThemeContext } from '../design-system/use-theme';
 import { useRecord } from '../navigation/record-scope';
@@ -154,9 +154,13 @@ const styles = StyleSheet.create({
     viewfinderArea: {
         flex: 1,
         justifyContent: 'space-between',
-        marginBottom: 10,
+        marginBottom: SPACING.sm,
         backgroundColor: DARK_COLORS.background,
     },
     notices: { flexGrow: 0 },
-    noticeList: { gap: 8, paddingHorizontal: 10, paddingBottom: 10 },
+    noticeList: {
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.md,
+        paddingBottom: SPACING.md,
+    },
 });

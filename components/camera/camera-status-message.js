@@ -3,7 +3,7 @@ import { useServices } from '../../lib/store/services-context';
 import { Button } from '../design-system/button';
 import { StateMessage } from '../design-system/state-message';
 import { Text } from '../design-system/text';
-import { AMBER } from '../design-system/theme';
+import { AMBER, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
 
 function CameraDeniedMessage() {
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 12,
+        gap: SPACING.md,
     },
 });

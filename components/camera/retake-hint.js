@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../design-system/text';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { Thumbnail } from '../photos/thumbnail';
 
 export function RetakeHint({ photo, size }) {
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     hint: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 12,
+        gap: SPACING.md,
         paddingHorizontal: GUTTER,
     },
 });

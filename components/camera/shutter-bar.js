@@ -3,7 +3,7 @@ import { Button } from '../design-system/button';
 import { Icon } from '../design-system/icon';
 import { useBottomPadding } from '../design-system/screen';
 import { Text } from '../design-system/text';
-import { INK, RADIUS, WHITE } from '../design-system/theme';
+import { NEAR_BLACK, RADIUS, SPACING, WHITE } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 
 function SideButton({ button }) {
@@ -46,9 +46,9 @@ export function ShutterBar({
                     onPress={onShutterPress}
                 >
                     <View aria-hidden style={styles.disc}>
-                        {isSaving && <ActivityIndicator color={INK} />}
+                        {isSaving && <ActivityIndicator color={NEAR_BLACK} />}
                         {!isSaving && hasPhoto && (
-                            <Icon name="add" size={24} color={INK} />
+                            <Icon name="add" size={24} color={NEAR_BLACK} />
                         )}
                     </View>
                 </TouchTarget>
@@ -67,14 +67,18 @@ export function ShutterBar({
 }
 
 const styles = StyleSheet.create({
-    bar: { gap: 2, paddingTop: 10, paddingHorizontal: 12 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 20 },
+    bar: {
+        gap: SPACING.xs,
+        paddingTop: SPACING.sm,
+        paddingHorizontal: SPACING.md,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
     side: { flex: 1 },
-    sideButton: { paddingHorizontal: 4 },
+    sideButton: { paddingHorizontal: SPACING.xs },
     ring: {
         width: 84,
         height: 84,
-        padding: 4,
+        padding: SPACING.xs,
         borderWidth: 4,
         borderColor: WHITE,
         borderRadius: RADIUS.pill,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
-import { AMBER, OVERLAY, RADIUS } from '../design-system/theme';
+import { AMBER, OVERLAY, RADIUS, SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 import { createStylesHook } from '../design-system/use-theme';
 import { STEP_ICONS } from '../photos/step-icons';
@@ -14,7 +14,7 @@ export function StepPrompt({ step }) {
     useAnnouncement(prompt);
 
     return (
-        <View style={styles.capsule}>
+        <View style={styles.container}>
             <Icon name={STEP_ICONS[step]} size={21} color={AMBER} />
             <Text role="heading" variant="prompt">
                 {prompt}
@@ -24,13 +24,13 @@ export function StepPrompt({ step }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    capsule: {
+    container: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 10,
-        margin: 10,
-        paddingHorizontal: 14,
-        paddingVertical: 11,
+        gap: SPACING.sm,
+        margin: SPACING.md,
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.md,
         borderWidth: 1,
         borderColor: colors.border,
         borderRadius: RADIUS.sheet,

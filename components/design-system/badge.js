@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-import { RADIUS } from './theme';
+import { RADIUS, SPACING } from './theme';
 import { useColors } from './use-theme';
 
 export function Badge({ label, icon, tone = 'muted' }) {
@@ -23,10 +23,10 @@ const styles = StyleSheet.create({
     badge: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 5,
+        gap: SPACING.xs,
         maxWidth: '100%',
-        paddingHorizontal: 9,
-        paddingVertical: 3,
+        paddingHorizontal: SPACING.sm,
+        paddingVertical: SPACING.xs,
         borderRadius: RADIUS.pill,
     },
 });

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from './theme';
 
 /** Buttons side by side, stacked when large text leaves no room. */
 export function ButtonRow({ children }) {
@@ -13,6 +14,6 @@ export function ButtonRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
     cell: { flexGrow: 1, minWidth: 140 },
 });

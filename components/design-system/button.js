@@ -1,10 +1,10 @@
 import { Icon } from './icon';
 import { Text } from './text';
-import { AMBER, INK, RADIUS, RED, WHITE } from './theme';
+import { AMBER, NEAR_BLACK, RADIUS, RED, SPACING, WHITE } from './theme';
 import { TouchTarget } from './touch-target';
 import { createStylesHook, useColors } from './use-theme';
 
-const FILLED_LABEL_COLORS = { primary: INK, danger: WHITE };
+const FILLED_LABEL_COLORS = { primary: NEAR_BLACK, danger: WHITE };
 
 const TEXT_VARIANTS = {
     small: 'bodyStrong',
@@ -51,14 +51,14 @@ const useStyles = createStylesHook((colors) => ({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 10,
+        gap: SPACING.sm,
         maxWidth: '100%',
-        paddingVertical: 8,
+        paddingVertical: SPACING.sm,
         borderRadius: RADIUS.pill,
     },
-    small: { paddingHorizontal: 16 },
-    medium: { minHeight: 56, paddingHorizontal: 24 },
-    large: { minHeight: 64, paddingHorizontal: 24 },
+    small: { paddingHorizontal: SPACING.lg },
+    medium: { minHeight: 56, paddingHorizontal: SPACING.xxl },
+    large: { minHeight: 64, paddingHorizontal: SPACING.xxl },
     primary: { backgroundColor: AMBER },
     danger: { backgroundColor: RED },
     secondary: {

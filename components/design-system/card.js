@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from './theme';
+import { RADIUS, SPACING } from './theme';
 import { createStylesHook } from './use-theme';
 
 function getCardStyle(colors) {
@@ -18,7 +18,7 @@ export function getRowCardStyle(colors) {
         ...getCardStyle(colors),
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 12,
+        gap: SPACING.md,
         borderRadius: RADIUS.row,
     };
 }
@@ -52,7 +52,7 @@ export function ListCard({ children }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    card: { ...getCardStyle(colors), padding: 14 },
-    listCard: { ...getCardStyle(colors), paddingHorizontal: 14 },
+    card: { ...getCardStyle(colors), padding: SPACING.lg },
+    listCard: { ...getCardStyle(colors), paddingHorizontal: SPACING.lg },
     divider: { height: 1, backgroundColor: colors.border },
 }));

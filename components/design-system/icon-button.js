@@ -1,9 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
-import { AMBER, DARK_COLORS, INK, OVERLAY, RADIUS, WHITE } from './theme';
+import {
+    AMBER,
+    DARK_COLORS,
+    NEAR_BLACK,
+    OVERLAY,
+    RADIUS,
+    WHITE,
+} from './theme';
 import { TouchTarget } from './touch-target';
 
-const ICON_COLORS = { overlay: WHITE, active: INK };
+const ICON_COLORS = { overlay: WHITE, active: NEAR_BLACK };
 
 /** `variant` is 'plain', 'overlay' (over a photo) or 'active'. */
 export function IconButton({ label, icon, variant = 'plain', ...props }) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile } from './icon';
 import { Text } from './text';
+import { SPACING } from './theme';
 import { TouchTarget } from './touch-target';
 
 export function ListRow({
@@ -36,8 +37,8 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 12,
-        paddingVertical: 12,
+        gap: SPACING.md,
+        paddingVertical: SPACING.md,
     },
     content: {
         flex: 1,
@@ -45,7 +46,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        columnGap: 8,
+        columnGap: SPACING.sm,
     },
-    text: { gap: 1, maxWidth: '100%' },
+    text: { maxWidth: '100%' },
 });

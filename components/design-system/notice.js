@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { joinNonEmpty } from '../../lib/domain/labels';
+import { joinNonEmpty } from '../../lib/domain/text-format';
 import { Icon } from './icon';
 import { Text } from './text';
-import { RADIUS, RED, WHITE } from './theme';
+import { RADIUS, RED, SPACING, WHITE } from './theme';
 import { useAnnouncement } from './use-announcement';
 import { useColors } from './use-theme';
 
@@ -39,8 +39,8 @@ const styles = StyleSheet.create({
     notice: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 12,
-        padding: 14,
+        gap: SPACING.md,
+        padding: SPACING.lg,
         borderRadius: RADIUS.row,
     },
     text: { flex: 1 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
+import { SPACING } from './theme';
 
 export function PrivacyNote({ children }) {
     return (
@@ -18,6 +19,6 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 8,
+        gap: SPACING.sm,
     },
 });

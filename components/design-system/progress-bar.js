@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from './text';
-import { AMBER, RADIUS } from './theme';
+import { AMBER, RADIUS, SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
 import { createStylesHook } from './use-theme';
 
@@ -34,7 +34,7 @@ export function ProgressBar({ label, completedCount, totalCount }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    container: { gap: 12 },
+    container: { gap: SPACING.md },
     track: { borderRadius: RADIUS.pill, backgroundColor: colors.border },
     fill: {
         minWidth: 8,

@@ -5,7 +5,7 @@ import {
     useSafeAreaFrame,
     useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { GUTTER } from './theme';
+import { GUTTER, SPACING } from './theme';
 import { createStylesHook, useIsDarkTheme } from './use-theme';
 
 const SHORT_SCREEN_HEIGHT = 740;
@@ -20,7 +20,7 @@ export function useIsShortScreen() {
 
 /** The padding that keeps a screen's last element above the home indicator. */
 export function useBottomPadding() {
-    return Math.max(useSafeAreaInsets().bottom, 8) + 4;
+    return Math.max(useSafeAreaInsets().bottom, SPACING.sm) + SPACING.xs;
 }
 
 /** An open `sheet` covers the screen and hides it from screen readers. */
@@ -74,8 +74,8 @@ const useStyles = createStylesHook((colors) => ({
     body: { flex: 1 },
     content: { flexGrow: 1, paddingHorizontal: GUTTER },
     actionBar: {
-        gap: 10,
-        paddingTop: 12,
+        gap: SPACING.sm,
+        paddingTop: SPACING.md,
         paddingHorizontal: GUTTER,
         borderTopWidth: 1,
         borderColor: colors.border,

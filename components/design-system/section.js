@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from './button';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE } from './theme';
+import { MIN_TOUCH_SIZE, SPACING } from './theme';
 
 /** `action` holds the props of a LinkButton beside the title. */
 export function Section({ title, action, children }) {
@@ -30,9 +30,9 @@ const styles = StyleSheet.create({
         alignContent: 'center',
         alignItems: 'center',
         justifyContent: 'space-between',
-        columnGap: 12,
+        columnGap: SPACING.md,
         minHeight: MIN_TOUCH_SIZE,
-        paddingHorizontal: 2,
+        paddingHorizontal: SPACING.xs,
     },
     action: { justifyContent: 'flex-end' },
 });

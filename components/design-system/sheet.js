@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconTile } from './icon';
 import { useBottomPadding } from './screen';
 import { Text } from './text';
-import { BACKDROP, GUTTER, MOTION_DURATION_MS, RADIUS } from './theme';
+import { BACKDROP, GUTTER, MOTION_DURATION_MS, RADIUS, SPACING } from './theme';
 import { useAndroidBack } from './use-android-back';
 import { useAnnouncement } from './use-announcement';
 import { createStylesHook } from './use-theme';
@@ -74,6 +74,10 @@ const useStyles = createStylesHook((colors) => ({
         borderTopRightRadius: RADIUS.sheet,
         backgroundColor: colors.surface,
     },
-    content: { gap: 12, paddingTop: 24, paddingHorizontal: GUTTER },
-    text: { gap: 8, paddingBottom: 4 },
+    content: {
+        gap: SPACING.md,
+        paddingTop: SPACING.xxl,
+        paddingHorizontal: GUTTER,
+    },
+    text: { gap: SPACING.sm, paddingBottom: SPACING.xs },
 }));

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconTile } from './icon';
 import { useBottomPadding } from './screen';
 import { Text } from './text';
+import { SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 /** Fills its parent with an empty, waiting or failed state. */
@@ -32,9 +33,9 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 12,
-        paddingHorizontal: 28,
-        paddingTop: 12,
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.xxl,
+        paddingTop: SPACING.md,
     },
-    action: { minWidth: 240, maxWidth: '100%', paddingTop: 4 },
+    action: { minWidth: 240, maxWidth: '100%', paddingTop: SPACING.xs },
 });

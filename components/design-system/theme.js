@@ -1,5 +1,5 @@
 export const AMBER = '#FFB81F';
-export const INK = '#12161C';
+export const NEAR_BLACK = '#12161C';
 export const RED = '#C9252D';
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
@@ -15,7 +15,7 @@ export const LIGHT_COLORS = {
     surfaceMuted: '#ECEFF3',
     border: '#E2E6EB',
     controlBorder: '#7F8A98',
-    text: INK,
+    text: NEAR_BLACK,
     muted: '#4B5664',
     mutedTint: '#ECEFF3',
     accent: '#7A4B00',
@@ -47,7 +47,18 @@ export const DARK_COLORS = {
     infoTint: '#14294A',
 };
 
-export const GUTTER = 16;
+/** The 4 pt grid. ESLint rejects a literal gap, margin or padding. */
+export const SPACING = {
+    xs: 4,
+    sm: 8,
+    md: 12,
+    lg: 16,
+    xl: 20,
+    xxl: 24,
+    xxxl: 40,
+};
+
+export const GUTTER = SPACING.lg;
 export const MIN_TOUCH_SIZE = 48;
 export const MOTION_DURATION_MS = 200;
 export const RADIUS = { field: 10, row: 14, card: 18, sheet: 24, pill: 999 };

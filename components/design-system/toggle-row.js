@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { getRowCardStyle } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
-import { AMBER, INK, RADIUS } from './theme';
+import { AMBER, NEAR_BLACK, RADIUS, SPACING } from './theme';
 import { TouchTarget } from './touch-target';
 import { createStylesHook } from './use-theme';
 
@@ -36,11 +36,11 @@ export function ToggleRow({ label, description, value, onChange, ...props }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    row: { ...getRowCardStyle(colors), padding: 14 },
+    row: { ...getRowCardStyle(colors), padding: SPACING.lg },
     text: { flex: 1 },
     track: {
         width: 52,
-        padding: 4,
+        padding: SPACING.xs,
         borderRadius: RADIUS.pill,
         backgroundColor: colors.controlBorder,
     },
@@ -53,5 +53,5 @@ const useStyles = createStylesHook((colors) => ({
         borderRadius: RADIUS.pill,
         backgroundColor: colors.surface,
     },
-    checkedThumb: { backgroundColor: INK },
+    checkedThumb: { backgroundColor: NEAR_BLACK },
 }));

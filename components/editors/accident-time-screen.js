@@ -1,8 +1,10 @@
 import {
+    ACCIDENT_TIME_LABELS,
+    ACCIDENT_TIME_TITLE,
     createAccidentTimeFormSchema,
     isAccidentTimeChanged,
-    MAX_LENGTHS,
-} from '../../lib/domain/form-schemas';
+    MAX_REASON_LENGTH,
+} from '../../lib/domain/accident-time';
 import {
     formatIsoDate,
     formatTime,
@@ -48,7 +50,7 @@ export function AccidentTimeScreen() {
 
     return (
         <FormScreen
-            title="Accident time"
+            title={ACCIDENT_TIME_TITLE}
             schema={createAccidentTimeFormSchema(record, clock)}
             defaultValues={{
                 date: formatIsoDate(localTime),
@@ -65,13 +67,21 @@ export function AccidentTimeScreen() {
                 original time and your reason. Times are in{' '}
                 {formatUtcOffset(record.utcOffsetMinutes)}.
             </Text>
-            <DateTimeField name="date" label="Date" mode="date" />
-            <DateTimeField name="time" label="Time" mode="time" />
+            <DateTimeField
+                name="date"
+                label={ACCIDENT_TIME_LABELS.date}
+                mode="date"
+            />
+            <DateTimeField
+                name="time"
+                label={ACCIDENT_TIME_LABELS.time}
+                mode="time"
+            />
             <TextField
                 name="reason"
-                label="Reason"
+                label={ACCIDENT_TIME_LABELS.reason}
                 type="sentence"
-                maxLength={MAX_LENGTHS.reason}
+                maxLength={MAX_REASON_LENGTH}
             />
         </FormScreen>
     );

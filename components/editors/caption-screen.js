@@ -1,5 +1,9 @@
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
-import { MAX_LENGTHS, photoFormSchema } from '../../lib/domain/form-schemas';
+import {
+    MAX_CAPTION_LENGTH,
+    PHOTO_LABELS,
+    photoFormSchema,
+} from '../../lib/domain/photo';
 import { useActions } from '../../lib/store/store-context';
 import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
@@ -20,13 +24,13 @@ export function CaptionScreen() {
         >
             <TextField
                 name="caption"
-                label="Caption"
+                label={PHOTO_LABELS.caption}
                 type="sentence"
-                maxLength={MAX_LENGTHS.caption}
+                maxLength={MAX_CAPTION_LENGTH}
             />
             <ToggleField
                 name="isExcluded"
-                label="Leave out of the report"
+                label={PHOTO_LABELS.isExcluded}
                 description="The photo stays on this phone. The report says how many were left out."
             />
         </FormScreen>

@@ -1,6 +1,9 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { profileFormSchema } from '../../lib/domain/form-schemas';
-import { areProfilesEqual } from '../../lib/domain/profile';
+import {
+    areProfilesEqual,
+    MY_VEHICLE_TITLE,
+    profileFormSchema,
+} from '../../lib/domain/profile';
 import { useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { Text } from '../design-system/text';
@@ -29,7 +32,7 @@ function SavedDetailsButton() {
 export function MyVehicleScreen() {
     return (
         <RecordFieldEditor
-            title="My vehicle"
+            title={MY_VEHICLE_TITLE}
             fieldName="myDetails"
             schema={profileFormSchema}
         >

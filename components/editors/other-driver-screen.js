@@ -1,5 +1,5 @@
 import { DOCUMENT_STEPS } from '../../lib/domain/capture-steps';
-import { driverFormSchema } from '../../lib/domain/form-schemas';
+import { driverFormSchema, OTHER_DRIVER_TITLE } from '../../lib/domain/driver';
 import { getStepPhotos } from '../../lib/domain/photos';
 import { DriverFields } from '../forms/driver-fields';
 import { useRecord } from '../navigation/record-scope';
@@ -10,7 +10,7 @@ export function OtherDriverScreen() {
 
     return (
         <RecordFieldEditor
-            title="Other driver"
+            title={OTHER_DRIVER_TITLE}
             fieldName="otherDriver"
             schema={driverFormSchema}
             referencePhotos={getStepPhotos(record, DOCUMENT_STEPS)}

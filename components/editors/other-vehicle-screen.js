@@ -1,5 +1,8 @@
-import { vehicleFormSchema } from '../../lib/domain/form-schemas';
 import { getStepPhotos } from '../../lib/domain/photos';
+import {
+    OTHER_VEHICLE_TITLE,
+    vehicleFormSchema,
+} from '../../lib/domain/vehicle';
 import { VehicleFields } from '../forms/vehicle-fields';
 import { useRecord } from '../navigation/record-scope';
 import { RecordFieldEditor } from './record-field-editor';
@@ -9,7 +12,7 @@ export function OtherVehicleScreen() {
 
     return (
         <RecordFieldEditor
-            title="Other vehicle"
+            title={OTHER_VEHICLE_TITLE}
             fieldName="otherVehicle"
             schema={vehicleFormSchema}
             referencePhotos={getStepPhotos(record, ['plate'])}

@@ -1,7 +1,12 @@
 import { EXTRA_STEP, TEXT_STEPS } from '../../lib/domain/capture-steps';
-import { partyFormSchema } from '../../lib/domain/form-schemas';
+import { DRIVER_TITLE } from '../../lib/domain/driver';
+import {
+    EMPTY_PARTY,
+    PARTY_TITLE,
+    partyFormSchema,
+} from '../../lib/domain/party';
 import { getStepPhotos } from '../../lib/domain/photos';
-import { EMPTY_DRIVER, EMPTY_VEHICLE } from '../../lib/domain/record';
+import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { DriverFields } from '../forms/driver-fields';
 import { FieldGroupTitle } from '../forms/field-group-title';
 import { FormScreen } from '../forms/form-screen';
@@ -9,9 +14,6 @@ import { VehicleFields } from '../forms/vehicle-fields';
 import { useRecord } from '../navigation/record-scope';
 import { useListItemEditor } from './use-list-item-editor';
 
-const EMPTY_PARTY = { driver: EMPTY_DRIVER, vehicle: EMPTY_VEHICLE };
-
-/** A party is a further vehicle with its driver. */
 export function PartyScreen() {
     const record = useRecord();
     const { item, saveItem, deletion } = useListItemEditor(
@@ -22,16 +24,16 @@ export function PartyScreen() {
 
     return (
         <FormScreen
-            title="Another vehicle"
+            title={PARTY_TITLE}
             schema={partyFormSchema}
             defaultValues={{ ...vehicle, ...driver }}
             referencePhotos={getStepPhotos(record, [...TEXT_STEPS, EXTRA_STEP])}
             deletion={deletion}
             onSave={saveItem}
         >
-            <FieldGroupTitle>Vehicle</FieldGroupTitle>
-            <VehicleFields nextName="name" />
-            <FieldGroupTitle>Driver and policy</FieldGroupTitle>
+            <FieldGroupTitle>{VEHICLE_TITLE}</FieldGroupTitle>
+            <VehicleFields nextFieldName="name" />
+            <FieldGroupTitle>{DRIVER_TITLE}</FieldGroupTitle>
             <DriverFields />
         </FormScreen>
     );

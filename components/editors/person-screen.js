@@ -1,18 +1,22 @@
-import { personFormSchema } from '../../lib/domain/form-schemas';
-import { INJURY_LABELS, POSITION_LABELS } from '../../lib/domain/labels';
+import {
+    EMPTY_PERSON,
+    PERSON_LABELS,
+    PERSON_TITLE,
+    personFormSchema,
+    POSITION_CHOICES,
+} from '../../lib/domain/person';
+import { INJURY_CHOICES } from '../../lib/domain/safety';
 import { ChoiceField } from '../forms/choice-field';
 import { ContactFields } from '../forms/contact-fields';
 import { FormScreen } from '../forms/form-screen';
 import { useListItemEditor } from './use-list-item-editor';
-
-const EMPTY_PERSON = { name: '', phone: '', position: null, injured: null };
 
 export function PersonScreen() {
     const { item, saveItem, deletion } = useListItemEditor('people', 'person');
 
     return (
         <FormScreen
-            title="Passenger or other person"
+            title={PERSON_TITLE}
             schema={personFormSchema}
             defaultValues={item ?? EMPTY_PERSON}
             deletion={deletion}
@@ -21,10 +25,14 @@ export function PersonScreen() {
             <ContactFields />
             <ChoiceField
                 name="position"
-                label="Where they were"
-                labels={POSITION_LABELS}
+                label={PERSON_LABELS.position}
+                labels={POSITION_CHOICES}
             />
-            <ChoiceField name="injured" label="Hurt" labels={INJURY_LABELS} />
+            <ChoiceField
+                name="injured"
+                label={PERSON_LABELS.injured}
+                labels={INJURY_CHOICES}
+            />
         </FormScreen>
     );
 }

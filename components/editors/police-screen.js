@@ -1,35 +1,39 @@
-import { policeFormSchema } from '../../lib/domain/form-schemas';
+import {
+    POLICE_LABELS,
+    POLICE_TITLE,
+    policeFormSchema,
+} from '../../lib/domain/police';
 import { TextField } from '../forms/text-field';
 import { RecordFieldEditor } from './record-field-editor';
 
 export function PoliceScreen() {
     return (
         <RecordFieldEditor
-            title="Police"
+            title={POLICE_TITLE}
             fieldName="police"
             schema={policeFormSchema}
         >
             <TextField
                 name="agency"
-                label="Agency"
+                label={POLICE_LABELS.agency}
                 type="name"
-                nextName="reportNumber"
+                nextFieldName="reportNumber"
             />
             <TextField
                 name="reportNumber"
-                label="Report number"
+                label={POLICE_LABELS.reportNumber}
                 type="identifier"
-                nextName="officerName"
+                nextFieldName="officerName"
             />
             <TextField
                 name="officerName"
-                label="Officer's name"
+                label={POLICE_LABELS.officerName}
                 type="name"
-                nextName="badgeNumber"
+                nextFieldName="badgeNumber"
             />
             <TextField
                 name="badgeNumber"
-                label="Badge number"
+                label={POLICE_LABELS.badgeNumber}
                 type="identifier"
             />
         </RecordFieldEditor>

@@ -1,8 +1,13 @@
 import {
+    LOCATION_LABEL,
     locationFormSchema,
-    MAX_LENGTHS,
+    MAX_LOCATION_LENGTH,
+} from '../../lib/domain/location';
+import {
+    MAX_NOTES_LENGTH,
+    NOTES_LABEL,
     notesFormSchema,
-} from '../../lib/domain/form-schemas';
+} from '../../lib/domain/notes';
 import { useActions } from '../../lib/store/store-context';
 import { Text } from '../design-system/text';
 import { FormScreen } from '../forms/form-screen';
@@ -35,11 +40,11 @@ export function LocationScreen() {
     return (
         <RecordTextEditor
             name="locationText"
-            label="Location"
+            label={LOCATION_LABEL}
             hint="A street, junction or landmark, and the town."
             type="sentence"
             schema={locationFormSchema}
-            maxLength={MAX_LENGTHS.location}
+            maxLength={MAX_LOCATION_LENGTH}
         />
     );
 }
@@ -48,11 +53,11 @@ export function NotesScreen() {
     return (
         <RecordTextEditor
             name="notes"
-            label="Notes"
+            label={NOTES_LABEL}
             hint="What you remember, in your own words. Notes are printed in the report."
             type="paragraphs"
             schema={notesFormSchema}
-            maxLength={MAX_LENGTHS.notes}
+            maxLength={MAX_NOTES_LENGTH}
         />
     );
 }

@@ -1,24 +1,29 @@
-import { safetyFormSchema } from '../../lib/domain/form-schemas';
-import { BOOLEAN_LABELS, INJURY_LABELS } from '../../lib/domain/labels';
+import {
+    BOOLEAN_CHOICES,
+    INJURY_CHOICES,
+    SAFETY_LABELS,
+    SAFETY_TITLE,
+    safetyFormSchema,
+} from '../../lib/domain/safety';
 import { ChoiceField } from '../forms/choice-field';
 import { RecordFieldEditor } from './record-field-editor';
 
 export function SafetyAnswersScreen() {
     return (
         <RecordFieldEditor
-            title="Safety answers"
+            title={SAFETY_TITLE}
             fieldName="safety"
             schema={safetyFormSchema}
         >
             <ChoiceField
                 name="injured"
-                label="Anyone hurt"
-                labels={INJURY_LABELS}
+                label={SAFETY_LABELS.injured}
+                labels={INJURY_CHOICES}
             />
             <ChoiceField
                 name="safePlace"
-                label="In a safe place"
-                labels={BOOLEAN_LABELS}
+                label={SAFETY_LABELS.safePlace}
+                labels={BOOLEAN_CHOICES}
             />
         </RecordFieldEditor>
     );

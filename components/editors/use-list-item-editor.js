@@ -1,4 +1,4 @@
-import { hasAnyValue } from '../../lib/domain/record';
+import { hasAnyValue } from '../../lib/domain/facts';
 import { useActions } from '../../lib/store/store-context';
 import { useRecord, useRecordItem } from '../navigation/record-scope';
 

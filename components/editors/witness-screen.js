@@ -1,10 +1,14 @@
-import { MAX_LENGTHS, witnessFormSchema } from '../../lib/domain/form-schemas';
+import {
+    EMPTY_WITNESS,
+    MAX_STATEMENT_LENGTH,
+    WITNESS_LABELS,
+    WITNESS_TITLE,
+    witnessFormSchema,
+} from '../../lib/domain/witness';
 import { ContactFields } from '../forms/contact-fields';
 import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
 import { useListItemEditor } from './use-list-item-editor';
-
-const EMPTY_WITNESS = { name: '', phone: '', statement: '' };
 
 export function WitnessScreen() {
     const { item, saveItem, deletion } = useListItemEditor(
@@ -14,18 +18,18 @@ export function WitnessScreen() {
 
     return (
         <FormScreen
-            title="Witness"
+            title={WITNESS_TITLE}
             schema={witnessFormSchema}
             defaultValues={item ?? EMPTY_WITNESS}
             deletion={deletion}
             onSave={saveItem}
         >
-            <ContactFields nextName="statement" />
+            <ContactFields nextFieldName="statement" />
             <TextField
                 name="statement"
-                label="Statement"
+                label={WITNESS_LABELS.statement}
                 type="paragraphs"
-                maxLength={MAX_LENGTHS.statement}
+                maxLength={MAX_STATEMENT_LENGTH}
             />
         </FormScreen>
     );

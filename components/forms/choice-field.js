@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, LinkButton } from '../design-system/button';
+import { SPACING } from '../design-system/theme';
 import { FormField } from './form-field';
 
 /** `labels` maps each selectable value to its label. No selection is null. */
@@ -40,6 +41,6 @@ export function ChoiceField({ name, label, labels }) {
 }
 
 const styles = StyleSheet.create({
-    options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     option: { minWidth: 68 },
 });

@@ -1,19 +1,20 @@
+import { CONTACT_LABELS } from '../../lib/domain/contact';
 import { TextField } from './text-field';
 
-export function ContactFields({ nameField = 'name', nextName }) {
+export function ContactFields({ nameField = 'name', nextFieldName }) {
     return (
         <>
             <TextField
                 name={nameField}
-                label="Name"
+                label={CONTACT_LABELS.name}
                 type="name"
-                nextName="phone"
+                nextFieldName="phone"
             />
             <TextField
                 name="phone"
-                label="Phone"
+                label={CONTACT_LABELS.phone}
                 type="phone"
-                nextName={nextName}
+                nextFieldName={nextFieldName}
             />
         </>
     );

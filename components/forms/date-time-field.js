@@ -11,6 +11,7 @@ import { useServices } from '../../lib/store/services-context';
 import { LinkButton } from '../design-system/button';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { FormField, useFieldStyles } from './form-field';
 import { useFormLayout } from './form-layout';
@@ -95,7 +96,7 @@ export function DateTimeField({ name, label, mode, isClearable }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     button: {
         flex: 1,
         flexDirection: 'row',

@@ -1,33 +1,34 @@
+import { DRIVER_LABELS } from '../../lib/domain/driver';
 import { ContactFields } from './contact-fields';
 import { TextField } from './text-field';
 
-export function DriverFields({ nameField, nextName }) {
+export function DriverFields({ nameField, nextFieldName }) {
     return (
         <>
-            <ContactFields nameField={nameField} nextName="address" />
+            <ContactFields nameField={nameField} nextFieldName="address" />
             <TextField
                 name="address"
-                label="Address"
+                label={DRIVER_LABELS.address}
                 type="name"
-                nextName="licenseNumber"
+                nextFieldName="licenseNumber"
             />
             <TextField
                 name="licenseNumber"
-                label="License number"
+                label={DRIVER_LABELS.licenseNumber}
                 type="identifier"
-                nextName="insurer"
+                nextFieldName="insurer"
             />
             <TextField
                 name="insurer"
-                label="Insurer"
+                label={DRIVER_LABELS.insurer}
                 type="name"
-                nextName="policyNumber"
+                nextFieldName="policyNumber"
             />
             <TextField
                 name="policyNumber"
-                label="Policy number"
+                label={DRIVER_LABELS.policyNumber}
                 type="identifier"
-                nextName={nextName}
+                nextFieldName={nextFieldName}
             />
         </>
     );

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 
 export function FieldGroupTitle({ children }) {
     return (
@@ -15,4 +16,4 @@ export function FieldGroupTitle({ children }) {
     );
 }
 
-const styles = StyleSheet.create({ title: { paddingTop: 10 } });
+const styles = StyleSheet.create({ title: { paddingTop: SPACING.sm } });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../design-system/text';
-import { RADIUS } from '../design-system/theme';
+import { RADIUS, SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 import { createStylesHook } from '../design-system/use-theme';
 import { useFormLayout } from './form-layout';
@@ -34,12 +34,16 @@ export function FormField({ name, label, error, counter, children }) {
 }
 
 export const useFieldStyles = createStylesHook((colors) => ({
-    field: { gap: 6 },
-    labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+    field: { gap: SPACING.sm },
+    labelRow: {
+        flexDirection: 'row',
+        justifyContent: 'space-between',
+        gap: SPACING.sm,
+    },
     box: {
         minHeight: 52,
-        paddingHorizontal: 14,
-        paddingVertical: 12,
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.md,
         borderWidth: 1,
         borderColor: colors.controlBorder,
         borderRadius: RADIUS.field,

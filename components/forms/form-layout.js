@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/button';
 import { ActionBar, useIsShortScreen } from '../design-system/screen';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { SaveErrorNotice } from './save-error-notice';
 
@@ -31,7 +31,7 @@ export function FormLayout({ reference, onSubmit, children }) {
     const [actionBarHeight, setActionBarHeight] = useState(0);
 
     // The keyboard covers the home indicator, so that padding slides under it.
-    const coveredHeight = Math.max(insets.bottom - 8, 0);
+    const coveredHeight = Math.max(insets.bottom - SPACING.sm, 0);
 
     function setFieldOffset(fieldName, y) {
         fieldOffsetsRef.current[fieldName] = y;
@@ -88,6 +88,6 @@ export function FormLayout({ reference, onSubmit, children }) {
 }
 
 const styles = StyleSheet.create({
-    content: { gap: 14, padding: GUTTER },
+    content: { gap: SPACING.lg, padding: GUTTER },
     inlineReference: { marginTop: -GUTTER, marginHorizontal: -GUTTER },
 });

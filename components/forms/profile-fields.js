@@ -1,3 +1,6 @@
+import { DRIVER_TITLE } from '../../lib/domain/driver';
+import { PROFILE_LABELS, toProfileFieldName } from '../../lib/domain/profile';
+import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { DateTimeField } from './date-time-field';
 import { DriverFields } from './driver-fields';
 import { FieldGroupTitle } from './field-group-title';
@@ -6,20 +9,19 @@ import { VehicleFields } from './vehicle-fields';
 export function ProfileFields() {
     return (
         <>
-            <FieldGroupTitle>Driver and policy</FieldGroupTitle>
-            <DriverFields nameField="fullName" nextName="plate" />
+            <FieldGroupTitle>{DRIVER_TITLE}</FieldGroupTitle>
+            <DriverFields
+                nameField={toProfileFieldName('name')}
+                nextFieldName="plate"
+            />
             <DateTimeField
                 name="policyExpiry"
-                label="Policy expiry"
+                label={PROFILE_LABELS.policyExpiry}
                 mode="date"
                 isClearable
             />
-            <FieldGroupTitle>Vehicle</FieldGroupTitle>
-            <VehicleFields
-                makeField="vehicleMake"
-                modelField="vehicleModel"
-                colorField="vehicleColor"
-            />
+            <FieldGroupTitle>{VEHICLE_TITLE}</FieldGroupTitle>
+            <VehicleFields toFieldName={toProfileFieldName} />
         </>
     );
 }

@@ -35,14 +35,14 @@ function CharacterCounter({ text, maxLength }) {
 }
 
 /**
- * `type` selects the keyboard. Return moves to the field `nextName`.
+ * `type` selects the keyboard. Return moves to the field `nextFieldName`.
  * `maxLength` only shows a counter, so that pasted text is never cut.
  */
 export function TextField({
     name,
     label,
     type,
-    nextName,
+    nextFieldName,
     maxLength,
     ...inputProps
 }) {
@@ -73,8 +73,8 @@ export function TextField({
                 // Autofill services must not store other people's details.
                 autoComplete="off"
                 importantForAutofill="no"
-                enterKeyHint={nextName ? 'next' : 'done'}
-                submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+                enterKeyHint={nextFieldName ? 'next' : 'done'}
+                submitBehavior={nextFieldName ? 'submit' : 'blurAndSubmit'}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[
                     fieldStyles.box,
@@ -87,7 +87,9 @@ export function TextField({
                 onChangeText={onChange}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
-                onSubmitEditing={nextName && (() => setFocus(nextName))}
+                onSubmitEditing={
+                    nextFieldName && (() => setFocus(nextFieldName))
+                }
                 {...KEYBOARD_PROPS[type]}
                 {...inputProps}
             />

@@ -1,36 +1,32 @@
+import { VEHICLE_LABELS } from '../../lib/domain/vehicle';
 import { TextField } from './text-field';
 
-export function VehicleFields({
-    makeField = 'make',
-    modelField = 'model',
-    colorField = 'color',
-    nextName,
-}) {
+export function VehicleFields({ toFieldName = (name) => name, nextFieldName }) {
     return (
         <>
             <TextField
                 name="plate"
-                label="Plate"
+                label={VEHICLE_LABELS.plate}
                 type="identifier"
-                nextName={makeField}
+                nextFieldName={toFieldName('make')}
             />
             <TextField
-                name={makeField}
-                label="Make"
+                name={toFieldName('make')}
+                label={VEHICLE_LABELS.make}
                 type="name"
-                nextName={modelField}
+                nextFieldName={toFieldName('model')}
             />
             <TextField
-                name={modelField}
-                label="Model"
+                name={toFieldName('model')}
+                label={VEHICLE_LABELS.model}
                 type="name"
-                nextName={colorField}
+                nextFieldName={toFieldName('color')}
             />
             <TextField
-                name={colorField}
-                label="Color"
+                name={toFieldName('color')}
+                label={VEHICLE_LABELS.color}
                 type="name"
-                nextName={nextName}
+                nextFieldName={nextFieldName}
             />
         </>
     );

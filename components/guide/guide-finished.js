@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatCount } from '../../lib/domain/labels';
+import { formatCount } from '../../lib/domain/text-format';
 import { Button, LinkButton } from '../design-system/button';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useRecord } from '../navigation/record-scope';
 import { PhotoStrip } from '../photos/photo-strip';
@@ -62,7 +62,9 @@ export function GuideFinished({ isLocked }) {
                 )
             }
         >
-            <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
+            <View
+                style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
+            >
                 {record.isPractice && (
                     <>
                         <PracticeBadge />
@@ -110,5 +112,5 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         paddingHorizontal: GUTTER,
     },
-    strip: { marginHorizontal: -GUTTER, marginBottom: 4 },
+    strip: { marginHorizontal: -GUTTER, marginBottom: SPACING.xs },
 });

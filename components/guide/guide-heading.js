@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../design-system/icon';
 import { useIsShortScreen } from '../design-system/screen';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 
 export function GuideHeading({ icon, tone, title, message, children }) {
@@ -25,10 +26,10 @@ export function GuideHeading({ icon, tone, title, message, children }) {
 
 const styles = StyleSheet.create({
     heading: {
-        gap: 12,
-        paddingTop: 8,
-        paddingHorizontal: 4,
-        paddingBottom: 16,
+        gap: SPACING.md,
+        paddingTop: SPACING.sm,
+        paddingHorizontal: SPACING.xs,
+        paddingBottom: SPACING.lg,
     },
-    spacious: { paddingTop: 24 },
+    spacious: { paddingTop: SPACING.xxl },
 });

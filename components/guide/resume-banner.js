@@ -11,9 +11,10 @@ import { Card } from '../design-system/card';
 import { IconTile } from '../design-system/icon';
 import { IconButton } from '../design-system/icon-button';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
+import { openGuide } from '../navigation/open-guide';
 import { useRecord } from '../navigation/record-scope';
-import { openGuide } from './open-guide';
 
 export function ResumeBanner({ onDismiss }) {
     const navigation = useNavigation();
@@ -52,7 +53,7 @@ export function ResumeBanner({ onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-    banner: { gap: 8, padding: 12 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    banner: { gap: SPACING.sm, padding: SPACING.md },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     text: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { getNextStep, SAFETY_STEP } from '../../lib/domain/capture-steps';
 import { useActions } from '../../lib/store/store-context';
 import { IconButton } from '../design-system/icon-button';
 import { Screen } from '../design-system/screen';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { useAndroidBack } from '../design-system/use-android-back';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useRecord } from '../navigation/record-scope';
@@ -124,7 +124,9 @@ export function SafetyCheck({ banner }) {
 
     return (
         <Screen sheet={sheets[openSheet]}>
-            <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
+            <View
+                style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
+            >
                 <IconButton
                     label={isFirstPrompt ? 'Close' : 'Back'}
                     icon={isFirstPrompt ? 'close' : 'back'}
@@ -142,7 +144,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',
-        paddingLeft: 4,
+        paddingLeft: SPACING.xs,
         paddingRight: GUTTER,
     },
 });

@@ -5,7 +5,7 @@ import {
     useBottomPadding,
     useIsShortScreen,
 } from '../design-system/screen';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { GuideHeading } from './guide-heading';
 
 /** `buttons` holds Button props. They never scroll out of a thumb's reach. */
@@ -36,7 +36,11 @@ export function SafetyPrompt({ banner, buttons, isLocked, ...headingProps }) {
 }
 
 const styles = StyleSheet.create({
-    content: { paddingTop: 4, paddingBottom: 0 },
-    buttons: { gap: 12, paddingTop: 8, paddingHorizontal: GUTTER },
+    content: { paddingTop: SPACING.xs, paddingBottom: 0 },
+    buttons: {
+        gap: SPACING.md,
+        paddingTop: SPACING.sm,
+        paddingHorizontal: GUTTER,
+    },
     tallButton: { minHeight: 72 },
 });

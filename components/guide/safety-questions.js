@@ -1,4 +1,4 @@
-import { INJURY_LABELS } from '../../lib/domain/labels';
+import { INJURY_CHOICES } from '../../lib/domain/safety';
 import { SafetyPrompt } from './safety-prompt';
 
 export function InjuryPrompt({ onAnswer, ...promptProps }) {
@@ -9,7 +9,7 @@ export function InjuryPrompt({ onAnswer, ...promptProps }) {
             title="Is anyone hurt?"
             message="Check yourself, your passengers and everyone else. Take your time."
             {...promptProps}
-            buttons={[...INJURY_LABELS].map(([answer, label]) => ({
+            buttons={[...INJURY_CHOICES].map(([answer, label]) => ({
                 label,
                 onPress: () => onAnswer(answer),
             }))}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_NAME } from '../../lib/domain/brand';
+import { PROFILE_TITLE } from '../../lib/domain/profile';
 import { useActions } from '../../lib/store/store-context';
 import { AppMark } from '../design-system/app-mark';
 import { Button } from '../design-system/button';
@@ -9,8 +10,8 @@ import { PrivacyNote } from '../design-system/privacy-note';
 import { Screen, ScreenScrollView } from '../design-system/screen';
 import { Section } from '../design-system/section';
 import { HEADER_FONT_SCALE, Text } from '../design-system/text';
-import { GUTTER } from '../design-system/theme';
-import { openGuide } from '../guide/open-guide';
+import { GUTTER, SPACING } from '../design-system/theme';
+import { openGuide } from '../navigation/open-guide';
 import {
     UnreadablePreferencesNotice,
     UnreadableRecordsNotice,
@@ -30,7 +31,9 @@ export function HomeScreen({ navigation }) {
 
     return (
         <Screen>
-            <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
+            <View
+                style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
+            >
                 <AppMark size={34} />
                 <Text
                     role="heading"
@@ -41,7 +44,7 @@ export function HomeScreen({ navigation }) {
                     {APP_NAME}
                 </Text>
                 <IconButton
-                    label="My vehicle and policy"
+                    label={PROFILE_TITLE}
                     icon="car"
                     onPress={() => navigation.navigate('Profile')}
                 />
@@ -91,10 +94,10 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         paddingLeft: GUTTER,
-        paddingRight: 4,
-        paddingBottom: 8,
+        paddingRight: SPACING.xs,
+        paddingBottom: SPACING.sm,
     },
-    title: { flex: 1, paddingLeft: 10 },
-    actions: { gap: 12, paddingVertical: 6 },
-    footer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 16 },
+    title: { flex: 1, paddingLeft: SPACING.md },
+    actions: { gap: SPACING.md, paddingVertical: SPACING.sm },
+    footer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.lg },
 });

@@ -4,7 +4,7 @@ import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Card } from '../design-system/card';
 import { IconButton } from '../design-system/icon-button';
 import { ListRow } from '../design-system/list-row';
-import { RADIUS } from '../design-system/theme';
+import { RADIUS, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { SaveErrorNotice } from '../forms/save-error-notice';
 
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         padding: 0,
-        paddingLeft: 14,
+        paddingLeft: SPACING.lg,
         borderRadius: RADIUS.row,
     },
     link: { flex: 1 },

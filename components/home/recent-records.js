@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore, useRecords } from '../../lib/store/store-context';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { RecordRow } from '../records/record-row';
 import { RecordsLoading } from '../records/records-loading';
 
@@ -38,6 +39,6 @@ export function RecentRecords() {
 }
 
 const styles = StyleSheet.create({
-    empty: { paddingVertical: 22 },
-    rows: { gap: 8 },
+    empty: { paddingVertical: SPACING.xxl },
+    rows: { gap: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../design-system/icon';
 import { useIsShortScreen } from '../design-system/screen';
 import { Text } from '../design-system/text';
-import { AMBER, INK, RADIUS } from '../design-system/theme';
+import { AMBER, NEAR_BLACK, RADIUS, SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 
 const LABEL = 'I had an accident';
@@ -19,7 +19,7 @@ export function StartButton({ onPress }) {
             onPress={onPress}
         >
             <View style={[styles.icons, !isShortScreen && styles.spacious]}>
-                <Icon name="collision" size={54} color={INK} />
+                <Icon name="collision" size={54} color={NEAR_BLACK} />
                 <View style={styles.arrow}>
                     <Icon name="arrow" size={20} color={AMBER} />
                 </View>
@@ -36,8 +36,8 @@ export function StartButton({ onPress }) {
 
 const styles = StyleSheet.create({
     button: {
-        gap: 4,
-        padding: 20,
+        gap: SPACING.xs,
+        padding: SPACING.xl,
         borderRadius: RADIUS.sheet,
         backgroundColor: AMBER,
     },
@@ -45,9 +45,13 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',
-        paddingBottom: 12,
+        paddingBottom: SPACING.md,
     },
-    spacious: { paddingBottom: 44 },
-    arrow: { padding: 14, borderRadius: RADIUS.pill, backgroundColor: INK },
-    text: { color: INK },
+    spacious: { paddingBottom: SPACING.xxxl },
+    arrow: {
+        padding: SPACING.lg,
+        borderRadius: RADIUS.pill,
+        backgroundColor: NEAR_BLACK,
+    },
+    text: { color: NEAR_BLACK },
 });

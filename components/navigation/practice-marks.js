@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Badge } from '../design-system/badge';
+import { SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 
 export function PracticeBadge() {
@@ -19,7 +20,7 @@ export function PracticeBand() {
 const useStyles = createStylesHook((colors) => ({
     band: {
         alignItems: 'center',
-        padding: 2,
+        padding: SPACING.xs,
         backgroundColor: colors.infoTint,
     },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../design-system/icon-button';
 import { HEADER_FONT_SCALE, Text } from '../design-system/text';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 import { PracticeBand } from './practice-marks';
 import { useRecord } from './record-scope';
@@ -16,7 +16,9 @@ export function ScreenHeader({ title, subtitle, badge, isModal }) {
 
     return (
         <View>
-            <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
+            <View
+                style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
+            >
                 <IconButton
                     label={isModal ? 'Close' : 'Back'}
                     icon={isModal ? 'close' : 'back'}
@@ -53,10 +55,10 @@ const useStyles = createStylesHook((colors) => ({
     header: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 4,
-        paddingLeft: 4,
+        gap: SPACING.xs,
+        paddingLeft: SPACING.xs,
         paddingRight: GUTTER,
-        paddingBottom: 8,
+        paddingBottom: SPACING.sm,
         borderBottomWidth: 1,
         borderColor: colors.border,
         backgroundColor: colors.surface,
@@ -67,7 +69,7 @@ const useStyles = createStylesHook((colors) => ({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        gap: 4,
+        gap: SPACING.xs,
     },
     titles: { maxWidth: '100%' },
 }));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../design-system/button';
 import { IconButton } from '../design-system/icon-button';
+import { SPACING } from '../design-system/theme';
 import { DarkThemeContext } from '../design-system/use-theme';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { ZoomablePhoto } from './zoomable-photo';
@@ -60,6 +61,6 @@ const styles = StyleSheet.create({
         bottom: 8,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 8,
+        gap: SPACING.sm,
     },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
 import { Icon } from '../design-system/icon';
-import { OVERLAY, RADIUS, WHITE } from '../design-system/theme';
+import { OVERLAY, RADIUS, SPACING, WHITE } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { useOpenRecordScreen } from '../navigation/record-scope';
@@ -57,7 +57,7 @@ const useStyles = createStylesHook((colors) => ({
         position: 'absolute',
         bottom: 3,
         left: 3,
-        padding: 5,
+        padding: SPACING.xs,
         borderRadius: RADIUS.pill,
         backgroundColor: OVERLAY,
     },

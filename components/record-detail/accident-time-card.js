@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { ACCIDENT_TIME_TITLE } from '../../lib/domain/accident-time';
 import {
     formatTwelveHourTime,
     formatWeekdayDate,
@@ -7,6 +8,7 @@ import {
 import { Card } from '../design-system/card';
 import { Section } from '../design-system/section';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 
 function formatAccidentTime(timestamp, record) {
@@ -27,7 +29,10 @@ export function AccidentTimeCard() {
 
     return (
         <Card style={styles.card}>
-            <Section title="Accident time" action={edit === null && editAction}>
+            <Section
+                title={ACCIDENT_TIME_TITLE}
+                action={edit === null && editAction}
+            >
                 <Text variant="title" style={styles.time}>
                     {formatAccidentTime(record.accidentAt, record)}
                 </Text>
@@ -43,5 +48,5 @@ export function AccidentTimeCard() {
 
 const styles = StyleSheet.create({
     card: { paddingTop: 0 },
-    time: { marginTop: -10, paddingBottom: 2, pointerEvents: 'none' },
+    time: { marginTop: -SPACING.sm, pointerEvents: 'none' },
 });

@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { hasAnyValue } from '../../lib/domain/record';
+import { hasAnyValue } from '../../lib/domain/facts';
+import { PARTY_TITLE } from '../../lib/domain/party';
+import { PERSON_TITLE } from '../../lib/domain/person';
+import { POLICE_TITLE } from '../../lib/domain/police';
 import { Button } from '../design-system/button';
 import { Section } from '../design-system/section';
+import { SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 
 /** One compact group for the optional sections that are still unused. */
@@ -10,12 +14,15 @@ export function AddMoreSection() {
     const openScreen = useOpenRecordScreen();
     const unusedSections = [
         additionalParties.length === 0 && {
-            label: 'Another vehicle',
+            label: PARTY_TITLE,
             routeName: 'PartyEditor',
         },
-        !hasAnyValue(police) && { label: 'Police', routeName: 'PoliceEditor' },
+        !hasAnyValue(police) && {
+            label: POLICE_TITLE,
+            routeName: 'PoliceEditor',
+        },
         people.length === 0 && {
-            label: 'Passenger or other person',
+            label: PERSON_TITLE,
             routeName: 'PersonEditor',
         },
     ].filter(Boolean);
@@ -43,5 +50,5 @@ export function AddMoreSection() {
 }
 
 const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

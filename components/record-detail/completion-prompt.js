@@ -1,7 +1,7 @@
-import { joinNonEmpty } from '../../lib/domain/labels';
+import { joinNonEmpty } from '../../lib/domain/text-format';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
-import { RADIUS } from '../design-system/theme';
+import { RADIUS, SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
@@ -44,9 +44,9 @@ const useStyles = createStylesHook((colors) => ({
     prompt: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 12,
-        marginTop: 8,
-        padding: 14,
+        gap: SPACING.md,
+        marginTop: SPACING.sm,
+        padding: SPACING.lg,
         borderRadius: RADIUS.row,
         backgroundColor: colors.accentTint,
     },

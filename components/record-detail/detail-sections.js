@@ -1,11 +1,11 @@
-import {
-    getDriverFacts,
-    getPoliceFacts,
-    getProfileFacts,
-    getSafetyFacts,
-    getVehicleFacts,
-} from '../../lib/domain/labels';
-import { hasAnyValue } from '../../lib/domain/record';
+import { getDriverFacts, OTHER_DRIVER_TITLE } from '../../lib/domain/driver';
+import { hasAnyValue } from '../../lib/domain/facts';
+import { LOCATION_LABEL } from '../../lib/domain/location';
+import { NOTES_LABEL } from '../../lib/domain/notes';
+import { getPoliceFacts, POLICE_TITLE } from '../../lib/domain/police';
+import { getProfileFacts, MY_VEHICLE_TITLE } from '../../lib/domain/profile';
+import { getSafetyFacts, SAFETY_TITLE } from '../../lib/domain/safety';
+import { getVehicleFacts, OTHER_VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
 import { EditableSection } from './editable-section';
@@ -14,7 +14,7 @@ import { FactGrid } from './fact-grid';
 function FactSection({ facts, ...sectionProps }) {
     return (
         <EditableSection
-            isEmpty={facts.every(([, value]) => !value)}
+            isEmpty={facts.every(({ value }) => value === '')}
             {...sectionProps}
         >
             <FactGrid facts={facts} />
@@ -35,7 +35,7 @@ function TextSection({ text, ...sectionProps }) {
 export function SafetySection({ safety }) {
     return (
         <FactSection
-            title="Safety answers"
+            title={SAFETY_TITLE}
             routeName="SafetyEditor"
             facts={getSafetyFacts(safety)}
         />
@@ -45,7 +45,7 @@ export function SafetySection({ safety }) {
 export function OtherDriverSection({ driver }) {
     return (
         <FactSection
-            title="Other driver"
+            title={OTHER_DRIVER_TITLE}
             routeName="OtherDriverEditor"
             facts={getDriverFacts(driver)}
             emptyRow={{
@@ -60,7 +60,7 @@ export function OtherDriverSection({ driver }) {
 export function OtherVehicleSection({ vehicle }) {
     return (
         <FactSection
-            title="Other vehicle"
+            title={OTHER_VEHICLE_TITLE}
             routeName="OtherVehicleEditor"
             facts={getVehicleFacts(vehicle)}
             emptyRow={{
@@ -76,7 +76,7 @@ export function PoliceSection({ police }) {
     return (
         hasAnyValue(police) && (
             <FactSection
-                title="Police"
+                title={POLICE_TITLE}
                 routeName="PoliceEditor"
                 facts={getPoliceFacts(police)}
             />
@@ -87,7 +87,7 @@ export function PoliceSection({ police }) {
 export function LocationSection({ locationText }) {
     return (
         <TextSection
-            title="Location"
+            title={LOCATION_LABEL}
             routeName="LocationEditor"
             text={locationText}
             emptyRow={{
@@ -102,7 +102,7 @@ export function LocationSection({ locationText }) {
 export function NotesSection({ notes }) {
     return (
         <TextSection
-            title="Notes"
+            title={NOTES_LABEL}
             routeName="NotesEditor"
             text={notes}
             emptyRow={{
@@ -117,7 +117,7 @@ export function NotesSection({ notes }) {
 export function MyVehicleSection({ myDetails }) {
     return (
         <FactSection
-            title="My vehicle"
+            title={MY_VEHICLE_TITLE}
             routeName="MyVehicleEditor"
             facts={getProfileFacts(myDetails)}
             emptyRow={{

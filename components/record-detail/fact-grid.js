@@ -1,25 +1,24 @@
 import { useWindowDimensions, View } from 'react-native';
-import { NOT_RECORDED } from '../../lib/domain/labels';
+import { NOT_RECORDED } from '../../lib/domain/facts';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
-import { RADIUS } from '../design-system/theme';
+import { RADIUS, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 const MAX_TWO_COLUMN_VALUE_LENGTH = 40;
 
-/** `facts` holds `[label, value]` pairs. */
 export function FactGrid({ facts }) {
     const styles = useStyles();
     const isSingleColumn =
         useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ||
-        facts.some(([, value]) => value?.length > MAX_TWO_COLUMN_VALUE_LENGTH);
+        facts.some(({ value }) => value.length > MAX_TWO_COLUMN_VALUE_LENGTH);
 
     return (
         <Card style={styles.grid}>
-            {facts.map(([label, value]) => (
+            {facts.map(({ name, label, value }) => (
                 <View
-                    key={label}
+                    key={name}
                     accessible
                     style={[styles.fact, isSingleColumn && styles.wideFact]}
                 >
@@ -38,13 +37,18 @@ export function FactGrid({ facts }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 8 },
+    grid: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: SPACING.sm,
+        padding: SPACING.sm,
+    },
     fact: {
         flexGrow: 1,
         flexBasis: '40%',
-        gap: 2,
-        paddingHorizontal: 12,
-        paddingVertical: 9,
+        gap: SPACING.xs,
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.sm,
         borderRadius: RADIUS.field,
         backgroundColor: colors.surfaceMuted,
     },

@@ -1,8 +1,7 @@
-import {
-    getPartyTitle,
-    joinNonEmpty,
-    POSITION_LABELS,
-} from '../../lib/domain/labels';
+import { getPartyTitle, PARTIES_TITLE } from '../../lib/domain/party';
+import { PEOPLE_TITLE, POSITION_CHOICES } from '../../lib/domain/person';
+import { joinNonEmpty } from '../../lib/domain/text-format';
+import { WITNESSES_TITLE } from '../../lib/domain/witness';
 import { ListCard } from '../design-system/card';
 import { ListRow } from '../design-system/list-row';
 import { Section } from '../design-system/section';
@@ -53,7 +52,7 @@ export function WitnessesSection({ witnesses }) {
     if (witnesses.length === 0) {
         return (
             <EmptySection
-                title="Witnesses"
+                title={WITNESSES_TITLE}
                 emptyRow={{
                     icon: 'addPerson',
                     title: 'Add a witness',
@@ -72,7 +71,7 @@ export function WitnessesSection({ witnesses }) {
 
     return (
         <ListSection
-            title="Witnesses"
+            title={WITNESSES_TITLE}
             noun="witness"
             icon="person"
             routeName="WitnessEditor"
@@ -90,7 +89,7 @@ export function PartiesSection({ parties }) {
 
     return (
         <ListSection
-            title="More vehicles"
+            title={PARTIES_TITLE}
             noun="vehicle"
             icon="carSide"
             routeName="PartyEditor"
@@ -104,14 +103,14 @@ export function PeopleSection({ people }) {
         id,
         title: name || NO_NAME,
         subtitle: joinNonEmpty([
-            POSITION_LABELS.get(position),
+            POSITION_CHOICES.get(position),
             INJURY_SUMMARIES[injured],
         ]),
     }));
 
     return (
         <ListSection
-            title="Passengers and others"
+            title={PEOPLE_TITLE}
             noun="person"
             icon="person"
             routeName="PersonEditor"

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../lib/domain/labels';
 import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
+import { formatCount } from '../../lib/domain/text-format';
 import { Button, LinkButton } from '../design-system/button';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 import { useGoBack } from '../navigation/use-go-back';
@@ -88,6 +88,6 @@ export function RecordDetailScreen() {
 }
 
 const styles = StyleSheet.create({
-    content: { gap: 4, paddingTop: GUTTER, paddingBottom: GUTTER },
-    deleteButton: { marginTop: 20 },
+    content: { gap: SPACING.xs, paddingTop: GUTTER, paddingBottom: GUTTER },
+    deleteButton: { marginTop: SPACING.xl },
 });

@@ -5,6 +5,7 @@ import { formatOffset, isAddedLater } from '../../lib/domain/offsets';
 import { Badge } from '../design-system/badge';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { ThumbnailButton } from '../photos/thumbnail';
@@ -49,21 +50,20 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'flex-start',
-        gap: 12,
-        paddingVertical: 12,
+        gap: SPACING.md,
+        paddingVertical: SPACING.md,
     },
     captionButton: {
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 8,
+        gap: SPACING.sm,
     },
     text: { flex: 1 },
     titleRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        columnGap: 6,
-        rowGap: 2,
+        columnGap: SPACING.sm,
     },
 });

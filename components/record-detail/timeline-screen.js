@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatCount } from '../../lib/domain/labels';
+import { formatCount } from '../../lib/domain/text-format';
 import { Divider } from '../design-system/card';
 import { Screen, useBottomPadding } from '../design-system/screen';
 import { GUTTER } from '../design-system/theme';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
-import { GUTTER, RADIUS, RED, WHITE } from '../design-system/theme';
+import { GUTTER, RADIUS, RED, SPACING, WHITE } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { RecordRow } from './record-row';
 
@@ -65,14 +65,14 @@ export const DeletableRecordRow = memo(function DeletableRecordRow({
 });
 
 const styles = StyleSheet.create({
-    container: { marginBottom: 8 },
+    container: { marginBottom: SPACING.sm },
     row: { marginHorizontal: GUTTER },
     deleteButton: {
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 4,
+        gap: SPACING.xs,
         minWidth: 88,
-        paddingHorizontal: 10,
+        paddingHorizontal: SPACING.md,
         marginRight: GUTTER,
         borderRadius: RADIUS.row,
         backgroundColor: RED,

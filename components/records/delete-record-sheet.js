@@ -1,5 +1,5 @@
-import { formatCount } from '../../lib/domain/labels';
 import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
+import { formatCount } from '../../lib/domain/text-format';
 import { useActions } from '../../lib/store/store-context';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 

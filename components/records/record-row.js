@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatCount } from '../../lib/domain/labels';
 import {
     formatDate,
     formatTwelveHourTime,
@@ -8,8 +7,10 @@ import {
 } from '../../lib/domain/local-time';
 import { findCoverPhoto } from '../../lib/domain/photos';
 import { isCapturing } from '../../lib/domain/record';
+import { formatCount } from '../../lib/domain/text-format';
 import { getRowCardStyle } from '../design-system/card';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { PracticeBadge } from '../navigation/practice-marks';
@@ -53,13 +54,13 @@ export function RecordRow({ record, ...props }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    row: { ...getRowCardStyle(colors), padding: 10 },
-    content: { flex: 1, gap: 3 },
+    row: { ...getRowCardStyle(colors), padding: SPACING.md },
+    content: { flex: 1, gap: SPACING.xs },
     line: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        gap: 4,
+        gap: SPACING.xs,
     },
 }));

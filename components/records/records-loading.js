@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPACING } from '../design-system/theme';
 import { useColors } from '../design-system/use-theme';
 
 export function RecordsLoading() {
@@ -13,4 +14,4 @@ export function RecordsLoading() {
     );
 }
 
-const styles = StyleSheet.create({ indicator: { padding: 36 } });
+const styles = StyleSheet.create({ indicator: { padding: SPACING.xxxl } });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../lib/domain/labels';
+import { formatCount } from '../../lib/domain/text-format';
 import {
     useActions,
     useAppStore,
@@ -11,8 +11,8 @@ import { Button } from '../design-system/button';
 import { Screen, useBottomPadding } from '../design-system/screen';
 import { Section } from '../design-system/section';
 import { StateMessage } from '../design-system/state-message';
-import { GUTTER } from '../design-system/theme';
-import { openGuide } from '../guide/open-guide';
+import { GUTTER, SPACING } from '../design-system/theme';
+import { openGuide } from '../navigation/open-guide';
 import { ScreenHeader } from '../navigation/screen-header';
 import { DeletableRecordRow } from './deletable-record-row';
 import { DeleteRecordSheet } from './delete-record-sheet';
@@ -129,6 +129,6 @@ export function RecordsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    notice: { paddingTop: 8, paddingHorizontal: GUTTER },
+    notice: { paddingTop: SPACING.sm, paddingHorizontal: GUTTER },
     sectionTitle: { paddingHorizontal: GUTTER },
 });

@@ -1,4 +1,4 @@
-import { STATUS_LABELS } from '../../lib/domain/labels';
+import { STATUS_LABELS } from '../../lib/domain/record';
 import { Badge } from '../design-system/badge';
 
 const APPEARANCES = {

@@ -1,4 +1,4 @@
-import { formatCount } from '../../lib/domain/labels';
+import { formatCount } from '../../lib/domain/text-format';
 import { useAppStore } from '../../lib/store/store-context';
 import { Notice } from '../design-system/notice';
 

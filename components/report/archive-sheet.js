@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { formatCount } from '../../lib/domain/labels';
 import { getArchivePhotos } from '../../lib/domain/photos';
+import { formatCount } from '../../lib/domain/text-format';
 import { Button } from '../design-system/button';
 import { Notice } from '../design-system/notice';
 import { ProgressBar } from '../design-system/progress-bar';

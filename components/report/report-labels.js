@@ -1,4 +1,4 @@
-import { formatCount } from '../../lib/domain/labels';
+import { formatCount } from '../../lib/domain/text-format';
 
 const MAX_LISTED_PHOTO_COUNT = 5;
 

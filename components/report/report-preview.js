@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { formatCount } from '../../lib/domain/labels';
 import { getArchivePhotos } from '../../lib/domain/photos';
+import { formatCount } from '../../lib/domain/text-format';
 import { useServices } from '../../lib/store/services-context';
 import { Button, LinkButton } from '../design-system/button';
 import { ButtonRow } from '../design-system/button-row';
@@ -9,6 +9,7 @@ import { Notice } from '../design-system/notice';
 import { PrivacyNote } from '../design-system/privacy-note';
 import { ActionBar, Screen, useIsShortScreen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
+import { SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 import { createStylesHook } from '../design-system/use-theme';
 import { useRecord } from '../navigation/record-scope';
@@ -123,5 +124,5 @@ export function ReportPreview() {
 
 const useStyles = createStylesHook((colors) => ({
     pages: { flex: 1, backgroundColor: colors.surfaceMuted },
-    archiveButton: { marginBottom: -10 },
+    archiveButton: { marginBottom: -SPACING.sm },
 }));

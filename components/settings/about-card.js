@@ -4,6 +4,7 @@ import { useServices } from '../../lib/store/services-context';
 import { AppMark } from '../design-system/app-mark';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
 
 export function AboutCard() {
     const { appVersion } = useServices();
@@ -38,7 +39,7 @@ export function AboutCard() {
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 10 },
-    identity: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    card: { gap: SPACING.md },
+    identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     name: { flex: 1 },
 });

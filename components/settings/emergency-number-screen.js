@@ -1,4 +1,7 @@
-import { emergencyNumberFormSchema } from '../../lib/domain/form-schemas';
+import {
+    emergencyNumberFormSchema,
+    SETTINGS_LABELS,
+} from '../../lib/domain/settings';
 import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Text } from '../design-system/text';
 import { FormScreen } from '../forms/form-screen';
@@ -10,7 +13,7 @@ export function EmergencyNumberScreen() {
 
     return (
         <FormScreen
-            title="Emergency number"
+            title={SETTINGS_LABELS.emergencyNumber}
             schema={emergencyNumberFormSchema}
             defaultValues={settings}
             onSave={updateSettings}
@@ -21,7 +24,7 @@ export function EmergencyNumberScreen() {
             </Text>
             <TextField
                 name="emergencyNumber"
-                label="Emergency number"
+                label={SETTINGS_LABELS.emergencyNumber}
                 type="digits"
             />
         </FormScreen>

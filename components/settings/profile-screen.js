@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormContext } from 'react-hook-form';
-import { profileFormSchema } from '../../lib/domain/form-schemas';
-import { EMPTY_PROFILE } from '../../lib/domain/profile';
+import {
+    EMPTY_PROFILE,
+    PROFILE_TITLE,
+    profileFormSchema,
+} from '../../lib/domain/profile';
 import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { Text } from '../design-system/text';
@@ -30,7 +33,7 @@ export function ProfileScreen() {
 
     return (
         <FormScreen
-            title="My vehicle and policy"
+            title={PROFILE_TITLE}
             schema={profileFormSchema}
             defaultValues={profile ?? EMPTY_PROFILE}
             onSave={saveProfile}

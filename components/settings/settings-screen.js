@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount, joinNonEmpty } from '../../lib/domain/labels';
-import { EMPTY_PROFILE } from '../../lib/domain/profile';
+import { EMPTY_PROFILE, PROFILE_TITLE } from '../../lib/domain/profile';
+import { SETTINGS_LABELS } from '../../lib/domain/settings';
+import { formatCount, joinNonEmpty } from '../../lib/domain/text-format';
 import {
     useActions,
     useAppStore,
@@ -12,6 +13,7 @@ import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { ListRow } from '../design-system/list-row';
 import { Screen, ScreenScrollView } from '../design-system/screen';
 import { Section } from '../design-system/section';
+import { SPACING } from '../design-system/theme';
 import { ScreenHeader } from '../navigation/screen-header';
 import { AboutCard } from './about-card';
 
@@ -74,13 +76,13 @@ export function SettingsScreen({ navigation }) {
                     <ListCard>
                         <ListRow
                             icon="car"
-                            title="My vehicle and policy"
+                            title={PROFILE_TITLE}
                             subtitle={describeProfile(profile ?? EMPTY_PROFILE)}
                             onPress={() => navigation.navigate('Profile')}
                         />
                         <ListRow
                             icon="phone"
-                            title="Emergency number"
+                            title={SETTINGS_LABELS.emergencyNumber}
                             subtitle="Opened by the call button"
                             value={emergencyNumber}
                             onPress={() =>
@@ -114,4 +116,6 @@ export function SettingsScreen({ navigation }) {
     );
 }
 
-const styles = StyleSheet.create({ content: { gap: 4, paddingTop: 8 } });
+const styles = StyleSheet.create({
+    content: { gap: SPACING.xs, paddingTop: SPACING.sm },
+});

@@ -1,6 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { joinNonEmpty } from '../../lib/domain/labels';
-import { EMPTY_PROFILE } from '../../lib/domain/profile';
+import { findFact } from '../../lib/domain/facts';
+import {
+    EMPTY_PROFILE,
+    getProfileFacts,
+    toParty,
+} from '../../lib/domain/profile';
+import { joinNonEmpty } from '../../lib/domain/text-format';
+import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { useServices } from '../../lib/store/services-context';
 import { useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
@@ -8,24 +14,26 @@ import { ListCard } from '../design-system/card';
 import { Screen, ScreenScrollView } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { Text } from '../design-system/text';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { ScreenHeader } from '../navigation/screen-header';
 
 // A stranger reads this screen, so it has no address or license number.
 function getVisibleFacts(profile) {
-    const { vehicleColor, vehicleMake, vehicleModel } = profile;
+    const facts = getProfileFacts(profile);
+    const { color, make, model } = toParty(profile).vehicle;
 
     return [
-        ['Name', profile.fullName],
-        ['Phone', profile.phone],
-        ['Insurer', profile.insurer],
-        ['Policy number', profile.policyNumber],
-        [
-            'Vehicle',
-            joinNonEmpty([vehicleColor, vehicleMake, vehicleModel], ' '),
-        ],
-        ['Plate', profile.plate],
-    ].filter(([, value]) => value !== '');
+        findFact(facts, 'name'),
+        findFact(facts, 'phone'),
+        findFact(facts, 'insurer'),
+        findFact(facts, 'policyNumber'),
+        {
+            name: 'vehicle',
+            label: VEHICLE_TITLE,
+            value: joinNonEmpty([color, make, model], ' '),
+        },
+        findFact(facts, 'plate'),
+    ].filter(({ value }) => value !== '');
 }
 
 function LargeFacts({ facts }) {
@@ -35,8 +43,8 @@ function LargeFacts({ facts }) {
         <ScreenScrollView style={styles.content}>
             <KeepAwake />
             <ListCard>
-                {facts.map(([label, value]) => (
-                    <View key={label} accessible style={styles.fact}>
+                {facts.map(({ name, label, value }) => (
+                    <View key={name} accessible style={styles.fact}>
                         <Text variant="label" tone="muted">
                             {label}
                         </Text>
@@ -84,6 +92,6 @@ export function ShowDetailsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
     content: { paddingTop: GUTTER },
-    fact: { gap: 2, paddingHorizontal: 2, paddingVertical: 18 },
+    fact: { paddingVertical: SPACING.lg },
     value: { fontSize: 32 },
 });

@@ -1,4 +1,8 @@
-import { MAX_LENGTHS } from '../../lib/domain/form-schemas';
+import { MAX_REASON_LENGTH } from '../../lib/domain/accident-time';
+import { MAX_LOCATION_LENGTH } from '../../lib/domain/location';
+import { MAX_NOTES_LENGTH } from '../../lib/domain/notes';
+import { MAX_CAPTION_LENGTH } from '../../lib/domain/photo';
+import { MAX_STATEMENT_LENGTH } from '../../lib/domain/witness';
 
 // Every field at its maximum length, for checking layouts.
 
@@ -49,8 +53,8 @@ export const LONGEST_DETAILS = {
         officerName: NAME,
         badgeNumber: IDENTIFIER,
     },
-    locationText: repeatToLength(SENTENCE, MAX_LENGTHS.location),
-    notes: repeatToLength(SENTENCE, MAX_LENGTHS.notes),
+    locationText: repeatToLength(SENTENCE, MAX_LOCATION_LENGTH),
+    notes: repeatToLength(SENTENCE, MAX_NOTES_LENGTH),
 };
 
 export const LONGEST_LIST_ITEMS = {
@@ -64,9 +68,9 @@ export const LONGEST_LIST_ITEMS = {
     witnesses: {
         name: NAME,
         phone: PHONE,
-        statement: repeatToLength(SENTENCE, MAX_LENGTHS.statement),
+        statement: repeatToLength(SENTENCE, MAX_STATEMENT_LENGTH),
     },
 };
 
-export const LONGEST_CAPTION = repeatToLength('W', MAX_LENGTHS.caption);
-export const LONGEST_REASON = repeatToLength(SENTENCE, MAX_LENGTHS.reason);
+export const LONGEST_CAPTION = repeatToLength('W', MAX_CAPTION_LENGTH);
+export const LONGEST_REASON = repeatToLength(SENTENCE, MAX_REASON_LENGTH);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clock } from '../../lib/device/clock';
 import { crypto } from '../../lib/device/crypto';
+import { reportError } from '../../lib/device/report-error';
 import packageJson from '../../package.json';
 import { showSystemRequest, throwIfDiskFull } from '../controls';
 import { camera } from './camera';
@@ -9,6 +10,7 @@ import { fileStorage, getBlob } from './file-storage';
 import { imageResizer } from './image-resizer';
 import { PdfViewer } from './pdf-viewer';
 import { printer } from './printer';
+import { region } from './region';
 import { shortcut } from './shortcut';
 
 const keyValueStorage = {
@@ -49,6 +51,8 @@ export const services = {
     linking,
     PdfViewer,
     printer,
+    region,
+    reportError,
     sharing: { shareFile },
     shortcut,
     // A browser window has no use for these three.

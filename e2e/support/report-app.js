@@ -1,6 +1,7 @@
-import { test as baseTest } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { printHtml } from '../../dev/server/chromium';
+import { takeReportedErrors } from '../../test/fakes/error-reporter';
 import { createFakePhone } from '../../test/fakes/phone';
 import { launchStore } from '../../test/launch-store';
 import { createSharpResizer } from '../../test/sharp-resizer';
@@ -73,5 +74,7 @@ export const test = baseTest.extend({
         }
 
         await runTest({ ...app, addCaptionedRecord, printedHtml, readReport });
+
+        expect(takeReportedErrors()).toEqual([]);
     },
 });

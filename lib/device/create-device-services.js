@@ -11,6 +11,8 @@ import { imageResizer } from './image-resizer';
 import { KeepAwake } from './keep-awake';
 import { PdfViewer } from './pdf-viewer';
 import { printer } from './printer';
+import { region } from './region';
+import { reportError } from './report-error';
 import { sharing } from './sharing';
 import { createShortcut } from './shortcut';
 import { createSplashScreen } from './splash-screen';
@@ -36,6 +38,8 @@ export function createDeviceServices() {
         linking: Linking,
         PdfViewer,
         printer,
+        region,
+        reportError,
         sharing,
         shortcut: createShortcut(),
         splashScreen: createSplashScreen(),

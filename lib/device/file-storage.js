@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { yieldToEventLoop } from '../domain/event-loop';
 import { clearCaches } from './caches';
 import {
     createParentDirectory,
@@ -15,10 +16,6 @@ function getPathInfo(path) {
 // File and Directory each reject a path of the other kind.
 function getEntryClass(path) {
     return getPathInfo(path).isDirectory ? Directory : File;
-}
-
-function yieldToEventLoop() {
-    return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 async function exists(path) {

@@ -1,14 +1,49 @@
+/** A failure of the environment that the app handles. Any other is a defect. */
+export class OperationalError extends Error {}
+
+/** The camera returned no image. */
+export class CameraError extends OperationalError {
+    name = 'CameraError';
+}
+
+/** The operation's AbortSignal was aborted. */
+export class CancellationError extends OperationalError {
+    name = 'CancellationError';
+}
+
 /** The source image is missing or cannot be decoded. */
-export class ImageDecodeError extends Error {
+export class ImageDecodeError extends OperationalError {
     name = 'ImageDecodeError';
 }
 
+/** A storage read rejected, so the value is unknown, not absent. */
+export class StorageReadError extends OperationalError {
+    name = 'StorageReadError';
+}
+
+/** A storage operation is still pending, and can complete later. */
+export class StorageTimeoutError extends OperationalError {
+    name = 'StorageTimeoutError';
+}
+
+/** A storage write rejected or was truncated, as on a full disk. */
+export class StorageWriteError extends OperationalError {
+    name = 'StorageWriteError';
+}
+
+/** The system refused to open another app, a picker or a dialog. */
+export class SystemDialogError extends OperationalError {
+    name = 'SystemDialogError';
+}
+
 /** A stored value cannot be parsed, so it must not be overwritten. */
-export class UnreadableValueError extends Error {
+export class UnreadableValueError extends OperationalError {
     name = 'UnreadableValueError';
 }
 
-/** The camera returned no image. */
-export class CameraError extends Error {
-    name = 'CameraError';
+/** Call it wherever a rejection is handled without being rethrown. */
+export function reportUnexpectedError({ reportError }, error) {
+    if (!(error instanceof OperationalError)) {
+        reportError(error);
+    }
 }

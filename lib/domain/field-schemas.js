@@ -27,6 +27,10 @@ export function createMultilineSchema(maxLength) {
     return z.string().trim().check(createMaxLengthCheck(maxLength));
 }
 
+export const shortTextSchema = createLineSchema(100);
+export const longTextSchema = createLineSchema(200);
+export const dateSchema = z.iso.date('Choose a valid date.');
+
 export const plateSchema = z
     .string()
     .overwrite(normalizePlate)

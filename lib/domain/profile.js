@@ -1,16 +1,79 @@
-export const EMPTY_PROFILE = {
-    fullName: '',
-    phone: '',
-    address: '',
-    licenseNumber: '',
-    vehicleMake: '',
-    vehicleModel: '',
-    vehicleColor: '',
-    plate: '',
-    insurer: '',
-    policyNumber: '',
-    policyExpiry: null,
+import { z } from 'zod';
+import { driverFormSchema, driverSchema, getDriverFacts } from './driver';
+import { createFacts } from './facts';
+import { dateSchema } from './field-schemas';
+import { formatDate } from './local-time';
+import { storedDateSchema, timestampSchema } from './stored-fields';
+import { getVehicleFacts, vehicleFormSchema, vehicleSchema } from './vehicle';
+
+// The profile holds a driver's and a vehicle's fields in one flat object.
+
+export const PROFILE_TITLE = 'My vehicle and policy';
+export const MY_VEHICLE_TITLE = 'My vehicle';
+
+export const PROFILE_LABELS = { policyExpiry: 'Policy expiry' };
+
+const RENAMED_FIELDS = {
+    name: 'fullName',
+    make: 'vehicleMake',
+    model: 'vehicleModel',
+    color: 'vehicleColor',
 };
+
+/** `fieldName` is a driver's or a vehicle's. */
+export function toProfileFieldName(fieldName) {
+    return RENAMED_FIELDS[fieldName] ?? fieldName;
+}
+
+function toProfileShape(...schemas) {
+    return Object.fromEntries(
+        schemas
+            .flatMap(({ shape }) => Object.entries(shape))
+            .map(([name, schema]) => [toProfileFieldName(name), schema]),
+    );
+}
+
+const profileFieldsSchema = z.strictObject({
+    ...toProfileShape(driverSchema, vehicleSchema),
+    policyExpiry: storedDateSchema,
+});
+
+export const profileSchema = profileFieldsSchema.extend({
+    updatedAt: timestampSchema,
+});
+
+export const EMPTY_PROFILE = profileFieldsSchema.parse({});
+
+export const profileFormSchema = z.object({
+    ...toProfileShape(driverFormSchema, vehicleFormSchema),
+    policyExpiry: dateSchema.nullable(),
+});
+
+export function toParty(profile) {
+    function pickFields({ shape }) {
+        return Object.fromEntries(
+            Object.keys(shape).map((name) => [
+                name,
+                profile[toProfileFieldName(name)],
+            ]),
+        );
+    }
+
+    return {
+        driver: pickFields(driverSchema),
+        vehicle: pickFields(vehicleSchema),
+    };
+}
+
+export function getProfileFacts(profile) {
+    const { driver, vehicle } = toParty(profile);
+
+    return [
+        ...getDriverFacts(driver),
+        ...createFacts(PROFILE_LABELS, profile, { policyExpiry: formatDate }),
+        ...getVehicleFacts(vehicle),
+    ];
+}
 
 /** Ignores updatedAt. */
 export function areProfilesEqual(firstProfile, secondProfile) {

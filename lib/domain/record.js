@@ -1,16 +1,11 @@
 import { SAFETY_STEP } from './capture-steps';
-import { EMPTY_PROFILE } from './profile';
+import { recordSchema } from './record-schema';
 
-export const EMPTY_DRIVER = {
-    name: '',
-    phone: '',
-    address: '',
-    licenseNumber: '',
-    insurer: '',
-    policyNumber: '',
+export const STATUS_LABELS = {
+    capturing: 'In progress',
+    needs_details: 'Needs details',
+    complete: 'Complete',
 };
-
-export const EMPTY_VEHICLE = { make: '', model: '', color: '', plate: '' };
 
 export const NO_PDF = { pdfPath: null, pdfBuiltAt: null, pdfSummary: null };
 
@@ -21,35 +16,18 @@ export function createRecord({
     utcOffsetMinutes,
     profile,
 }) {
-    return {
+    return recordSchema.parse({
         id,
         revision: 1,
         isPractice,
         status: 'capturing',
         currentStep: SAFETY_STEP,
         accidentAt: createdAt,
-        accidentAtEdited: null,
         utcOffsetMinutes,
         createdAt,
         updatedAt: createdAt,
-        safety: { injured: null, safePlace: null, callTapped: false },
-        myDetails: profile ?? { ...EMPTY_PROFILE, updatedAt: createdAt },
-        otherDriver: EMPTY_DRIVER,
-        otherVehicle: EMPTY_VEHICLE,
-        additionalParties: [],
-        witnesses: [],
-        people: [],
-        police: {
-            agency: '',
-            reportNumber: '',
-            officerName: '',
-            badgeNumber: '',
-        },
-        locationText: '',
-        notes: '',
-        photos: [],
-        ...NO_PDF,
-    };
+        myDetails: profile ?? { updatedAt: createdAt },
+    });
 }
 
 function getStatus({ currentStep, otherDriver, otherVehicle }) {
@@ -87,11 +65,8 @@ export function hasAnswersOrPhotos(record) {
     return record.safety.injured !== null || record.photos.length > 0;
 }
 
-/** True when a field, at any depth, is neither empty nor null. */
-export function hasAnyValue(fields) {
-    return Object.values(fields).some((value) =>
-        value instanceof Object ? hasAnyValue(value) : Boolean(value),
-    );
+export function formatShortId(record) {
+    return record.id.slice(0, 8).toUpperCase();
 }
 
 export function sortNewestFirst(records) {

@@ -1,7 +1,7 @@
 import { mergeUint8Arrays } from '@cantoo/pdf-lib';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import { getArchivePhotos } from '../domain/photos';
-import { yieldToEventLoop } from './cancellation';
+import { yieldAndCheckSignal } from './cancellation';
 import { getPhotoFileName } from './file-names';
 
 /** fflate emits chunks synchronously; each method writes them, then resolves. */
@@ -67,7 +67,7 @@ export async function buildArchive({
         }
 
         onProgress({ completedCount: index + 1, totalCount: photos.length });
-        await yieldToEventLoop(signal);
+        await yieldAndCheckSignal(signal);
     }
 
     await zipWriter.addFile('SHA256SUMS', strToU8(checksumLines.join('')));

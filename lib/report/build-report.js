@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { APP_NAME } from '../domain/brand';
 import { findCoverPhoto, getReportPhotos } from '../domain/photos';
-import { runConcurrently, yieldToEventLoop } from './cancellation';
+import { runConcurrently, yieldAndCheckSignal } from './cancellation';
 import { COVER_FRAME, getPhotoFrame, groupPhotosByPage } from './page-layout';
 import { drawPhoto, embedFonts, stampPages } from './pdf-drawing';
 import { selectPhotoFormat } from './photo-formats';
@@ -35,7 +35,7 @@ async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
             completedCount: pageIndex + 1,
             totalCount: photoGroups.length,
         });
-        await yieldToEventLoop(signal);
+        await yieldAndCheckSignal(signal);
     }
 
     return images;

@@ -1,5 +1,5 @@
+import { ACCIDENT_TIME_TITLE } from '../domain/accident-time';
 import { APP_NAME, MARK } from '../domain/brand';
-import { formatShortId, STATUS_LABELS } from '../domain/labels';
 import {
     formatDateTime,
     formatLongDate,
@@ -8,6 +8,8 @@ import {
     getAccidentLocalTime,
     toLocalTime,
 } from '../domain/local-time';
+import { LOCATION_LABEL } from '../domain/location';
+import { formatShortId, STATUS_LABELS } from '../domain/record';
 import { html } from './html';
 import { renderFactTable, renderValue } from './template-parts';
 
@@ -58,7 +60,7 @@ function renderAccidentTime(record) {
     const localTime = getAccidentLocalTime(record);
 
     return html`<div class="fact">
-        <p class="fact-label">Accident time</p>
+        <p class="fact-label">${ACCIDENT_TIME_TITLE}</p>
         <p class="fact-value">
             ${formatLongDate(localTime)}, ${formatTime(localTime)}
             (${formatUtcOffset(record.utcOffsetMinutes)})
@@ -71,7 +73,7 @@ function renderLocation({ locationText }) {
     const sizeClass = locationText.length > LONG_LOCATION_LENGTH && 'long';
 
     return html`<div class="fact">
-        <p class="fact-label">Location</p>
+        <p class="fact-label">${LOCATION_LABEL}</p>
         <div class="fact-value ${sizeClass}">${renderValue(locationText)}</div>
     </div>`;
 }
@@ -79,13 +81,16 @@ function renderLocation({ locationText }) {
 /** The photo frame is above all text of variable length, so nothing moves it. */
 export function renderCoverPage({ record, builtAt, photoCount, hasPhoto }) {
     const facts = [
-        ['Status', STATUS_LABELS[record.status]],
-        ['Photos', String(photoCount)],
-        [
-            'Recording started',
-            formatDateTime(toLocalTime(record.createdAt, record)),
-        ],
-        ['Report built', formatDateTime(toLocalTime(builtAt, record))],
+        { label: 'Status', value: STATUS_LABELS[record.status] },
+        { label: 'Photos', value: String(photoCount) },
+        {
+            label: 'Recording started',
+            value: formatDateTime(toLocalTime(record.createdAt, record)),
+        },
+        {
+            label: 'Report built',
+            value: formatDateTime(toLocalTime(builtAt, record)),
+        },
     ];
 
     return html`<section>
@@ -93,7 +98,7 @@ export function renderCoverPage({ record, builtAt, photoCount, hasPhoto }) {
         ${hasPhoto && html`<div class="frame cover-frame"></div>`}
         ${renderAccidentTime(record)} ${renderLocation(record)}
         <div class="fact">${renderFactTable(facts)}</div>
-        <div class="fact unbroken">
+        <div class="fact no-page-break">
             <p class="statement">Factual record only; no assessment of fault</p>
         </div>
     </section>`;

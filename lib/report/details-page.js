@@ -1,35 +1,38 @@
-import {
-    getPartyFacts,
-    getPartyTitle,
-    getPoliceFacts,
-    getProfileFacts,
-    getSafetyFacts,
-    INJURY_LABELS,
-    POSITION_LABELS,
-} from '../domain/labels';
-import { hasAnyValue } from '../domain/record';
+import { findFact, hasAnyValue } from '../domain/facts';
+import { NOTES_LABEL } from '../domain/notes';
+import { getPartyFacts, getPartyTitle } from '../domain/party';
+import { getPersonFacts, PEOPLE_TITLE } from '../domain/person';
+import { getPoliceFacts, POLICE_TITLE } from '../domain/police';
+import { getProfileFacts } from '../domain/profile';
+import { getSafetyFacts, SAFETY_TITLE } from '../domain/safety';
+import { getWitnessFacts, WITNESSES_TITLE } from '../domain/witness';
 import { html } from './html';
 import { renderFactTable, renderTable, renderValue } from './template-parts';
 
-function renderFactRow(label, ...values) {
+function renderFactRow({ name, label }, ...values) {
     const cells = values.map(renderValue);
 
-    return label === 'Plate'
+    return name === 'plate'
         ? [label, ...cells.map((cell) => html`<strong>${cell}</strong>`)]
         : [label, ...cells];
 }
 
 function renderDrivers({ myDetails, otherDriver, otherVehicle }) {
-    const otherFacts = new Map(
-        getPartyFacts({ driver: otherDriver, vehicle: otherVehicle }),
-    );
+    const otherFacts = getPartyFacts({
+        driver: otherDriver,
+        vehicle: otherVehicle,
+    });
 
     return renderTable({
         heading: html`<h2>Drivers and vehicles</h2>`,
         widths: [20, 40, 40],
         headerCells: ['', 'My details', 'Other driver and vehicle'],
-        rows: getProfileFacts(myDetails).map(([label, value]) =>
-            renderFactRow(label, value, otherFacts.get(label)),
+        rows: getProfileFacts(myDetails).map((fact) =>
+            renderFactRow(
+                fact,
+                fact.value,
+                findFact(otherFacts, fact.name)?.value,
+            ),
         ),
     });
 }
@@ -39,30 +42,36 @@ function renderParty(party, partyIndex) {
         heading: html`<h2>${getPartyTitle(partyIndex)}</h2>`,
         widths: [20, 80],
         headerCells: ['', 'Driver and vehicle'],
-        rows: getPartyFacts(party).map((fact) => renderFactRow(...fact)),
+        rows: getPartyFacts(party).map((fact) =>
+            renderFactRow(fact, fact.value),
+        ),
     });
 
-    return html`<div class="block unbroken">${table}</div>`;
+    return html`<div class="block no-page-break">${table}</div>`;
 }
 
-function renderPeople(people) {
+/** `factLists` holds the facts of each row. */
+function renderListTable({ title, widths, factLists }) {
     return renderTable({
-        heading: html`<h2>Passengers and other people involved</h2>`,
-        widths: [36, 26, 24, 14],
-        headerCells: ['Name', 'Phone', 'Where they were', 'Hurt'],
-        rows: people.map(({ name, phone, position, injured }) =>
-            [
-                name,
-                phone,
-                POSITION_LABELS.get(position),
-                INJURY_LABELS.get(injured),
-            ].map(renderValue),
+        heading: html`<h2>${title}</h2>`,
+        widths,
+        headerCells: factLists[0].map(({ label }) => label),
+        rows: factLists.map((facts) =>
+            facts.map(({ value }) => renderValue(value)),
         ),
     });
 }
 
+function renderPeople(people) {
+    return renderListTable({
+        title: PEOPLE_TITLE,
+        widths: [36, 26, 24, 14],
+        factLists: people.map(getPersonFacts),
+    });
+}
+
 function renderTextBlock(title, text) {
-    return html`<div class="block unbroken">
+    return html`<div class="block no-page-break">
         <h2>${title}</h2>
         ${renderValue(text)}
     </div>`;
@@ -70,16 +79,13 @@ function renderTextBlock(title, text) {
 
 function renderWitnesses(witnesses) {
     if (witnesses.length === 0) {
-        return renderTextBlock('Witnesses', '');
+        return renderTextBlock(WITNESSES_TITLE, '');
     }
 
-    return renderTable({
-        heading: html`<h2>Witnesses</h2>`,
+    return renderListTable({
+        title: WITNESSES_TITLE,
         widths: [22, 22, 56],
-        headerCells: ['Name', 'Phone', 'Statement'],
-        rows: witnesses.map(({ name, phone, statement }) =>
-            [name, phone, statement].map(renderValue),
-        ),
+        factLists: witnesses.map(getWitnessFacts),
     });
 }
 
@@ -90,13 +96,16 @@ export function renderDetailsPage(record) {
         record.additionalParties.map(renderParty),
         renderFactTable(
             getSafetyFacts(record.safety),
-            html`<h2>Safety check</h2>`,
+            html`<h2>${SAFETY_TITLE}</h2>`,
         ),
         people.length > 0 && renderPeople(people),
         hasAnyValue(police) &&
-            renderFactTable(getPoliceFacts(police), html`<h2>Police</h2>`),
+            renderFactTable(
+                getPoliceFacts(police),
+                html`<h2>${POLICE_TITLE}</h2>`,
+            ),
         renderWitnesses(record.witnesses),
-        renderTextBlock('Notes', record.notes),
+        renderTextBlock(NOTES_LABEL, record.notes),
     ];
 
     return html`<section>${blocks}</section>`;

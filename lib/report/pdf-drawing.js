@@ -1,6 +1,7 @@
 import { rgb, StandardFonts } from '@cantoo/pdf-lib';
-import { formatShortId, joinNonEmpty } from '../domain/labels';
 import { formatDate, getAccidentLocalTime } from '../domain/local-time';
+import { formatShortId } from '../domain/record';
+import { joinNonEmpty } from '../domain/text-format';
 import { PAGE } from './page-layout';
 import { appendImage, appendText } from './pdf-operators';
 

@@ -1,7 +1,7 @@
 import { CAPTURE_STEPS } from '../domain/capture-steps';
-import { joinNonEmpty } from '../domain/labels';
 import { formatDateTime, toLocalTime } from '../domain/local-time';
 import { formatOffset, isAddedLater } from '../domain/offsets';
+import { joinNonEmpty } from '../domain/text-format';
 import { html } from './html';
 import { isPortrait } from './page-layout';
 

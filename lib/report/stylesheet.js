@@ -38,7 +38,7 @@ h2 { padding-bottom: 7pt; font-size: 14pt; }
 .muted { color: #4B5664; }
 .multiline { white-space: pre-line; }
 .note { padding-bottom: 8pt; color: #4B5664; font-size: 9pt; }
-.unbroken, .row { page-break-inside: avoid; }
+.no-page-break, .row { page-break-inside: avoid; }
 .block + .block { padding-top: 18pt; }
 .split { display: flex; justify-content: space-between; align-items: center; }
 

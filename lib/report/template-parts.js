@@ -1,4 +1,4 @@
-import { NOT_RECORDED } from '../domain/labels';
+import { NOT_RECORDED } from '../domain/facts';
 import { html, toTrustedMarkup } from './html';
 import { STYLESHEET } from './stylesheet';
 
@@ -56,7 +56,7 @@ export function renderTable({ heading, widths, headerCells, rows }) {
     const [firstRow, ...otherRows] = rows.map((row) => renderRow(row, widths));
 
     return html`<div class="block">
-        <div class="unbroken">
+        <div class="no-page-break">
             ${heading}
             ${headerCells && renderRow(headerCells, widths, 'header')}
             ${firstRow}
@@ -65,12 +65,12 @@ export function renderTable({ heading, widths, headerCells, rows }) {
     </div>`;
 }
 
-/** Renders `[label, value]` pairs as one row of equally wide columns. */
+/** Renders facts as one row of equally wide columns. */
 export function renderFactTable(facts, heading) {
     return renderTable({
         heading,
         widths: facts.map(() => 100 / facts.length),
-        headerCells: facts.map(([label]) => label),
-        rows: [facts.map(([, value]) => renderValue(value))],
+        headerCells: facts.map(({ label }) => label),
+        rows: [facts.map(({ value }) => renderValue(value))],
     });
 }

@@ -1,5 +1,4 @@
 import { CAPTURE_STEPS } from '../domain/capture-steps';
-import { formatCount } from '../domain/labels';
 import {
     formatDate,
     formatTimeWithSeconds,
@@ -8,6 +7,8 @@ import {
     toLocalTime,
 } from '../domain/local-time';
 import { formatOffset, isAddedLater } from '../domain/offsets';
+import { PHOTO_LABELS } from '../domain/photo';
+import { formatCount } from '../domain/text-format';
 import { html } from './html';
 import { renderTable, renderValue } from './template-parts';
 
@@ -40,7 +41,7 @@ function renderTimelineTable(record, photos) {
             shown in ${formatUtcOffset(record.utcOffsetMinutes)}.
         </p>`,
         widths: [7, 29, 14, 19, 31],
-        headerCells: ['No.', 'Offset', 'Time', 'Step', 'Caption'],
+        headerCells: ['No.', 'Offset', 'Time', 'Step', PHOTO_LABELS.caption],
         rows: photos.map((photo) => [
             photo.number,
             renderOffset(photo),

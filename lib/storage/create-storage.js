@@ -1,9 +1,11 @@
-import { profileSchema, settingsSchema } from '../domain/stored-schemas';
+import { profileSchema } from '../domain/profile';
+import { settingsSchema } from '../domain/settings';
 import { createExportRepository } from './export-repository';
 import { createPhotoRepository } from './photo-repository';
 import { createPreferenceRepository } from './preference-repository';
 import { createRecordRecovery } from './record-recovery';
 import { createRecordRepository } from './record-repository';
+import { createReducedCopyRepository } from './reduced-copy-repository';
 
 export function createStorage(services) {
     const photoRepository = createPhotoRepository(services);
@@ -22,6 +24,9 @@ export function createStorage(services) {
             recordRepository,
         }),
         recordRepository,
+        reducedCopyRepository: createReducedCopyRepository(services, {
+            photoRepository,
+        }),
         settingsRepository: createPreferenceRepository(
             services,
             'settings',

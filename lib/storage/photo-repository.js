@@ -1,6 +1,7 @@
-import { isCompleteJpeg } from '../domain/jpeg';
+import { z } from 'zod';
 import { getOffsetSeconds } from '../domain/offsets';
-import { photoSidecarSchema } from '../domain/stored-schemas';
+import { photoSchema } from '../domain/photo';
+import { recordSchema } from '../domain/record-schema';
 import {
     emptyDirectory,
     readText,
@@ -17,6 +18,27 @@ import {
 import { parseValue, serializeValue } from './serialization';
 
 export const ORIGINAL_FORMAT = { maxLongEdge: 2560, quality: 0.85 };
+
+/** Stored beside each photo, so that the photo outlives its record's JSON. */
+const sidecarSchema = z.strictObject({
+    photo: photoSchema,
+    record: recordSchema.pick({
+        id: true,
+        revision: true,
+        isPractice: true,
+        createdAt: true,
+        utcOffsetMinutes: true,
+    }),
+});
+
+function createSidecar(photo, record) {
+    const { id, revision, isPractice, createdAt, utcOffsetMinutes } = record;
+
+    return {
+        photo,
+        record: { id, revision, isPractice, createdAt, utcOffsetMinutes },
+    };
+}
 
 export function createPhotoRepository(services) {
     const { crypto, fileStorage } = services;
@@ -47,7 +69,7 @@ export function createPhotoRepository(services) {
             await writeText(
                 fileStorage,
                 `${directory}/${SIDECAR_FILE_NAME}`,
-                serializeValue(photoSidecarSchema.parse({ photo, record })),
+                serializeValue(createSidecar(photo, record)),
             );
             await fileStorage.move(directory, getPhotoPath(photo));
 
@@ -58,10 +80,7 @@ export function createPhotoRepository(services) {
     async function readSidecar(photo) {
         const path = getPhotoPath(photo, SIDECAR_FILE_NAME);
 
-        return parseValue(
-            await readText(fileStorage, path),
-            photoSidecarSchema,
-        );
+        return parseValue(await readText(fileStorage, path), sidecarSchema);
     }
 
     async function readExistingBytes(path) {
@@ -80,43 +99,6 @@ export function createPhotoRepository(services) {
         return isIntact ? bytes : null;
     }
 
-    function writeReducedCopy(photo, format, copyPath) {
-        return runWithTemporaryPath(services, async (outputPath) => {
-            const { bytes } = await saveVerifiedJpeg(services, {
-                source: photo.filePath,
-                outputPath,
-                ...format,
-            });
-
-            await fileStorage.remove(copyPath);
-            await fileStorage.move(outputPath, copyPath);
-
-            return bytes;
-        });
-    }
-
-    /**
-     * Resolves with the photo as a JPEG of `format`, cached beside the
-     * original, or with null when the original is missing or damaged.
-     */
-    async function loadReducedCopy(photo, format) {
-        const qualityPercent = Math.round(format.quality * 100);
-        const copyName = `reduced-${format.maxLongEdge}-${qualityPercent}.jpg`;
-        const copyPath = getPhotoPath(photo, copyName);
-        const cachedBytes = await readExistingBytes(copyPath);
-
-        if (cachedBytes !== null && isCompleteJpeg(cachedBytes)) {
-            return cachedBytes;
-        }
-
-        // Decoders accept a damaged JPEG and fill the lost part with gray.
-        if ((await readOriginal(photo)) === null) {
-            return null;
-        }
-
-        return writeReducedCopy(photo, format, copyPath);
-    }
-
     /** Commits a deletion with one rename, which needs no free space. */
     async function markDeleted(photo) {
         const directory = getPhotoPath(photo);
@@ -132,9 +114,9 @@ export function createPhotoRepository(services) {
     }
 
     return {
-        loadReducedCopy,
         markDeleted,
         purgeDeletedPhoto,
+        readExistingBytes,
         readOriginal,
         readSidecar,
         writePhoto,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isCapturing } from '../domain/record';
-import { recordSchema } from '../domain/stored-schemas';
+import { recordSchema } from '../domain/record-schema';
 import {
     emptyDirectory,
     readText,

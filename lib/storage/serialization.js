@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const SCHEMA_VERSION = 1;
 
-const versionSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
+const versionSchema = z.literal(SCHEMA_VERSION);
 
 export function serializeValue(value) {
     return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...value });
@@ -10,9 +10,9 @@ export function serializeValue(value) {
 
 /** Throws when `json` is malformed, of another version or not of `schema`. */
 export function parseValue(json, schema) {
-    const value = JSON.parse(json);
+    const { schemaVersion, ...value } = JSON.parse(json);
 
-    versionSchema.parse(value);
+    versionSchema.parse(schemaVersion);
 
     return schema.parse(value);
 }

@@ -1,12 +1,14 @@
 import { createStore } from 'zustand';
+import { DEFAULT_SETTINGS } from '../domain/settings';
 import { createStorage } from '../storage/create-storage';
-import { createExportActions } from './export-actions';
+import { createArchiveActions } from './archive-actions';
 import { createGuideActions } from './guide-actions';
 import { createLaunchActions } from './launch-actions';
 import { createPhotoActions } from './photo-actions';
 import { createPreferenceActions } from './preference-actions';
 import { createRecordActions } from './record-actions';
 import { createRecordWriter } from './record-writer';
+import { createReportActions } from './report-actions';
 
 const INITIAL_STATE = {
     /** @type {'loading' | 'loaded' | 'failed'} */
@@ -16,7 +18,7 @@ const INITIAL_STATE = {
     unreadableRecordCount: 0,
     hasUnsavedProgress: false,
     profile: null,
-    settings: { emergencyNumber: '112', profileBannerDismissed: false },
+    settings: DEFAULT_SETTINGS,
     hasUnreadablePreferences: false,
 };
 
@@ -32,7 +34,8 @@ export function createAppStore(services) {
             ...createGuideActions(dependencies),
             ...createPhotoActions(dependencies),
             ...createRecordActions(dependencies),
-            ...createExportActions(dependencies),
+            ...createReportActions(dependencies),
+            ...createArchiveActions(dependencies),
             ...createPreferenceActions(dependencies),
             /** Resolves once queued and previously failed writes have run. */
             flushWrites: () => writer.enqueueTask(writer.writeUnsavedRecords),

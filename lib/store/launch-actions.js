@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../domain/event-loop';
 import { isCapturing, sortNewestFirst } from '../domain/record';
 
 // A tap on the start button is handled between two batches.
@@ -56,7 +57,7 @@ export function createLaunchActions({ services, storage, store, writer }) {
         // One task for each record, so that a photo never waits for them all.
         for (const [index, recordId] of recordIds.entries()) {
             if (index > 0 && index % RECORDS_PER_BATCH === 0) {
-                await new Promise((resolve) => setTimeout(resolve));
+                await yieldToEventLoop();
             }
 
             try {

@@ -11,7 +11,9 @@ export function createPhotoActions({ services, storage, writer }) {
         const format = selectPhotoFormat(photo.step, photoCount);
 
         writer
-            .enqueueTask(() => photoRepository.loadReducedCopy(photo, format))
+            .enqueueTask(() =>
+                storage.reducedCopyRepository.loadReducedCopy(photo, format),
+            )
             .catch(() => {
                 // The report build creates any copy that is missing.
             });

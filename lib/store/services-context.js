@@ -19,6 +19,9 @@ import { createContext, use } from 'react';
  * @property {Linking} linking
  * @property {import('react').ComponentType<PdfViewerProps>} PdfViewer
  * @property {Printer} printer
+ * @property {Region} region
+ * @property {(error: Error) => void} reportError Receives each unexpected
+ *     error. It logs in a development build and does nothing in a release.
  * @property {Sharing} sharing
  * @property {Shortcut} shortcut
  * @property {{ hide(): void }} splashScreen
@@ -28,6 +31,10 @@ import { createContext, use } from 'react';
  * @typedef {object} Clock
  * @property {() => string} getTimestamp The current time in ISO 8601, UTC.
  * @property {() => number} getUtcOffsetMinutes Positive east of Greenwich.
+ *
+ * @typedef {object} Region The phone's settings, read again on each call.
+ * @property {() => string | null} getRegionCode Such as 'US'.
+ * @property {() => boolean} uses24HourClock
  *
  * @typedef {object} Crypto
  * @property {() => string} createId A random UUID.

@@ -178,7 +178,7 @@ if (Platform.OS === 'ios') {
         );
     });
 
-    test('the release has only the camera and microphone purpose strings', () => {
+    test('the release has only the camera, microphone and photo library purpose strings', () => {
         const purposeEntries = Object.entries(releasePlist).filter(([key]) =>
             key.endsWith('UsageDescription'),
         );
@@ -186,6 +186,7 @@ if (Platform.OS === 'ios') {
         expect(Object.fromEntries(purposeEntries)).toEqual({
             NSCameraUsageDescription: expect.stringContaining('accident'),
             NSMicrophoneUsageDescription: expect.stringContaining('never'),
+            NSPhotoLibraryUsageDescription: expect.stringContaining('choose'),
         });
     });
 

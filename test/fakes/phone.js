@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createFakeClock } from './clock';
 import { createDisk } from './disk';
+import { reportError } from './error-reporter';
 import { createFakeFileStorage } from './file-storage';
 import { createFakeImageResizer } from './image-resizer';
 import { createFakeKeyValueStorage } from './key-value-storage';
@@ -22,6 +23,8 @@ export function createFakePhone(disk = createDisk()) {
         imageResizer: createFakeImageResizer(fileStorage),
         keyValueStorage: createFakeKeyValueStorage(disk),
         printer: createFakePrinter(),
+        region: { getRegionCode: () => 'IE', uses24HourClock: () => false },
+        reportError,
     };
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { EMPTY_DRIVER, EMPTY_VEHICLE } from '../../../lib/domain/record';
+import { EMPTY_DRIVER } from '../../../lib/domain/driver';
+import { EMPTY_VEHICLE } from '../../../lib/domain/vehicle';
 import { repeatStep } from '../../../test/launch-store';
 import {
     createPhoneWithRecords,

@@ -27,6 +27,8 @@ test.each([
     'linking.openSettings',
     'PdfViewer',
     'printer.renderPdf',
+    'region.getRegionCode',
+    'reportError',
     'sharing.shareFile',
     'shortcut.subscribe',
 ])('provides %s', (memberPath) => {

@@ -1,15 +1,15 @@
 import { isPdfCurrent } from '../domain/record';
-import { buildArchive } from '../report/build-archive';
 import { buildReport } from '../report/build-report';
 import { throwIfAborted } from '../report/cancellation';
-import { getArchiveFileName, getReportFileName } from '../report/file-names';
+import { getReportFileName } from '../report/file-names';
 import { createPdfRenderer } from '../report/pdf-renderer';
 import { runWithTemporaryPath } from '../storage/file-operations';
 
-/** Both actions take `onProgress`, and an AbortSignal `signal` that cancels. */
-export function createExportActions({ services, storage, writer }) {
+/** prepareReport takes `onProgress`, and an AbortSignal `signal` that cancels. */
+export function createReportActions({ services, storage, writer }) {
     const { clock, fileStorage, printer } = services;
-    const { exportRepository, photoRepository, recordRepository } = storage;
+    const { exportRepository, recordRepository, reducedCopyRepository } =
+        storage;
     const renderPdf = createPdfRenderer(printer);
 
     async function hasCurrentPdf(recordId) {
@@ -58,7 +58,7 @@ export function createExportActions({ services, storage, writer }) {
             builtAt,
             loadPhoto: (photo, format) =>
                 writer.enqueueTask(() =>
-                    photoRepository.loadReducedCopy(photo, format),
+                    reducedCopyRepository.loadReducedCopy(photo, format),
                 ),
             renderPdf,
             onProgress,
@@ -86,36 +86,5 @@ export function createExportActions({ services, storage, writer }) {
         } while (!isPdfCurrent(writer.getRecord(recordId)));
     }
 
-    async function writeArchive(record, temporaryPath, options) {
-        const summary = await buildArchive({
-            ...options,
-            record,
-            loadPhoto: photoRepository.readOriginal,
-            writeChunk: (chunk) =>
-                fileStorage.appendBytes(temporaryPath, chunk),
-        });
-        const path = await exportRepository.addExport({
-            recordId: record.id,
-            type: 'archive',
-            fileName: getArchiveFileName(record),
-            temporaryPath,
-        });
-
-        return { path, ...summary };
-    }
-
-    /** Resolves with `{ path, photoCount, missingPhotoNumbers }`. */
-    function prepareArchive(recordId, options) {
-        return writer.enqueueTask(() =>
-            runWithTemporaryPath(services, (temporaryPath) =>
-                writeArchive(
-                    writer.getRecord(recordId),
-                    temporaryPath,
-                    options,
-                ),
-            ),
-        );
-    }
-
-    return { prepareArchive, prepareReport };
+    return { prepareReport };
 }

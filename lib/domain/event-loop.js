@@ -1,0 +1,4 @@
+/** Resolves in a later macrotask, after pending renders and touch events. */
+export function yieldToEventLoop() {
+    return new Promise((resolve) => setTimeout(resolve));
+}

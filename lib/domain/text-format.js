@@ -1,0 +1,7 @@
+export function formatCount(count, singularNoun) {
+    return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function joinNonEmpty(values, separator = ' · ') {
+    return values.filter(Boolean).join(separator);
+}

@@ -1,0 +1,9 @@
+import { takeReportedErrors } from './fakes/error-reporter';
+
+afterEach(() => {
+    const [error] = takeReportedErrors();
+
+    if (error) {
+        throw error;
+    }
+});
