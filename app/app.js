@@ -7,6 +7,7 @@ import {
     DarkThemeContext,
     useColors,
 } from '../components/design-system/use-theme';
+import { RegionScope } from '../components/navigation/region-scope';
 import { useAppForeground } from '../components/navigation/use-app-foreground';
 import { createAppStore } from '../lib/store/create-app-store';
 import { ServicesContext } from '../lib/store/services-context';
@@ -63,7 +64,9 @@ export function App({ services }) {
             <StoreContext value={store}>
                 <DarkThemeContext value={isDarkTheme}>
                     <KeyboardProvider>
-                        <AppContent />
+                        <RegionScope>
+                            <AppContent />
+                        </RegionScope>
                     </KeyboardProvider>
                 </DarkThemeContext>
             </StoreContext>

@@ -88,10 +88,18 @@ export async function saveForm(openingButtonName, valuesByLabel) {
     await pressButtons('Save');
 }
 
-export function returnToApp() {
+function setAppState(state) {
     return act(async () =>
-        appStateListeners.forEach((listener) => listener('active')),
+        appStateListeners.forEach((listener) => listener(state)),
     );
+}
+
+export function sendAppToBackground() {
+    return setAppState('background');
+}
+
+export function returnToApp() {
+    return setAppState('active');
 }
 
 export function queryThumbnails() {

@@ -15,17 +15,21 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faFilePen } from '@fortawesome/free-solid-svg-icons/faFilePen';
 import { faFileShield } from '@fortawesome/free-solid-svg-icons/faFileShield';
 import { faFileZipper } from '@fortawesome/free-solid-svg-icons/faFileZipper';
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
 import { faGraduationCap } from '@fortawesome/free-solid-svg-icons/faGraduationCap';
 import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
 import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
 import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
+import { faLifeRing } from '@fortawesome/free-solid-svg-icons/faLifeRing';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { faPanorama } from '@fortawesome/free-solid-svg-icons/faPanorama';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
@@ -57,17 +61,21 @@ export const ICONS = {
     close: faXmark,
     collision: faCarBurst,
     delete: faTrash,
+    draft: faFilePen,
     edit: faPen,
     expand: faExpand,
     finish: faFlagCheckered,
     forward: faChevronRight,
     health: faHeartPulse,
+    help: faLifeRing,
     hidden: faEyeSlash,
     image: faImage,
     insurance: faFileShield,
     license: faIdCard,
     location: faLocationDot,
     lock: faLock,
+    mobile: faMobileScreen,
+    network: faGlobe,
     notes: faAlignLeft,
     panorama: faPanorama,
     person: faUser,

@@ -5,7 +5,6 @@ import {
     formatDate,
     formatIsoDate,
     toLocalTime,
-    toTwelveHourTime,
 } from '../../lib/domain/local-time';
 import { useServices } from '../../lib/store/services-context';
 import { LinkButton } from '../design-system/button';
@@ -13,13 +12,11 @@ import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
+import { useTimeFormat } from '../navigation/region-scope';
 import { FormField, useFieldStyles } from './form-field';
 import { useFormLayout } from './form-layout';
 
-const MODES = {
-    date: { icon: 'calendar', formatValue: formatDate },
-    time: { icon: 'clock', formatValue: toTwelveHourTime },
-};
+const MODE_ICONS = { date: 'calendar', time: 'clock' };
 
 function getToday(clock) {
     const utcOffsetMinutes = clock.getUtcOffsetMinutes();
@@ -39,7 +36,8 @@ export function DateTimeField({ name, label, mode, isClearable }) {
         fieldState: { error },
     } = useController({ name });
     const [isOpen, setIsOpen] = useState(false);
-    const { icon, formatValue } = MODES[mode];
+    const { formatClockTime } = useTimeFormat();
+    const formatValue = mode === 'date' ? formatDate : formatClockTime;
     const valueText = value === null ? 'Choose a date' : formatValue(value);
 
     function togglePicker() {
@@ -69,7 +67,7 @@ export function DateTimeField({ name, label, mode, isClearable }) {
                     <Text tone={value === null ? 'muted' : 'text'}>
                         {valueText}
                     </Text>
-                    <Icon name={icon} tone="muted" />
+                    <Icon name={MODE_ICONS[mode]} tone="muted" />
                 </TouchTarget>
                 {isClearable && value !== null && (
                     <LinkButton

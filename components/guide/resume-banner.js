@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import {
-    formatDate,
-    formatTwelveHourTime,
-    toLocalTime,
-} from '../../lib/domain/local-time';
+import { formatDate, toLocalTime } from '../../lib/domain/local-time';
 import { useActions } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { Card } from '../design-system/card';
@@ -15,16 +11,18 @@ import { SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 import { openGuide } from '../navigation/open-guide';
 import { useRecord } from '../navigation/record-scope';
+import { useTimeFormat } from '../navigation/region-scope';
 
 export function ResumeBanner({ onDismiss }) {
     const navigation = useNavigation();
     const record = useRecord();
     const { startRecord } = useActions();
+    const { formatLocalTime } = useTimeFormat();
     const startTime = toLocalTime(record.createdAt, record);
     const title = record.isPractice
         ? 'Continuing a practice run'
         : 'Continuing a record';
-    const message = `Started ${formatDate(startTime)}, ${formatTwelveHourTime(startTime)}`;
+    const message = `Started ${formatDate(startTime)}, ${formatLocalTime(startTime)}`;
 
     useAnnouncement(`${title}. ${message}`);
 

@@ -1,31 +1,29 @@
 import { StyleSheet } from 'react-native';
 import { ACCIDENT_TIME_TITLE } from '../../lib/domain/accident-time';
-import {
-    formatTwelveHourTime,
-    formatWeekdayDate,
-    toLocalTime,
-} from '../../lib/domain/local-time';
+import { formatWeekdayDate, toLocalTime } from '../../lib/domain/local-time';
 import { Card } from '../design-system/card';
 import { Section } from '../design-system/section';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
-
-function formatAccidentTime(timestamp, record) {
-    const localTime = toLocalTime(timestamp, record);
-
-    return `${formatWeekdayDate(localTime)}, ${formatTwelveHourTime(localTime)}`;
-}
+import { useTimeFormat } from '../navigation/region-scope';
 
 export function AccidentTimeCard() {
     const record = useRecord();
     const openScreen = useOpenRecordScreen();
+    const { formatLocalTime } = useTimeFormat();
     const edit = record.accidentAtEdited;
     const editAction = {
         label: 'Edit',
         'aria-label': 'Edit accident time',
         onPress: () => openScreen('AccidentTimeEditor'),
     };
+
+    function formatAccidentTime(timestamp) {
+        const localTime = toLocalTime(timestamp, record);
+
+        return `${formatWeekdayDate(localTime)}, ${formatLocalTime(localTime)}`;
+    }
 
     return (
         <Card style={styles.card}>
@@ -34,11 +32,11 @@ export function AccidentTimeCard() {
                 action={edit === null && editAction}
             >
                 <Text variant="title" style={styles.time}>
-                    {formatAccidentTime(record.accidentAt, record)}
+                    {formatAccidentTime(record.accidentAt)}
                 </Text>
                 {edit && (
                     <Text variant="small" tone="muted">
-                        {`Edited. Originally ${formatAccidentTime(edit.original, record)}. Reason: ${edit.reason}`}
+                        {`Edited. Originally ${formatAccidentTime(edit.original)}. Reason: ${edit.reason}`}
                     </Text>
                 )}
             </Section>

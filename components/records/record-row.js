@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import {
-    formatDate,
-    formatTwelveHourTime,
-    getAccidentLocalTime,
-} from '../../lib/domain/local-time';
+import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
 import { findCoverPhoto } from '../../lib/domain/photos';
 import { isCapturing } from '../../lib/domain/record';
 import { formatCount } from '../../lib/domain/text-format';
@@ -14,12 +10,14 @@ import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { PracticeBadge } from '../navigation/practice-marks';
+import { useTimeFormat } from '../navigation/region-scope';
 import { Thumbnail } from '../photos/thumbnail';
 import { StatusBadge } from './status-badge';
 
 export function RecordRow({ record, ...props }) {
     const styles = useStyles();
     const navigation = useNavigation();
+    const { formatLocalTime } = useTimeFormat();
     const localTime = getAccidentLocalTime(record);
     const photoCount = formatCount(record.photos.length, 'photo');
 
@@ -44,7 +42,7 @@ export function RecordRow({ record, ...props }) {
                 </View>
                 <View style={styles.line}>
                     <Text variant="mono" tone="muted">
-                        {`${formatTwelveHourTime(localTime)} · ${photoCount}`}
+                        {`${formatLocalTime(localTime)} · ${photoCount}`}
                     </Text>
                     {record.isPractice && <PracticeBadge />}
                 </View>

@@ -111,11 +111,6 @@ export function toTwelveHourTime(time) {
     return `${hours % 12 || 12}:${padToTwoDigits(minutes)} ${period}`;
 }
 
-/** 5:42 PM */
-export function formatTwelveHourTime(localTime) {
-    return toTwelveHourTime(formatTime(localTime));
-}
-
 /** UTC−05:00 */
 export function formatUtcOffset(utcOffsetMinutes) {
     const sign = utcOffsetMinutes < 0 ? '−' : '+';
