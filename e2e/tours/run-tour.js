@@ -1,12 +1,22 @@
 import { EDGE_CASE_TOURS } from './edge-case-tours';
+import { EDITOR_TOURS } from './editor-tours';
 import { GUIDE_TOURS } from './guide-tours';
 import { RECORD_TOURS } from './record-tours';
+import { REPORT_TOURS } from './report-tours';
+import { SETTINGS_TOURS } from './settings-tours';
 
 // Longer than any transition, image decode or tap lock.
 const SETTLE_MS = 400;
 
 // A tour calls inspectScreen(screenName, expectedText) on each state it reaches.
-const TOURS = { ...GUIDE_TOURS, ...RECORD_TOURS, ...EDGE_CASE_TOURS };
+const TOURS = {
+    ...GUIDE_TOURS,
+    ...RECORD_TOURS,
+    ...EDITOR_TOURS,
+    ...REPORT_TOURS,
+    ...SETTINGS_TOURS,
+    ...EDGE_CASE_TOURS,
+};
 
 export const TOUR_NAMES = Object.keys(TOURS);
 
