@@ -70,6 +70,10 @@ export function getBlob(path, type) {
     );
 }
 
+async function readBlob(blob) {
+    return new Uint8Array(await blob.arrayBuffer());
+}
+
 function getUri(path) {
     if (!objectUrls.has(path)) {
         const blob = chunkIdsByPath.has(path) ? getBlob(path) : new Blob();
@@ -147,8 +151,10 @@ export const fileStorage = {
     remove,
     writeBytes,
     exists: async (path) => chunkIdsByPath.has(path),
-    readBytes: async (path) =>
-        new Uint8Array(await getBlob(path).arrayBuffer()),
+    getByteCount: async (path) => getBlob(path).size,
+    readBytes: async (path) => readBlob(getBlob(path)),
+    readByteRange: async (path, offset, byteCount) =>
+        readBlob(getBlob(path).slice(offset, offset + byteCount)),
     // A browser has no backup to opt out of and no native library caches.
     prepareDataDirectory: async () => {},
     clearCaches: async () => {},

@@ -29,8 +29,33 @@ async function listNames(path) {
     return entries.map((entry) => entry.name);
 }
 
+async function getByteCount(path) {
+    const file = new File(getUri(path));
+    // The native getter returns null for every failure.
+    const byteCount = file.exists ? file.size : null;
+
+    if (byteCount === null) {
+        throw new Error(`No readable file at path "${path}"`);
+    }
+
+    return byteCount;
+}
+
 async function readBytes(path) {
     return new File(getUri(path)).bytes();
+}
+
+// File.slice reads the whole file first.
+async function readByteRange(path, offset, byteCount) {
+    const handle = await new File(getUri(path)).open(FileMode.ReadOnly);
+
+    try {
+        handle.offset = offset;
+
+        return await handle.readBytes(byteCount);
+    } finally {
+        await handle.close();
+    }
 }
 
 // File.write ignores a short write on Android and appends through an API that
@@ -100,10 +125,12 @@ export const fileStorage = {
     appendBytes,
     clearCaches,
     exists,
+    getByteCount,
     getUri,
     listNames,
     move,
     prepareDataDirectory,
+    readByteRange,
     readBytes,
     remove,
     writeBytes,

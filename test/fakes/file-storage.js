@@ -4,6 +4,14 @@ import { throwIfFull } from './disk';
 export function createFakeFileStorage(disk) {
     const { entries } = disk;
 
+    function getFileBytes(path) {
+        if (!entries.get(path)) {
+            throw new Error(`ENOENT: no file at path ${path}`);
+        }
+
+        return entries.get(path);
+    }
+
     function setEntry(path, value) {
         entries.set(path, value);
 
@@ -32,6 +40,10 @@ export function createFakeFileStorage(disk) {
         clearCaches: async () => {},
         getUri: (path) => `${disk.rootUri}/${path}`,
         exists: async (path) => entries.has(path),
+        getByteCount: async (path) => getFileBytes(path).length,
+        readBytes: async (path) => getFileBytes(path),
+        readByteRange: async (path, offset, byteCount) =>
+            getFileBytes(path).slice(offset, offset + byteCount),
         writeBytes,
 
         appendBytes(path, bytes) {
@@ -45,14 +57,6 @@ export function createFakeFileStorage(disk) {
             return [...entries.keys()]
                 .filter((path) => dirname(path) === (directory || '.'))
                 .map((path) => basename(path));
-        },
-
-        async readBytes(path) {
-            if (!entries.get(path)) {
-                throw new Error(`ENOENT: no file at path ${path}`);
-            }
-
-            return entries.get(path);
         },
 
         async move(sourcePath, targetPath) {
