@@ -60,7 +60,11 @@ import { createContext, use } from 'react';
  *     directory.
  * @property {(path: string) => Promise<string[]>} listNames The entries of a
  *     directory; empty when the directory is missing.
+ * @property {(path: string) => Promise<number>} getByteCount Rejects when the
+ *     file is missing.
  * @property {(path: string) => Promise<Uint8Array>} readBytes
+ * @property {(path: string, offset: number, byteCount: number) => Promise<Uint8Array>} readByteRange
+ *     Reads only that range. Resolves with fewer bytes at the end of the file.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeBytes
  *     Creates or replaces a file. Not atomic.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} appendBytes
