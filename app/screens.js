@@ -2,7 +2,11 @@ import { ExtraPhotosScreen } from '../components/camera/extra-photos-screen';
 import { RetakeScreen } from '../components/camera/retake-screen';
 import { AccidentTimeScreen } from '../components/editors/accident-time-screen';
 import { CaptionScreen } from '../components/editors/caption-screen';
-import { MyVehicleScreen } from '../components/editors/my-vehicle-screen';
+import { DriverContactScreen } from '../components/editors/driver-contact-screen';
+import {
+    FirstDetailsScreen,
+    MyVehicleScreen,
+} from '../components/editors/my-vehicle-screen';
 import { OtherDriverScreen } from '../components/editors/other-driver-screen';
 import { OtherVehicleScreen } from '../components/editors/other-vehicle-screen';
 import { PartyScreen } from '../components/editors/party-screen';
@@ -39,6 +43,8 @@ export const SCREENS = {
     Report: ReportScreen,
     AccidentTimeEditor: AccidentTimeScreen,
     CaptionEditor: CaptionScreen,
+    DriverContactEditor: DriverContactScreen,
+    FirstDetailsEditor: FirstDetailsScreen,
     LocationEditor: LocationScreen,
     MyVehicleEditor: MyVehicleScreen,
     NotesEditor: NotesScreen,

@@ -1,10 +1,11 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import {
     areProfilesEqual,
+    MY_DETAILS_TITLE,
     MY_VEHICLE_TITLE,
     profileFormSchema,
 } from '../../lib/domain/profile';
-import { useAppStore } from '../../lib/store/store-context';
+import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { Text } from '../design-system/text';
 import { ProfileFields } from '../forms/profile-fields';
@@ -29,16 +30,41 @@ function SavedDetailsButton() {
     );
 }
 
-export function MyVehicleScreen() {
+function MyDetailsForm({
+    hint = 'Changes here apply to this record only.',
+    ...editorProps
+}) {
     return (
         <RecordFieldEditor
-            title={MY_VEHICLE_TITLE}
             fieldName="myDetails"
             schema={profileFormSchema}
+            {...editorProps}
         >
-            <Text tone="muted">Changes here apply to this record only.</Text>
+            <Text tone="muted">{hint}</Text>
             <SavedDetailsButton />
             <ProfileFields />
         </RecordFieldEditor>
+    );
+}
+
+export function MyVehicleScreen() {
+    return <MyDetailsForm title={MY_VEHICLE_TITLE} />;
+}
+
+/** Opened from an empty "Show my details". It also creates a missing profile. */
+export function FirstDetailsScreen() {
+    const hasProfile = useAppStore((state) => state.profile !== null);
+    const { saveProfile } = useActions();
+
+    if (hasProfile) {
+        return <MyDetailsForm title={MY_DETAILS_TITLE} />;
+    }
+
+    return (
+        <MyDetailsForm
+            title={MY_DETAILS_TITLE}
+            hint="Saved in this record, and filled into every new one."
+            onSaved={saveProfile}
+        />
     );
 }

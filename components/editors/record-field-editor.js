@@ -3,14 +3,15 @@ import { FormScreen } from '../forms/form-screen';
 import { useRecord } from '../navigation/record-scope';
 
 /** Edits the object record[fieldName], such as otherDriver. */
-export function RecordFieldEditor({ fieldName, ...formProps }) {
+export function RecordFieldEditor({ fieldName, onSaved, ...formProps }) {
     const record = useRecord();
     const { updateRecord } = useActions();
 
-    function handleSave(values) {
-        return updateRecord(record.id, {
+    async function handleSave(values) {
+        await updateRecord(record.id, {
             [fieldName]: { ...record[fieldName], ...values },
         });
+        await onSaved?.(values);
     }
 
     return (

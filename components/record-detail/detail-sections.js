@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { getDriverFacts, OTHER_DRIVER_TITLE } from '../../lib/domain/driver';
 import { hasAnyValue } from '../../lib/domain/facts';
 import { LOCATION_LABEL } from '../../lib/domain/location';
@@ -6,18 +7,22 @@ import { getPoliceFacts, POLICE_TITLE } from '../../lib/domain/police';
 import { getProfileFacts, MY_VEHICLE_TITLE } from '../../lib/domain/profile';
 import { getSafetyFacts, SAFETY_TITLE } from '../../lib/domain/safety';
 import { getVehicleFacts, OTHER_VEHICLE_TITLE } from '../../lib/domain/vehicle';
+import { Button } from '../design-system/button';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
+import { SPACING } from '../design-system/theme';
+import { useOpenRecordScreen } from '../navigation/record-scope';
 import { EditableSection } from './editable-section';
 import { FactGrid } from './fact-grid';
 
-function FactSection({ facts, ...sectionProps }) {
+function FactSection({ facts, children, ...sectionProps }) {
     return (
         <EditableSection
             isEmpty={facts.every(({ value }) => value === '')}
             {...sectionProps}
         >
             <FactGrid facts={facts} />
+            {children}
         </EditableSection>
     );
 }
@@ -115,6 +120,8 @@ export function NotesSection({ notes }) {
 }
 
 export function MyVehicleSection({ myDetails }) {
+    const openScreen = useOpenRecordScreen();
+
     return (
         <FactSection
             title={MY_VEHICLE_TITLE}
@@ -125,6 +132,19 @@ export function MyVehicleSection({ myDetails }) {
                 title: 'Add my vehicle',
                 subtitle: 'Your name, car and policy',
             }}
-        />
+        >
+            <Button
+                label="Show my details"
+                icon="license"
+                variant="secondary"
+                size="small"
+                style={styles.showDetailsButton}
+                onPress={() => openScreen('ShowDetails')}
+            />
+        </FactSection>
     );
 }
+
+const styles = StyleSheet.create({
+    showDetailsButton: { marginTop: SPACING.sm },
+});

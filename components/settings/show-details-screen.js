@@ -1,97 +1,135 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findFact } from '../../lib/domain/facts';
 import {
-    EMPTY_PROFILE,
     getProfileFacts,
+    MY_DETAILS_TITLE,
     toParty,
 } from '../../lib/domain/profile';
 import { joinNonEmpty } from '../../lib/domain/text-format';
 import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { useServices } from '../../lib/store/services-context';
-import { useAppStore } from '../../lib/store/store-context';
-import { Button } from '../design-system/button';
+import { Button, LinkButton } from '../design-system/button';
 import { ListCard } from '../design-system/card';
 import { Screen, ScreenScrollView } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { Text } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
+import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 
-// A stranger reads this screen, so it has no address or license number.
-function getVisibleFacts(profile) {
-    const facts = getProfileFacts(profile);
-    const { color, make, model } = toParty(profile).vehicle;
+const PUBLIC_FACT_NAMES = [
+    'name',
+    'phone',
+    'insurer',
+    'policyNumber',
+    'vehicle',
+    'plate',
+];
 
-    return [
-        findFact(facts, 'name'),
-        findFact(facts, 'phone'),
-        findFact(facts, 'insurer'),
-        findFact(facts, 'policyNumber'),
+// A stranger reads this screen, but some jurisdictions require these two.
+const PRIVATE_FACT_NAMES = ['address', 'licenseNumber'];
+
+function getFilledFacts(details, factNames) {
+    const { color, make, model } = toParty(details).vehicle;
+    const facts = [
+        ...getProfileFacts(details),
         {
             name: 'vehicle',
             label: VEHICLE_TITLE,
             value: joinNonEmpty([color, make, model], ' '),
         },
-        findFact(facts, 'plate'),
-    ].filter(({ value }) => value !== '');
+    ];
+
+    return factNames
+        .map((name) => findFact(facts, name))
+        .filter(({ value }) => value !== '');
 }
 
 function LargeFacts({ facts }) {
-    const { KeepAwake } = useServices();
-
     return (
-        <ScreenScrollView style={styles.content}>
-            <KeepAwake />
-            <ListCard>
-                {facts.map(({ name, label, value }) => (
-                    <View key={name} accessible style={styles.fact}>
-                        <Text variant="label" tone="muted">
-                            {label}
-                        </Text>
-                        <Text variant="display" style={styles.value}>
-                            {value}
-                        </Text>
-                    </View>
-                ))}
-            </ListCard>
-        </ScreenScrollView>
+        <ListCard>
+            {facts.map(({ name, label, value }) => (
+                <View key={name} accessible style={styles.fact}>
+                    <Text variant="label" tone="muted">
+                        {label}
+                    </Text>
+                    <Text variant="display" style={styles.value}>
+                        {value}
+                    </Text>
+                </View>
+            ))}
+        </ListCard>
     );
 }
 
-/** Shows the route's `details` param, or else the saved profile. */
-export function ShowDetailsScreen({ navigation, route }) {
-    const profile = useAppStore((state) => state.profile);
-    const facts = getVisibleFacts(
-        route.params.details ?? profile ?? EMPTY_PROFILE,
+function PrivateFacts({ facts }) {
+    const [isExpanded, setIsExpanded] = useState(false);
+    const labels = facts.map(({ label }) => label.toLowerCase()).join(' and ');
+
+    return (
+        <>
+            {isExpanded && <LargeFacts facts={facts} />}
+            <Button
+                label={`${isExpanded ? 'Hide' : 'Show'} ${labels}`}
+                variant="secondary"
+                size="small"
+                aria-expanded={isExpanded}
+                onPress={() => setIsExpanded(!isExpanded)}
+            />
+        </>
     );
+}
+
+/** Shows the details of the route's record, or else its `details` param. */
+export function ShowDetailsScreen({ route }) {
+    const { KeepAwake } = useServices();
+    const record = useRecord();
+    const openScreen = useOpenRecordScreen();
+    const details = record?.myDetails ?? route.params.details;
+    const publicFacts = getFilledFacts(details, PUBLIC_FACT_NAMES);
+    const privateFacts = getFilledFacts(details, PRIVATE_FACT_NAMES);
+    const isEmpty = publicFacts.length + privateFacts.length === 0;
 
     return (
         <Screen>
-            <ScreenHeader title="My details" />
-            {facts.length > 0 ? (
-                <LargeFacts facts={facts} />
-            ) : (
+            <ScreenHeader title={MY_DETAILS_TITLE} />
+            {isEmpty ? (
                 <StateMessage
                     icon="license"
                     title="No details yet"
                     message="Add your name, car and policy to show them here in large type."
                 >
-                    <Button
-                        label="Add my details"
-                        onPress={() =>
-                            navigation.navigate('Profile', undefined, {
-                                pop: true,
-                            })
-                        }
-                    />
+                    {record && (
+                        <Button
+                            label="Add my details"
+                            onPress={() => openScreen('FirstDetailsEditor')}
+                        />
+                    )}
                 </StateMessage>
+            ) : (
+                <ScreenScrollView style={styles.content}>
+                    <KeepAwake />
+                    {publicFacts.length > 0 && (
+                        <LargeFacts facts={publicFacts} />
+                    )}
+                    {privateFacts.length > 0 && (
+                        <PrivateFacts facts={privateFacts} />
+                    )}
+                    {record && (
+                        <LinkButton
+                            label="Different car?"
+                            onPress={() => openScreen('MyVehicleEditor')}
+                        />
+                    )}
+                </ScreenScrollView>
             )}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { paddingTop: GUTTER },
-    fact: { paddingVertical: SPACING.lg },
+    content: { gap: SPACING.md, paddingTop: GUTTER },
+    fact: { paddingVertical: SPACING.md },
     value: { fontSize: 32 },
 });

@@ -9,6 +9,7 @@ import { getVehicleFacts, vehicleFormSchema, vehicleSchema } from './vehicle';
 // The profile holds a driver's and a vehicle's fields in one flat object.
 
 export const PROFILE_TITLE = 'My vehicle and policy';
+export const MY_DETAILS_TITLE = 'My details';
 export const MY_VEHICLE_TITLE = 'My vehicle';
 
 export const PROFILE_LABELS = { policyExpiry: 'Policy expiry' };
