@@ -10,7 +10,7 @@ import {
 import { RegionScope } from '../components/navigation/region-scope';
 import { useAppForeground } from '../components/navigation/use-app-foreground';
 import { createAppStore } from '../lib/store/create-app-store';
-import { ServicesContext } from '../lib/store/services-context';
+import { ServicesContext, useServices } from '../lib/store/services-context';
 import { StoreContext, useActions } from '../lib/store/store-context';
 import { ErrorBoundary } from './error-boundary';
 import { Navigator } from './navigator';
@@ -19,6 +19,7 @@ import { HOME_ROUTE, useInitialRoutes } from './use-initial-routes';
 
 function AppContent() {
     const { background } = useColors();
+    const { reportError } = useServices();
     const { flushWrites } = useActions();
     const initialRoutes = useInitialRoutes();
     const [restartCount, setRestartCount] = useState(0);
@@ -42,6 +43,7 @@ function AppContent() {
                             onRestart={() => setRestartCount(restartCount + 1)}
                         />
                     }
+                    onError={reportError}
                 >
                     <Navigator
                         initialRoutes={

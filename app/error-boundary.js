@@ -8,6 +8,10 @@ export class ErrorBoundary extends Component {
         return { hasFailed: true };
     }
 
+    componentDidCatch(error) {
+        this.props.onError(error);
+    }
+
     render() {
         return this.state.hasFailed ? this.props.fallback : this.props.children;
     }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { readStoredRecords } from '../../test/fakes/disk';
+import { takeReportedErrors } from '../../test/fakes/error-reporter';
 import { interceptStorageCalls } from '../../test/fakes/phone';
 import {
     advanceTimers,
@@ -94,8 +95,16 @@ describe('after a render error', () => {
             throw new Error('Render failed');
         };
 
-        return renderFirstCaptureStep(phone);
+        await renderFirstCaptureStep(phone);
+
+        return { phone, reportedErrors: takeReportedErrors() };
     }
+
+    test('the error is reported', async () => {
+        const { reportedErrors } = await renderFailedScreen();
+
+        expect(reportedErrors).toEqual([new Error('Render failed')]);
+    });
 
     test('the recovery screen leads back to Home', async () => {
         await renderFailedScreen();
@@ -106,7 +115,7 @@ describe('after a render error', () => {
     });
 
     test('the recovery screen opens the dialer', async () => {
-        const phone = await renderFailedScreen();
+        const { phone } = await renderFailedScreen();
 
         await pressButtons('Emergency? Call 112');
 

@@ -5,10 +5,13 @@ import { StateMessage } from '../design-system/state-message';
 import { Text } from '../design-system/text';
 import { AMBER, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
+import { openSystemDialog } from '../navigation/open-system-dialog';
 
 function CameraDeniedMessage() {
     const { linking } = useServices();
-    const { runAction, error } = useAsyncAction(() => linking.openSettings());
+    const { runAction, error } = useAsyncAction(() =>
+        openSystemDialog(() => linking.openSettings()),
+    );
 
     return (
         <StateMessage

@@ -3,13 +3,14 @@ import { Notice } from './notice';
 import { Sheet } from './sheet';
 import { useAsyncAction } from './use-async-action';
 
-/** Stays open and shows `errorTitle` when `onConfirm` rejects. */
+/** Stays open and shows `renderError(error)` when `onConfirm` rejects. */
 export function ConfirmationSheet({
     icon = 'delete',
     tone = 'danger',
     confirmLabel,
     cancelLabel = 'Cancel',
     errorTitle = 'That did not work. Try again.',
+    renderError = () => <Notice title={errorTitle} />,
     onConfirm,
     onCancel,
     children,
@@ -19,7 +20,7 @@ export function ConfirmationSheet({
 
     return (
         <Sheet icon={icon} tone={tone} onClose={onCancel} {...sheetProps}>
-            {confirmation.error && <Notice title={errorTitle} />}
+            {confirmation.error && renderError(confirmation.error)}
             <Button
                 label={confirmLabel}
                 variant={tone === 'danger' ? 'danger' : 'primary'}

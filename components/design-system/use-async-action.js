@@ -1,7 +1,10 @@
 import { useRef, useState } from 'react';
+import { reportUnexpectedError } from '../../lib/domain/errors';
+import { useServices } from '../../lib/store/services-context';
 
-/** Runs `action` once at a time, so that repeated taps do not repeat it. */
+/** Ignores calls while `action` is pending. `error` is its last rejection. */
 export function useAsyncAction(action) {
+    const services = useServices();
     // A ref, because a second tap can arrive before the next render.
     const isRunningRef = useRef(false);
     const [isRunning, setIsRunning] = useState(false);
@@ -19,6 +22,7 @@ export function useAsyncAction(action) {
         try {
             await action();
         } catch (actionError) {
+            reportUnexpectedError(services, actionError);
             setError(actionError);
         } finally {
             isRunningRef.current = false;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../../lib/store/services-context';
 import { useAppStore } from '../../lib/store/store-context';
+import { openSystemDialog } from '../navigation/open-system-dialog';
 
 export function useDialer() {
     const { linking } = useServices();
@@ -10,9 +11,9 @@ export function useDialer() {
     // No guard against repeated taps: a pending call must not block a retry.
     function openDialer() {
         setHasFailed(false);
-        linking
-            .openURL(`tel:${emergencyNumber}`)
-            .catch(() => setHasFailed(true));
+        openSystemDialog(() => linking.openURL(`tel:${emergencyNumber}`)).catch(
+            () => setHasFailed(true),
+        );
     }
 
     return { emergencyNumber, hasFailed, openDialer };

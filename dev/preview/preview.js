@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { App } from '../../app/app';
+import { ServicesContext } from '../../lib/store/services-context';
 import { useControls } from '../controls';
 import { openFileStorage } from '../stand-ins/file-storage';
 import { services } from '../stand-ins/services';
@@ -41,7 +42,9 @@ export function Preview() {
                 {isStorageOpen && <App key={launchCount} services={services} />}
             </PhoneFrame>
             <div className="sidebar">
-                {isStorageOpen && <ControlPanel />}
+                <ServicesContext value={services}>
+                    {isStorageOpen && <ControlPanel />}
+                </ServicesContext>
                 <SystemRequest />
             </div>
         </div>
