@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { applyTextDirection } from '../../lib/domain/text-direction';
 import { TYPOGRAPHY } from './theme';
 import { useColors } from './use-theme';
 
@@ -16,12 +17,16 @@ const MAX_FONT_SCALES = {
     title: 1.6,
 };
 
-/** `variant` names a TYPOGRAPHY style, and `tone` a theme color. */
+/**
+ * `variant` names a TYPOGRAPHY style, and `tone` a theme color. Pass typed text
+ * as a single string child, so that a right-to-left script keeps its order.
+ */
 export function Text({
     variant = 'body',
     tone = 'text',
     isCentered,
     style,
+    children,
     ...props
 }) {
     const colors = useColors();
@@ -37,7 +42,11 @@ export function Text({
                 style,
             ]}
             {...props}
-        />
+        >
+            {typeof children === 'string'
+                ? applyTextDirection(children)
+                : children}
+        </NativeText>
     );
 }
 
