@@ -55,6 +55,7 @@ const FEATURES = [
     'editors',
     'guide',
     'camera',
+    'help',
     'records',
     'forms',
     'photos',

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { camera } from './camera';
 import { clock } from './clock';
 import { crypto } from './crypto';
@@ -13,6 +13,7 @@ import { PdfViewer } from './pdf-viewer';
 import { printer } from './printer';
 import { region } from './region';
 import { reportError } from './report-error';
+import { screenReader } from './screen-reader';
 import { sharing } from './sharing';
 import { createShortcut } from './shortcut';
 import { createSplashScreen } from './splash-screen';
@@ -26,6 +27,7 @@ import { createSplashScreen } from './splash-screen';
 export function createDeviceServices() {
     return {
         appVersion: Constants.expoConfig.version,
+        backHandler: BackHandler,
         camera,
         clock,
         crypto,
@@ -40,6 +42,7 @@ export function createDeviceServices() {
         printer,
         region,
         reportError,
+        screenReader,
         sharing,
         shortcut: createShortcut(),
         splashScreen: createSplashScreen(),

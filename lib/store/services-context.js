@@ -6,6 +6,7 @@ import { createContext, use } from 'react';
  *
  * @typedef {object} Services
  * @property {string} appVersion
+ * @property {import('react-native').BackHandler} backHandler Android's Back.
  * @property {Camera} camera
  * @property {Clock} clock
  * @property {Crypto} crypto
@@ -22,6 +23,8 @@ import { createContext, use } from 'react';
  * @property {Region} region
  * @property {(error: Error) => void} reportError Receives each unexpected
  *     error. It logs in a development build and does nothing in a release.
+ * @property {{ announce(message: string): void }} screenReader Queues a
+ *     message for VoiceOver or TalkBack.
  * @property {Sharing} sharing
  * @property {Shortcut} shortcut
  * @property {{ hide(): void }} splashScreen
@@ -30,7 +33,9 @@ import { createContext, use } from 'react';
 /**
  * @typedef {object} Clock
  * @property {() => string} getTimestamp The current time in ISO 8601, UTC.
- * @property {() => number} getUtcOffsetMinutes Positive east of Greenwich.
+ * @property {(timestamp?: string) => number} getUtcOffsetMinutes The offset of
+ *     the phone's time zone at timestamp, by default now. Positive east of
+ *     Greenwich.
  *
  * @typedef {object} Region The phone's settings, read again on each call.
  * @property {() => string | null} getRegionCode Such as 'US'.
@@ -87,7 +92,8 @@ import { createContext, use } from 'react';
  * @typedef {object} ViewfinderProps
  * @property {import('react').Ref<{ takePicture(): Promise<object> }>} ref
  *     takePicture resolves with an opaque image for ImageResizer.
- * @property {string} step The capture step being photographed.
+ * @property {number} zoomScale From 1 to 10. It approximates the
+ *     magnification, which differs by phone.
  * @property {boolean} isTorchOn
  * @property {() => void} onReady
  * @property {() => void} onError
@@ -144,8 +150,10 @@ import { createContext, use } from 'react';
  * @property {'date' | 'time'} mode
  * @property {string} label
  * @property {string} value 'YYYY-MM-DD' or 'HH:MM', in no time zone.
- * @property {(value: string) => void} onChange
+ * @property {(value: string) => void} onChange An inline picker also reports its
+ *     initial value.
  * @property {() => void} onClose Called when a dialog closes.
+ * @property {(error: Error) => void} onError Called when a dialog cannot open.
  */
 
 export const ServicesContext = createContext(null);
