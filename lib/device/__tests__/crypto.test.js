@@ -1,12 +1,11 @@
 import { crypto } from '../crypto';
 
 jest.mock('expo-crypto', () => {
-    const { randomUUID, subtle } = require('node:crypto');
+    const { subtle } = require('node:crypto');
 
     return {
         ...jest.requireActual('expo-crypto'),
         digest: (algorithm, bytes) => subtle.digest(algorithm, bytes),
-        randomUUID,
     };
 });
 
@@ -15,11 +14,5 @@ test('computeSha256 resolves with zero-padded lower-case hexadecimal', async () 
 
     expect(hash).toBe(
         'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
-    );
-});
-
-test('createId returns a UUID', () => {
-    expect(crypto.createId()).toMatch(
-        /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
     );
 });

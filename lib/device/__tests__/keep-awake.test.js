@@ -1,13 +1,22 @@
 import { render } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { KeepAwake } from '../keep-awake';
 
-jest.mock('expo-keep-awake');
+// The native module keeps the display on while any tag is active.
+const mockActiveTags = new Set();
 
-test('holds a lock of its own whose release cannot reject', () => {
+jest.mock('expo-keep-awake', () => {
+    globalThis.expo.modules.ExpoKeepAwake = {
+        activate: async (tag) => mockActiveTags.add(tag),
+        deactivate: async (tag) => mockActiveTags.delete(tag),
+    };
+
+    return jest.requireActual('expo-keep-awake');
+});
+
+test('the display stays on when one of two instances unmounts', () => {
     render(<KeepAwake />);
 
-    expect(useKeepAwake).toHaveBeenCalledWith(undefined, {
-        suppressDeactivateWarnings: true,
-    });
+    render(<KeepAwake />).unmount();
+
+    expect(mockActiveTags.size).toBe(1);
 });
