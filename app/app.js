@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { CameraQueueScope } from '../components/camera/camera-queue';
+import { TapGuardScope } from '../components/design-system/tap-guard';
 import {
     DarkThemeContext,
     useColors,
@@ -10,19 +12,15 @@ import {
 import { RegionScope } from '../components/navigation/region-scope';
 import { useAppForeground } from '../components/navigation/use-app-foreground';
 import { createAppStore } from '../lib/store/create-app-store';
-import { ServicesContext, useServices } from '../lib/store/services-context';
+import { ServicesContext } from '../lib/store/services-context';
 import { StoreContext, useActions } from '../lib/store/store-context';
-import { ErrorBoundary } from './error-boundary';
-import { Navigator } from './navigator';
-import { RecoveryScreen } from './recovery-screen';
-import { HOME_ROUTE, useInitialRoutes } from './use-initial-routes';
+import { RecoverableNavigator } from './recoverable-navigator';
+import { useInitialRoutes } from './use-initial-routes';
 
 function AppContent() {
     const { background } = useColors();
-    const { reportError } = useServices();
     const { flushWrites } = useActions();
     const initialRoutes = useInitialRoutes();
-    const [restartCount, setRestartCount] = useState(0);
 
     // The user may have left the app to free some space.
     useAppForeground(flushWrites);
@@ -36,21 +34,11 @@ function AppContent() {
             style={{ flex: 1, backgroundColor: background }}
         >
             {initialRoutes && (
-                <ErrorBoundary
-                    key={restartCount}
-                    fallback={
-                        <RecoveryScreen
-                            onRestart={() => setRestartCount(restartCount + 1)}
-                        />
-                    }
-                    onError={reportError}
-                >
-                    <Navigator
-                        initialRoutes={
-                            restartCount === 0 ? initialRoutes : [HOME_ROUTE]
-                        }
-                    />
-                </ErrorBoundary>
+                <TapGuardScope>
+                    <CameraQueueScope>
+                        <RecoverableNavigator launchRoutes={initialRoutes} />
+                    </CameraQueueScope>
+                </TapGuardScope>
             )}
         </GestureHandlerRootView>
     );

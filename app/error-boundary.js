@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-/** Shows `fallback` after a render error, until its key changes. */
+/** Unmounts its children after a render error, and calls `onError`. */
 export class ErrorBoundary extends Component {
     state = { hasFailed: false };
 
@@ -13,6 +13,6 @@ export class ErrorBoundary extends Component {
     }
 
     render() {
-        return this.state.hasFailed ? this.props.fallback : this.props.children;
+        return this.state.hasFailed ? null : this.props.children;
     }
 }

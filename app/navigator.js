@@ -2,23 +2,19 @@ import {
     DarkTheme,
     DefaultTheme,
     NavigationContainer,
-    useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { NavigationReadyContext } from '../components/design-system/use-android-back';
 import {
     useColors,
     useIsDarkTheme,
 } from '../components/design-system/use-theme';
-import {
-    CAMERA_ROUTE_NAMES,
-    openGuide,
-} from '../components/navigation/open-guide';
 import { RecordScope } from '../components/navigation/record-scope';
-import { useServices } from '../lib/store/services-context';
-import { useActions } from '../lib/store/store-context';
 import { SCREENS } from './screens';
+
+const CAMERA_ROUTE_NAMES = ['Guide', 'ExtraPhotos', 'Retake'];
 
 const Stack = createNativeStackNavigator();
 
@@ -35,43 +31,42 @@ function useNavigationTheme() {
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
 }
 
-export function Navigator({ initialRoutes }) {
-    const { shortcut } = useServices();
-    const { startRecord } = useActions();
-    const navigationRef = useNavigationContainerRef();
+export function Navigator({ ref, initialRoutes }) {
+    const [isReady, setIsReady] = useState(false);
     const theme = useNavigationTheme();
     const animation = useReducedMotion() ? 'none' : 'default';
 
-    useEffect(
-        () =>
-            shortcut.subscribe(() =>
-                openGuide(navigationRef, startRecord({ isPractice: false })),
-            ),
-        [navigationRef, shortcut, startRecord],
-    );
-
     return (
         <NavigationContainer
-            ref={navigationRef}
+            ref={ref}
             theme={theme}
             initialState={{ routes: initialRoutes }}
+            onReady={() => setIsReady(true)}
         >
-            <Stack.Navigator
-                screenLayout={renderScreenLayout}
-                screenOptions={{ headerShown: false, animation }}
-            >
-                {Object.entries(SCREENS).map(([name, component]) => (
-                    <Stack.Screen
-                        key={name}
-                        name={name}
-                        component={component}
-                        // A swipe would unmount the camera during a capture.
-                        options={{
-                            gestureEnabled: !CAMERA_ROUTE_NAMES.includes(name),
-                        }}
-                    />
-                ))}
-            </Stack.Navigator>
+            <NavigationReadyContext value={isReady}>
+                <Stack.Navigator
+                    screenLayout={renderScreenLayout}
+                    screenOptions={{
+                        headerShown: false,
+                        animation,
+                        // On iOS 26 it would capture row swipes and photo pans.
+                        fullScreenGestureEnabled: false,
+                    }}
+                >
+                    {Object.entries(SCREENS).map(([name, component]) => (
+                        <Stack.Screen
+                            key={name}
+                            name={name}
+                            component={component}
+                            // A swipe would unmount the camera during a capture.
+                            options={{
+                                gestureEnabled:
+                                    !CAMERA_ROUTE_NAMES.includes(name),
+                            }}
+                        />
+                    ))}
+                </Stack.Navigator>
+            </NavigationReadyContext>
         </NavigationContainer>
     );
 }

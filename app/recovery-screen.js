@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/design-system/button';
 import { StateMessage } from '../components/design-system/state-message';
 import { SPACING } from '../components/design-system/theme';
-import { useDialer } from '../components/guide/use-dialer';
+import { useDialer } from '../components/help/use-dialer';
 
 export function RecoveryScreen({ onRestart }) {
     const insets = useSafeAreaInsets();

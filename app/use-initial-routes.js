@@ -2,14 +2,16 @@ import { loadAsync } from 'expo-font';
 import pTimeout from 'p-timeout';
 import { use, useEffect, useState } from 'react';
 import { FONT_ASSETS } from '../components/design-system/fonts';
+import {
+    getGuideRoutes,
+    HOME_ROUTE,
+} from '../components/navigation/open-guide';
 import { isCapturing } from '../lib/domain/record';
 import { useServices } from '../lib/store/services-context';
 import { StoreContext } from '../lib/store/store-context';
 
-// The start button must appear even when storage does not answer.
+// The start button must appear even when a storage read never settles.
 export const LAUNCH_TIMEOUT_MS = 3000;
-
-export const HOME_ROUTE = { name: 'Home' };
 
 async function getInitialRoutes(store, shortcut) {
     const { actions, records } = store.getState();
@@ -17,15 +19,13 @@ async function getInitialRoutes(store, shortcut) {
     if (await shortcut.consumeLaunchAction()) {
         const recordId = actions.startRecord({ isPractice: false });
 
-        return [HOME_ROUTE, { name: 'Guide', params: { recordId } }];
+        return getGuideRoutes({ recordId });
     }
 
     const openRecord = Object.values(records).find(isCapturing);
 
     if (openRecord) {
-        const params = { recordId: openRecord.id, isResumed: true };
-
-        return [HOME_ROUTE, { name: 'Guide', params }];
+        return getGuideRoutes({ recordId: openRecord.id, isResumed: true });
     }
 
     return [HOME_ROUTE];

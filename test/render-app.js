@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../app/app';
-import { TAP_LOCK_MS } from '../components/guide/use-tap-lock';
+import { DOUBLE_TAP_MS } from '../components/design-system/theme';
 import { readStoredRecords } from './fakes/disk';
 import { createFakePhone } from './fakes/phone';
 import { createFakeScreenServices } from './fakes/screen-services';
@@ -30,7 +30,7 @@ export function createPhone() {
     return { ...createFakePhone(), ...createFakeScreenServices() };
 }
 
-export function advanceTimers(milliseconds = TAP_LOCK_MS) {
+export function advanceTimers(milliseconds = DOUBLE_TAP_MS) {
     return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
@@ -100,6 +100,11 @@ export function sendAppToBackground() {
 
 export function returnToApp() {
     return setAppState('active');
+}
+
+export async function triggerShortcut(phone) {
+    await act(async () => phone.shortcut.triggerAction());
+    await advanceTimers();
 }
 
 export function queryThumbnails() {

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { deferNextCall } from '../../test/deferred-call';
 import {
     pressButtons,
@@ -7,14 +6,10 @@ import {
     saveForm,
 } from '../../test/render-app';
 
-const announce = AccessibilityInfo.announceForAccessibility;
-
-beforeEach(() => announce.mockClear());
-
 test('announces each new prompt', async () => {
-    await renderFirstCaptureStep();
+    const phone = await renderFirstCaptureStep();
 
-    expect(announce.mock.calls.flat()).toEqual([
+    expect(phone.screenReader.announce.mock.calls.flat()).toEqual([
         'Is anyone hurt?',
         'Are you in a safe place?',
         'Photograph the whole scene',
@@ -22,11 +17,11 @@ test('announces each new prompt', async () => {
 });
 
 test('announces a saved photo', async () => {
-    await renderFirstCaptureStep();
+    const phone = await renderFirstCaptureStep();
 
     await pressButtons('Take photo');
 
-    expect(announce).toHaveBeenLastCalledWith('Photo saved');
+    expect(phone.screenReader.announce).toHaveBeenLastCalledWith('Photo saved');
 });
 
 test('announces a failed photo', async () => {
@@ -35,17 +30,17 @@ test('announces a failed photo', async () => {
     phone.disk.isFull = true;
     await pressButtons('Take photo');
 
-    expect(announce).toHaveBeenLastCalledWith(
+    expect(phone.screenReader.announce).toHaveBeenLastCalledWith(
         'Photo not saved — free some space',
     );
 });
 
 test('announces a validation error with its field', async () => {
-    await renderRecordDetail();
+    const phone = await renderRecordDetail();
 
     await saveForm('Add a witness', { Phone: '1' });
 
-    expect(announce).toHaveBeenLastCalledWith(
+    expect(phone.screenReader.announce).toHaveBeenLastCalledWith(
         'Phone: Use at least 3 characters.',
     );
 });
@@ -56,7 +51,7 @@ test('announces build progress', async () => {
     deferNextCall(phone.keyValueStorage, 'setItem');
     await pressButtons('Preview report');
 
-    expect(announce.mock.calls.flat()).toEqual([
+    expect(phone.screenReader.announce.mock.calls.flat()).toEqual([
         'Building your report',
         '100 percent',
     ]);

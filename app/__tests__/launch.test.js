@@ -1,68 +1,48 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { readStoredRecords } from '../../test/fakes/disk';
 import { takeReportedErrors } from '../../test/fakes/error-reporter';
 import { interceptStorageCalls } from '../../test/fakes/phone';
 import {
     advanceTimers,
     createPhone,
     createPhoneWithRecords,
-    fillFields,
     getButton,
     getStoredRecord,
     pressButtons,
     renderApp,
     renderFirstCaptureStep,
-    renderRecordDetail,
+    triggerShortcut,
 } from '../../test/render-app';
 import { LAUNCH_TIMEOUT_MS } from '../use-initial-routes';
 
-async function triggerShortcut(phone) {
-    act(() => phone.shortcut.triggerAction());
-    await advanceTimers();
-}
+test('the splash screen is hidden once Home is shown', async () => {
+    const phone = await renderApp();
 
-describe('the icon shortcut, while the app is open', () => {
-    test('ends a practice run and starts a real record', async () => {
-        const phone = await renderApp();
-
-        await pressButtons('Practice run');
-        await triggerShortcut(phone);
-
-        expect(screen.queryByText('Practice')).toBeNull();
-        expect(readStoredRecords(phone.disk)).toMatchObject([
-            { isPractice: true, status: 'needs_details' },
-            { isPractice: false, status: 'capturing' },
-        ]);
-    });
-
-    test('creates one record when it fires twice', async () => {
-        const phone = await renderApp();
-
-        await triggerShortcut(phone);
-        await triggerShortcut(phone);
-
-        expect(readStoredRecords(phone.disk)).toHaveLength(1);
-    });
-
-    test('does not discard the text of an open editor', async () => {
-        const phone = await renderRecordDetail();
-
-        await pressButtons('Add notes');
-        await fillFields({ Notes: 'Wet road' });
-        await triggerShortcut(phone);
-        await pressButtons(
-            'Close',
-            'Finish now',
-            'Done for now',
-            'Keep editing',
-        );
-
-        expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Wet road');
-    });
+    expect(phone.splashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
-test('the dialer is reachable when storage never answers', async () => {
+test('the splash screen stays while the launch state is loading', async () => {
+    const phone = createPhone();
+
+    interceptStorageCalls(phone, () => new Promise(() => {}));
+    await renderApp(phone);
+
+    expect(phone.splashScreen.hide).not.toHaveBeenCalled();
+});
+
+test('Home says so when the records cannot be listed', async () => {
+    const phone = await createPhoneWithRecords({});
+    const error = new Error('EIO');
+
+    jest.spyOn(phone.keyValueStorage, 'getAllKeys').mockRejectedValue(error);
+    jest.spyOn(phone.fileStorage, 'listNames').mockRejectedValue(error);
+    await renderApp(phone);
+    await advanceTimers(LAUNCH_TIMEOUT_MS);
+
+    expect(screen.getByText('Your records could not be opened')).toBeVisible();
+});
+
+test('the dialer is reachable when storage calls never settle', async () => {
     const phone = createPhone();
 
     interceptStorageCalls(phone, () => new Promise(() => {}));
@@ -112,6 +92,14 @@ describe('after a render error', () => {
         await pressButtons('Back to Home');
 
         expect(getButton('I had an accident')).toBeVisible();
+    });
+
+    test('the shortcut opens the safety check of a new record', async () => {
+        const { phone } = await renderFailedScreen();
+
+        await triggerShortcut(phone);
+
+        expect(screen.getByText('Is anyone hurt?')).toBeVisible();
     });
 
     test('the recovery screen opens the dialer', async () => {

@@ -3,19 +3,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/button';
 import { IconButton } from '../design-system/icon-button';
 import { SPACING } from '../design-system/theme';
-import { PracticeBadge } from '../navigation/practice-marks';
-import { useRecord } from '../navigation/record-scope';
 
 /** `button` holds Button props. */
 export function CameraHeader({
+    stepKey,
     button,
     hasTorch,
     isTorchOn,
     onTorchChange,
+    onHelpPress,
     onBack,
 }) {
     const insets = useSafeAreaInsets();
-    const { isPractice } = useRecord();
 
     return (
         <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
@@ -23,6 +22,7 @@ export function CameraHeader({
                 label="Back"
                 icon="back"
                 variant="overlay"
+                controlKey={stepKey}
                 onPress={onBack}
             />
             {hasTorch && (
@@ -35,8 +35,23 @@ export function CameraHeader({
                     onPress={() => onTorchChange(!isTorchOn)}
                 />
             )}
-            <View style={styles.center}>{isPractice && <PracticeBadge />}</View>
-            {button && <Button variant="secondary" size="small" {...button} />}
+            <View style={styles.buttons}>
+                <Button
+                    label="Help"
+                    icon="help"
+                    variant="secondary"
+                    size="small"
+                    onPress={onHelpPress}
+                />
+                {button && (
+                    <Button
+                        variant="secondary"
+                        size="small"
+                        controlKey={stepKey}
+                        {...button}
+                    />
+                )}
+            </View>
         </View>
     );
 }
@@ -46,10 +61,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'flex-end',
         gap: SPACING.sm,
         paddingHorizontal: SPACING.md,
         paddingBottom: SPACING.sm,
     },
-    center: { flexGrow: 1, alignItems: 'center' },
+    buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
 });

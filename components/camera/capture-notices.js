@@ -1,9 +1,18 @@
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
 import {
+    StorageTimeoutError,
+    StorageWriteError,
+} from '../../lib/domain/errors';
+import {
+    getStepPhotos,
     MAX_PHOTOS_PER_RECORD,
     MAX_PHOTOS_PER_STEP,
 } from '../../lib/domain/photos';
+import { joinNonEmpty } from '../../lib/domain/text-format';
+import { useAppStore } from '../../lib/store/store-context';
 import { Notice } from '../design-system/notice';
+import { useRecord } from '../navigation/record-scope';
+import { isCameraFailure } from './use-photo-capture';
 
 const LIMIT_TITLES = {
     step: `This step has its limit of ${MAX_PHOTOS_PER_STEP} photos`,
@@ -20,21 +29,69 @@ export function LimitNotice({ limit }) {
     );
 }
 
-export function CaptureFailureNotice({ failure, currentStep }) {
-    const { label } = CAPTURE_STEPS[failure.step];
+function getFailureTitle(error) {
+    if (isCameraFailure(error)) {
+        return 'The camera took no photo — try again';
+    }
+
+    if (error instanceof StorageWriteError) {
+        return 'Photo not saved — free some space';
+    }
+
+    if (error instanceof StorageTimeoutError) {
+        return 'Photo not saved yet — storage is slow';
+    }
+
+    return 'Photo not saved — try again';
+}
+
+function getFailureHint({ error, step }, currentStep) {
+    if (error instanceof StorageTimeoutError) {
+        return 'It appears once it is saved.';
+    }
+
+    return step === currentStep
+        ? ''
+        : `Return to "${CAPTURE_STEPS[step].label}" to take it again.`;
+}
+
+function isSavedAfterTimeout(record, { error, step, capturedAt }) {
+    return (
+        error instanceof StorageTimeoutError &&
+        getStepPhotos(record, [step]).some(
+            (photo) => photo.capturedAt === capturedAt,
+        )
+    );
+}
+
+/** One notice for the last photo's `failure` and for an unsaved record. */
+export function CaptureNotice({ failure, currentStep }) {
+    const record = useRecord();
+    const isRecordUnsaved = useAppStore((state) => state.hasUnsavedProgress);
+
+    if (failure && !isSavedAfterTimeout(record, failure)) {
+        const sentences = [
+            getFailureHint(failure, currentStep),
+            isRecordUnsaved &&
+                'This record is not saved yet either, so keep Scenekeep open.',
+        ];
+
+        return (
+            <Notice
+                isSolid
+                title={getFailureTitle(failure.error)}
+                message={joinNonEmpty(sentences, ' ')}
+            />
+        );
+    }
 
     return (
-        <Notice
-            isSolid
-            title={
-                failure.isCameraFailure
-                    ? 'The camera took no photo — try again'
-                    : 'Photo not saved — free some space'
-            }
-            message={
-                failure.step !== currentStep &&
-                `Return to "${label}" to take it again.`
-            }
-        />
+        isRecordUnsaved && (
+            <Notice
+                isSolid
+                title="This record is not saved yet"
+                message="Free some space without closing Scenekeep."
+            />
+        )
     );
 }

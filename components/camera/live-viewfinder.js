@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../../lib/store/services-context';
 import { DARK_COLORS } from '../design-system/theme';
+import { PinchZoom, useZoomScale } from './pinch-zoom';
 
 export const CAMERA_START_TIMEOUT_MS = 15_000;
 
@@ -15,9 +16,15 @@ function endStartupWith(outcome) {
 }
 
 /** Sets the status to 'ready' or 'failed', and to 'starting' on unmount. */
-export function LiveViewfinder({ status, setStatus, ...viewfinderProps }) {
+export function LiveViewfinder({
+    stepKey,
+    status,
+    setStatus,
+    ...viewfinderProps
+}) {
     const { Viewfinder } = useServices().camera;
     const maxHeight = useSafeAreaFrame().width / ASPECT_RATIO;
+    const [zoomScale, setZoomScale] = useZoomScale(stepKey);
 
     useEffect(() => {
         const timer = setTimeout(
@@ -36,10 +43,14 @@ export function LiveViewfinder({ status, setStatus, ...viewfinderProps }) {
             <View style={[styles.viewfinder, { maxHeight }]}>
                 <Viewfinder
                     {...viewfinderProps}
+                    zoomScale={zoomScale}
                     onReady={() => setStatus(endStartupWith('ready'))}
                     onError={() => setStatus('failed')}
                 />
             </View>
+            {status === 'ready' && (
+                <PinchZoom scale={zoomScale} setScale={setZoomScale} />
+            )}
             {status === 'failed' && (
                 <View style={[StyleSheet.absoluteFill, styles.cover]} />
             )}

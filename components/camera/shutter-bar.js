@@ -6,13 +6,14 @@ import { Text } from '../design-system/text';
 import { NEAR_BLACK, RADIUS, SPACING, WHITE } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 
-function SideButton({ button }) {
+function SideButton({ button, stepKey }) {
     return (
         <View style={styles.side}>
             {button && (
                 <Button
                     size="large"
                     variant="secondary"
+                    controlKey={stepKey}
                     style={styles.sideButton}
                     {...button}
                 />
@@ -23,6 +24,7 @@ function SideButton({ button }) {
 
 /** `leftButton` and `rightButton` hold Button props. */
 export function ShutterBar({
+    stepKey,
     hasPhoto,
     isSaving,
     isDisabled,
@@ -36,7 +38,7 @@ export function ShutterBar({
     return (
         <View style={[styles.bar, { paddingBottom }]}>
             <View style={styles.row}>
-                <SideButton button={leftButton} />
+                <SideButton button={leftButton} stepKey={stepKey} />
                 <TouchTarget
                     aria-label={label}
                     aria-busy={isSaving}
@@ -52,7 +54,7 @@ export function ShutterBar({
                         )}
                     </View>
                 </TouchTarget>
-                <SideButton button={rightButton} />
+                <SideButton button={rightButton} stepKey={stepKey} />
             </View>
             <Text
                 aria-hidden

@@ -5,32 +5,45 @@ import { Text } from '../design-system/text';
 import { AMBER, OVERLAY, RADIUS, SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 import { createStylesHook } from '../design-system/use-theme';
+import { PracticeBadge } from '../navigation/practice-marks';
+import { useRecord } from '../navigation/record-scope';
 import { STEP_ICONS } from '../photos/step-icons';
 
 export function StepPrompt({ step }) {
     const styles = useStyles();
+    const { isPractice } = useRecord();
     const { prompt } = CAPTURE_STEPS[step];
 
     useAnnouncement(prompt);
 
     return (
         <View style={styles.container}>
-            <Icon name={STEP_ICONS[step]} size={21} color={AMBER} />
-            <Text role="heading" variant="prompt">
-                {prompt}
-            </Text>
+            <View style={styles.prompt}>
+                <Icon name={STEP_ICONS[step]} size={21} color={AMBER} />
+                <Text role="heading" variant="prompt">
+                    {prompt}
+                </Text>
+            </View>
+            {isPractice && <PracticeBadge />}
         </View>
     );
 }
 
 const useStyles = createStylesHook((colors) => ({
     container: {
+        alignItems: 'flex-start',
+        gap: SPACING.sm,
+        margin: SPACING.md,
+        marginBottom: SPACING.xs,
+        // A pinch that starts on the prompt must reach the viewfinder.
+        pointerEvents: 'none',
+    },
+    prompt: {
+        alignSelf: 'stretch',
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.sm,
-        margin: SPACING.md,
-        paddingHorizontal: SPACING.md,
-        paddingVertical: SPACING.md,
+        padding: SPACING.md,
         borderWidth: 1,
         borderColor: colors.border,
         borderRadius: RADIUS.sheet,

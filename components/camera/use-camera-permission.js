@@ -1,21 +1,32 @@
 import { useEffect, useState } from 'react';
+import { reportUnexpectedError } from '../../lib/domain/errors';
 import { useServices } from '../../lib/store/services-context';
 import { useAppForeground } from '../navigation/use-app-foreground';
 
-/** Returns null until the system has answered, then a boolean. */
+/** A rejected `request` counts as a denial, so that the guide can continue. */
+function resolvePermission(services, request) {
+    return request.catch((error) => {
+        reportUnexpectedError(services, error);
+
+        return false;
+    });
+}
+
+/** Returns null until the permission request settles, then a boolean. */
 export function useCameraPermission() {
-    const { camera } = useServices();
+    const services = useServices();
+    const { camera } = services;
     const [isGranted, setIsGranted] = useState(null);
 
     useEffect(() => {
-        camera
-            .requestPermission()
-            .then(setIsGranted, () => setIsGranted(false));
-    }, [camera]);
+        resolvePermission(services, camera.requestPermission()).then(
+            setIsGranted,
+        );
+    }, [camera, services]);
 
     // The user may be returning from the system settings.
     useAppForeground(() => {
-        camera.hasPermission().then(setIsGranted, () => setIsGranted(false));
+        resolvePermission(services, camera.hasPermission()).then(setIsGranted);
     });
 
     return isGranted;

@@ -1,15 +1,20 @@
-import pTimeout, { TimeoutError } from 'p-timeout';
-import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { CameraError, ImageDecodeError } from '../../lib/domain/errors';
+import { useNavigation } from '@react-navigation/native';
+import pTimeout from 'p-timeout';
+import { use, useRef, useState } from 'react';
+import {
+    CameraError,
+    ImageDecodeError,
+    reportUnexpectedError,
+} from '../../lib/domain/errors';
 import { useServices } from '../../lib/store/services-context';
-import { useActions } from '../../lib/store/store-context';
-import { useRecord } from '../navigation/record-scope';
+import { CameraQueueContext } from './camera-queue';
 
-// On Android a capture can stay pending forever.
+// On Android, takePicture sometimes never settles.
 export const CAPTURE_TIMEOUT_MS = 10_000;
 
-const CAMERA_ERROR_TYPES = [CameraError, ImageDecodeError, TimeoutError];
+export function isCameraFailure(error) {
+    return error instanceof CameraError || error instanceof ImageDecodeError;
+}
 
 async function takePicture(viewfinder) {
     try {
@@ -21,71 +26,73 @@ async function takePicture(viewfinder) {
     }
 }
 
+/** Captures one photo at a time, and holds its progress and its failure. */
 export function usePhotoCapture() {
-    const { clock, haptics } = useServices();
-    const { addPhoto, retakePhoto } = useActions();
-    const record = useRecord();
+    const services = useServices();
+    const navigation = useNavigation();
+    const enqueueCameraTask = use(CameraQueueContext);
     const pendingCaptureRef = useRef(null);
     const [savingStep, setSavingStep] = useState(null);
     const [failure, setFailure] = useState(null);
     const [cameraFailureCount, setCameraFailureCount] = useState(0);
 
-    async function savePicture({ viewfinder, step, replacedPhoto }) {
-        const capturedAt = clock.getTimestamp();
-        const image = await takePicture(viewfinder);
-
-        if (replacedPhoto) {
-            await retakePhoto(replacedPhoto, { image, capturedAt });
-        } else {
-            await addPhoto(record.id, { image, step, capturedAt });
-        }
-
-        AccessibilityInfo.announceForAccessibility('Photo saved');
-        haptics.playTick().catch(() => {
+    function confirmSave() {
+        services.screenReader.announce('Photo saved');
+        services.haptics.playTick().catch(() => {
             // Some phones have no haptics; the thumbnail confirms the save too.
         });
     }
 
-    function reportFailure(error, step) {
-        const isCameraFailure = CAMERA_ERROR_TYPES.some(
-            (type) => error instanceof type,
-        );
+    /** Resolves with 'saved', 'cancelled' or 'failed'. */
+    async function runCapture({ viewfinder, step, savePhoto, signal }) {
+        const capturedAt = services.clock.getTimestamp();
 
-        setFailure({ step, isCameraFailure });
+        try {
+            const image = await enqueueCameraTask(takePicture, viewfinder);
 
-        if (isCameraFailure) {
-            setCameraFailureCount((count) => count + 1);
+            await savePhoto({ image, capturedAt });
+            confirmSave();
+
+            return 'saved';
+        } catch (error) {
+            reportUnexpectedError(services, error);
+
+            if (isCameraFailure(error)) {
+                setCameraFailureCount((count) => count + 1);
+            }
+
+            if (signal?.aborted) {
+                return 'cancelled';
+            }
+
+            setFailure({ error, step, capturedAt });
+
+            return 'failed';
         }
     }
 
-    async function capturePhoto({ onSaved, ...request }) {
+    async function capturePhoto(request) {
         if (pendingCaptureRef.current) {
             return;
         }
 
-        pendingCaptureRef.current = { onSaved };
         setFailure(null);
         setSavingStep(request.step);
-
-        try {
-            await savePicture(request);
-            pendingCaptureRef.current.onSaved?.();
-        } catch (error) {
-            reportFailure(error, request.step);
-        } finally {
-            pendingCaptureRef.current = null;
-            setSavingStep(null);
-        }
+        pendingCaptureRef.current = runCapture(request);
+        await pendingCaptureRef.current;
+        pendingCaptureRef.current = null;
+        setSavingStep(null);
     }
 
     /**
-     * Unmounting the camera would lose a pending photo. `leaveCamera` waits for
-     * it, and does not run when it fails, so that the user sees the error.
+     * Unmounting the camera would lose a pending photo, so `leaveCamera` waits
+     * for it. It does not run after a failure, which the user must see, or when
+     * another screen has opened meanwhile.
      */
-    function leaveAfterCapture(leaveCamera) {
-        if (pendingCaptureRef.current) {
-            pendingCaptureRef.current.onSaved = leaveCamera;
-        } else {
+    async function leaveAfterCapture(leaveCamera) {
+        const outcome = await pendingCaptureRef.current;
+
+        if (outcome !== 'failed' && navigation.isFocused()) {
             leaveCamera();
         }
     }

@@ -1,25 +1,49 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useActions } from '../../lib/store/store-context';
 import { useRecord } from '../navigation/record-scope';
-import { useGoBack } from '../navigation/use-go-back';
 import { useRetainedValue } from '../navigation/use-retained-value';
 
 /** Returns null unless the route's retakePhotoId param asks for a retake. */
-export function useRetake() {
-    const navigation = useNavigation();
-    const goBack = useGoBack();
-    const route = useRoute();
-    const { retakePhotoId } = route.params;
-    const photo = useRetainedValue(
-        useRecord().photos.find(({ id }) => id === retakePhotoId),
+export function useRetake(capture, onEnd) {
+    const { retakePhoto } = useActions();
+    const isFocused = useIsFocused();
+    const { retakePhotoId } = useRoute().params;
+    const listedPhoto = useRecord().photos.find(
+        ({ id }) => id === retakePhotoId,
     );
+    const photo = useRetainedValue(listedPhoto);
+    const controllerRef = useRef(null);
+    const isReplaced = Boolean(retakePhotoId) && !listedPhoto;
+    const handleEnd = useEffectEvent(onEnd);
 
-    function endRetake() {
-        if (route.name === 'Retake') {
-            goBack();
-        } else {
-            navigation.setParams({ retakePhotoId: undefined });
+    // A save can complete after its timeout, or below another screen.
+    useEffect(() => {
+        if (isReplaced && isFocused) {
+            handleEnd();
         }
+    }, [isFocused, isReplaced]);
+
+    function captureReplacement(viewfinder) {
+        controllerRef.current ??= new AbortController();
+
+        const { signal } = controllerRef.current;
+
+        capture.capturePhoto({
+            viewfinder,
+            step: photo.step,
+            signal,
+            savePhoto: (picture) => retakePhoto(photo, { ...picture, signal }),
+        });
+        capture.leaveAfterCapture(onEnd);
     }
 
-    return retakePhotoId ? { photo, endRetake } : null;
+    function cancelRetake() {
+        controllerRef.current?.abort();
+        controllerRef.current = null;
+        capture.clearFailure();
+        capture.leaveAfterCapture(onEnd);
+    }
+
+    return retakePhotoId ? { photo, cancelRetake, captureReplacement } : null;
 }

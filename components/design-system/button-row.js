@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from './theme';
 
-/** Buttons side by side, stacked when large text leaves no room. */
+/** Buttons side by side, stacked when their labels exceed the width. */
 export function ButtonRow({ children }) {
     return (
         <View style={styles.row}>

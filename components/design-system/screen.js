@@ -50,7 +50,6 @@ export function ScreenScrollView({ style, children }) {
 
     return (
         <ScrollView
-            tabIndex={0}
             contentContainerStyle={[styles.content, { paddingBottom }, style]}
         >
             {children}

@@ -6,21 +6,32 @@ import {
     StyleSheet,
     View,
 } from 'react-native';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, {
+    FadeIn,
+    FadeInDown,
+    FadeOut,
+    FadeOutDown,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconTile } from './icon';
 import { useBottomPadding } from './screen';
+import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { BACKDROP, GUTTER, MOTION_DURATION_MS, RADIUS, SPACING } from './theme';
 import { useAndroidBack } from './use-android-back';
 import { useAnnouncement } from './use-announcement';
 import { createStylesHook } from './use-theme';
 
-/** Pass it to Screen's `sheet`. Reanimated skips its entry under Reduce Motion. */
+/**
+ * Pass it to Screen's `sheet`. The exit animation runs after it has unmounted,
+ * so a closing sheet has no press handlers. Reanimated skips both animations
+ * under Reduce Motion.
+ */
 export function Sheet({ icon, tone, title, message, onClose, children }) {
     const styles = useStyles();
     const { top: paddingTop } = useSafeAreaInsets();
     const paddingBottom = useBottomPadding();
+    const backdropPressProps = useTapGuard(onClose);
 
     useAndroidBack(onClose);
     useAnnouncement(title);
@@ -34,6 +45,7 @@ export function Sheet({ icon, tone, title, message, onClose, children }) {
             aria-modal
             aria-label={title}
             entering={FadeIn.duration(MOTION_DURATION_MS)}
+            exiting={FadeOut.duration(MOTION_DURATION_MS)}
             style={[StyleSheet.absoluteFill, styles.backdrop, { paddingTop }]}
             onAccessibilityEscape={onClose}
         >
@@ -41,22 +53,25 @@ export function Sheet({ icon, tone, title, message, onClose, children }) {
                 accessible={false}
                 tabIndex={-1}
                 style={styles.dismissArea}
-                onPress={onClose}
+                {...backdropPressProps}
             />
             <Animated.View
                 entering={FadeInDown.duration(MOTION_DURATION_MS)}
+                exiting={FadeOutDown.duration(MOTION_DURATION_MS)}
                 style={styles.sheet}
             >
                 <ScrollView
                     bounces={false}
                     contentContainerStyle={[styles.content, { paddingBottom }]}
                 >
-                    <IconTile name={icon} tone={tone} />
+                    {icon && <IconTile name={icon} tone={tone} />}
                     <View style={styles.text}>
                         <Text role="heading" aria-level={2} variant="title">
                             {title}
                         </Text>
-                        <Text tone="muted">{message}</Text>
+                        {Boolean(message) && (
+                            <Text tone="muted">{message}</Text>
+                        )}
                     </View>
                     {children}
                 </ScrollView>

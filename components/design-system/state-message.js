@@ -12,10 +12,7 @@ export function StateMessage({ icon, tone, title, message, children }) {
     useAnnouncement(title);
 
     return (
-        <ScrollView
-            tabIndex={0}
-            contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
             <IconTile name={icon} tone={tone} isLarge />
             <Text role="heading" aria-level={2} variant="title" isCentered>
                 {title}

@@ -60,6 +60,8 @@ export const SPACING = {
 
 export const GUTTER = SPACING.lg;
 export const MIN_TOUCH_SIZE = 48;
+export const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_RADIUS = 40;
 export const MOTION_DURATION_MS = 200;
 export const RADIUS = { field: 10, row: 14, card: 18, sheet: 24, pill: 999 };
 

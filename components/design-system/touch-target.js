@@ -1,17 +1,23 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useTapGuard } from './tap-guard';
 import { MIN_TOUCH_SIZE } from './theme';
 
 /**
- * The base of every control: a role, the minimum size and pressed feedback.
- * `isLocked` ignores presses like `isDisabled`, but without dimming.
+ * The base of every control: a role, the minimum size, pressed feedback and the
+ * tap guard, which takes `controlKey`. `isLocked` ignores presses like
+ * `isDisabled`, but without dimming.
  */
 export function TouchTarget({
     role = 'button',
     isDisabled,
     isLocked,
+    controlKey,
     style,
+    onPress,
     ...props
 }) {
+    const pressProps = useTapGuard(onPress, controlKey);
+
     return (
         <Pressable
             role={role}
@@ -22,6 +28,7 @@ export function TouchTarget({
                 pressed && styles.pressed,
                 isDisabled && styles.disabled,
             ]}
+            {...pressProps}
             {...props}
         />
     );

@@ -1,18 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../lib/store/services-context';
 
-/** Replaces Android's Back on the focused screen. The last one mounted wins. */
+/** True once the navigation container has added its own Back listener. */
+export const NavigationReadyContext = createContext(false);
+
+/** Replaces Android's Back on the focused screen. The newest listener wins. */
 export function useAndroidBack(onBack) {
+    const { backHandler } = useServices();
+    const isNavigationReady = use(NavigationReadyContext);
     const isFocused = useIsFocused();
     const handleBack = useEffectEvent(onBack);
 
     useEffect(() => {
-        if (Platform.OS !== 'android' || !isFocused) {
+        if (!isNavigationReady || !isFocused) {
             return undefined;
         }
 
-        const subscription = BackHandler.addEventListener(
+        const subscription = backHandler.addEventListener(
             'hardwareBackPress',
             () => {
                 handleBack();
@@ -22,5 +27,5 @@ export function useAndroidBack(onBack) {
         );
 
         return () => subscription.remove();
-    }, [isFocused]);
+    }, [backHandler, isFocused, isNavigationReady]);
 }

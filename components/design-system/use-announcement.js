@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../lib/store/services-context';
 
 /** Has VoiceOver or TalkBack read `message` whenever it changes. */
 export function useAnnouncement(message) {
+    const { screenReader } = useServices();
+
     useEffect(() => {
         if (message) {
-            AccessibilityInfo.announceForAccessibility(message);
+            screenReader.announce(message);
         }
-    }, [message]);
+    }, [message, screenReader]);
 }

@@ -11,7 +11,7 @@ import { usePhotoCapture } from '../camera/use-photo-capture';
 import { useRecord } from '../navigation/record-scope';
 import { ExitSheet } from './exit-sheet';
 
-export function CaptureStep({ banner, isLocked }) {
+export function CaptureStep({ resumeBanner }) {
     const record = useRecord();
     const { finishGuide, setCurrentStep } = useActions();
     const capture = usePhotoCapture();
@@ -26,6 +26,7 @@ export function CaptureStep({ banner, isLocked }) {
     }
 
     function openStep(targetStep) {
+        resumeBanner.dismiss();
         capture.clearFailure();
 
         if (targetStep === undefined) {
@@ -47,7 +48,7 @@ export function CaptureStep({ banner, isLocked }) {
         <CameraScreen
             capture={capture}
             step={step}
-            banner={banner}
+            resumeBanner={resumeBanner}
             sheet={
                 isExitSheetOpen && (
                     <ExitSheet
@@ -63,14 +64,12 @@ export function CaptureStep({ banner, isLocked }) {
             leftButton={{
                 label: 'Skip',
                 isDisabled: hasPhoto,
-                isLocked,
                 onPress: handleNext,
             }}
             rightButton={{
                 label: 'Next',
                 variant: hasPhoto ? 'primary' : 'secondary',
                 isDisabled: !hasPhoto,
-                isLocked,
                 onPress: handleNext,
             }}
             onBack={() => openStep(getPreviousStep(step))}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Notice } from '../design-system/notice';
 import { Text } from '../design-system/text';
+import { DialerFailureNotice } from '../help/dialer-failure-notice';
+import { CALL_LABEL } from '../help/use-emergency-call';
 import { SafetyPrompt } from './safety-prompt';
 
 export function EmergencyPrompt({
@@ -9,8 +10,6 @@ export function EmergencyPrompt({
     onContinue,
     ...promptProps
 }) {
-    const { emergencyNumber } = dialer;
-
     return (
         <SafetyPrompt
             icon="phone"
@@ -18,9 +17,10 @@ export function EmergencyPrompt({
             title="Get help first"
             message="Photos can wait. The button opens your dialer with"
             {...promptProps}
+            notice={<DialerFailureNotice dialer={dialer} />}
             buttons={[
                 {
-                    label: 'Call emergency services',
+                    label: CALL_LABEL,
                     icon: 'phone',
                     variant: 'danger',
                     style: styles.callButton,
@@ -30,14 +30,8 @@ export function EmergencyPrompt({
             ]}
         >
             <Text variant="monoDisplay" selectable>
-                {emergencyNumber}
+                {dialer.emergencyNumber}
             </Text>
-            {dialer.hasFailed && (
-                // iOS also rejects when the user cancels its call prompt.
-                <Notice
-                    title={`If the dialer did not open, dial ${emergencyNumber} by hand`}
-                />
-            )}
         </SafetyPrompt>
     );
 }

@@ -5,22 +5,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCount } from '../../lib/domain/text-format';
 import { Button, LinkButton } from '../design-system/button';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
+import { Section } from '../design-system/section';
 import { GUTTER, SPACING } from '../design-system/theme';
+import { SceneActions } from '../help/scene-actions';
+import { useEmergencyCall } from '../help/use-emergency-call';
 import { PracticeBadge } from '../navigation/practice-marks';
-import { useRecord } from '../navigation/record-scope';
+import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { PhotoStrip } from '../photos/photo-strip';
 import { DeleteRecordSheet } from '../records/delete-record-sheet';
 import { UnsavedProgressNotice } from '../records/storage-notices';
 import { GuideHeading } from './guide-heading';
-import { SceneTasks } from './scene-tasks';
 
-function PhotoSummary({ photos }) {
+function PhotoSummary() {
+    const { otherDriver, photos } = useRecord();
+    const message = otherDriver.phone
+        ? 'Names and notes can wait until you are home.'
+        : "The other driver's number is not recorded yet.";
+
     if (photos.length === 0) {
         return (
             <GuideHeading
                 icon="camera"
                 title="No photos taken"
-                message="You can add photos, names and notes to this record later."
+                message={`You can add photos later. ${message}`}
             />
         );
     }
@@ -31,7 +38,7 @@ function PhotoSummary({ photos }) {
                 icon="check"
                 tone="success"
                 title={`${formatCount(photos.length, 'photo')} saved`}
-                message="Names and notes can wait until you are home."
+                message={message}
             />
             <View style={styles.strip}>
                 <PhotoStrip photos={photos} size={72} />
@@ -40,28 +47,28 @@ function PhotoSummary({ photos }) {
     );
 }
 
-export function GuideFinished({ isLocked }) {
+export function GuideFinished() {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const record = useRecord();
+    const openScreen = useOpenRecordScreen();
+    const call = useEmergencyCall();
     const [isDeleting, setIsDeleting] = useState(false);
 
     function openHome() {
         navigation.popTo('Home');
     }
 
+    const deleteSheet = isDeleting && (
+        <DeleteRecordSheet
+            record={record}
+            onDeleted={openHome}
+            onCancel={() => setIsDeleting(false)}
+        />
+    );
+
     return (
-        <Screen
-            sheet={
-                isDeleting && (
-                    <DeleteRecordSheet
-                        record={record}
-                        onDeleted={openHome}
-                        onCancel={() => setIsDeleting(false)}
-                    />
-                )
-            }
-        >
+        <Screen sheet={deleteSheet || call.practiceSheet}>
             <View
                 style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
             >
@@ -78,21 +85,23 @@ export function GuideFinished({ isLocked }) {
             </View>
             <ScreenScrollView>
                 <UnsavedProgressNotice />
-                <PhotoSummary photos={record.photos} />
-                <SceneTasks />
+                <PhotoSummary />
+                <Section title="While you are still here">
+                    <SceneActions call={call} onOpenScreen={openScreen} />
+                </Section>
             </ScreenScrollView>
             <ActionBar>
                 <Button
                     label="Done for now"
                     size="large"
-                    isLocked={isLocked}
+
                     onPress={openHome}
                 />
                 <Button
                     label="Add details now"
                     variant="secondary"
                     size="large"
-                    isLocked={isLocked}
+
                     onPress={() =>
                         navigation.replace('RecordDetail', {
                             recordId: record.id,

@@ -3,22 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextStep, SAFETY_STEP } from '../../lib/domain/capture-steps';
 import { useActions } from '../../lib/store/store-context';
+import { ResumeBanner } from '../camera/resume-banner';
 import { IconButton } from '../design-system/icon-button';
 import { Screen } from '../design-system/screen';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { useAndroidBack } from '../design-system/use-android-back';
+import { useEmergencyCall } from '../help/use-emergency-call';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useRecord } from '../navigation/record-scope';
 import { EmergencyPrompt } from './emergency-prompt';
 import { ExitSheet } from './exit-sheet';
-import { PracticeCallSheet } from './practice-call-sheet';
 import {
     InjuryPrompt,
     ReminderPrompt,
     SafePlacePrompt,
 } from './safety-questions';
-import { useDialer } from './use-dialer';
-import { useTapLock } from './use-tap-lock';
 
 const PREVIOUS_PROMPTS = {
     emergency: 'injury',
@@ -34,29 +33,33 @@ function getPromptAfterInjury(injured) {
     return injured === 'no' ? 'safePlace' : 'emergency';
 }
 
-export function SafetyCheck({ banner }) {
+export function SafetyCheck({ resumeBanner }) {
     const insets = useSafeAreaInsets();
     const record = useRecord();
     const { answerSafetyCheck, finishGuide, setCurrentStep } = useActions();
-    const dialer = useDialer();
+    const call = useEmergencyCall();
     const [promptName, setPromptName] = useState(
         getPromptAfterInjury(record.safety.injured),
     );
-    const [openSheet, setOpenSheet] = useState(null);
-    const isLocked = useTapLock(promptName);
+    const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
     const isFirstPrompt = promptName === 'injury';
+
+    function openPrompt(name) {
+        resumeBanner.dismiss();
+        setPromptName(name);
+    }
 
     function handleBack() {
         if (isFirstPrompt) {
-            setOpenSheet('exit');
+            setIsExitSheetOpen(true);
         } else {
-            setPromptName(PREVIOUS_PROMPTS[promptName]);
+            openPrompt(PREVIOUS_PROMPTS[promptName]);
         }
     }
 
     function handleInjuryAnswer(injured) {
         answerSafetyCheck(record.id, { injured, safePlace: null });
-        setPromptName(getPromptAfterInjury(injured));
+        openPrompt(getPromptAfterInjury(injured));
     }
 
     function handleSafePlaceAnswer(safePlace) {
@@ -65,71 +68,58 @@ export function SafetyCheck({ banner }) {
         if (safePlace) {
             handleContinue();
         } else {
-            setPromptName('reminder');
+            openPrompt('reminder');
         }
     }
 
     function handleCall() {
-        answerSafetyCheck(record.id, { callTapped: true });
-
-        if (record.isPractice) {
-            setOpenSheet('practiceCall');
-        } else {
-            dialer.openDialer();
-        }
+        resumeBanner.dismiss();
+        call.startCall();
     }
 
     function handleContinue() {
+        resumeBanner.dismiss();
         setCurrentStep(record.id, getNextStep(SAFETY_STEP));
     }
 
     useAndroidBack(handleBack);
 
-    const sheets = {
-        exit: (
-            <ExitSheet
-                onFinish={() => finishGuide(record.id)}
-                onCancel={() => setOpenSheet(null)}
-            />
-        ),
-        practiceCall: (
-            <PracticeCallSheet
-                dialer={dialer}
-                onClose={() => setOpenSheet(null)}
-            />
-        ),
-    };
-
-    const promptProps = { banner, isLocked };
+    const exitSheet = isExitSheetOpen && (
+        <ExitSheet
+            onFinish={() => finishGuide(record.id)}
+            onCancel={() => setIsExitSheetOpen(false)}
+        />
+    );
+    const banner = resumeBanner.isVisible && (
+        <ResumeBanner onDismiss={resumeBanner.dismiss} />
+    );
     const prompts = {
-        injury: <InjuryPrompt {...promptProps} onAnswer={handleInjuryAnswer} />,
+        injury: <InjuryPrompt banner={banner} onAnswer={handleInjuryAnswer} />,
         emergency: (
             <EmergencyPrompt
-                dialer={dialer}
-                {...promptProps}
+                dialer={call.dialer}
+                banner={banner}
                 onCall={handleCall}
                 onContinue={handleContinue}
             />
         ),
         safePlace: (
-            <SafePlacePrompt
-                {...promptProps}
-                onAnswer={handleSafePlaceAnswer}
-            />
+            <SafePlacePrompt banner={banner} onAnswer={handleSafePlaceAnswer} />
         ),
         reminder: (
-            <ReminderPrompt {...promptProps} onContinue={handleContinue} />
+            <ReminderPrompt banner={banner} onContinue={handleContinue} />
         ),
     };
 
     return (
-        <Screen sheet={sheets[openSheet]}>
+        <Screen sheet={exitSheet || call.practiceSheet}>
             <View
                 style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
             >
                 <IconButton
                     label={isFirstPrompt ? 'Close' : 'Back'}
                     icon={isFirstPrompt ? 'close' : 'back'}
+                    controlKey={promptName}
                     onPress={handleBack}
                 />
                 {record.isPractice && <PracticeBadge />}

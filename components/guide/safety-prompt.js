@@ -8,8 +8,8 @@ import {
 import { GUTTER, SPACING } from '../design-system/theme';
 import { GuideHeading } from './guide-heading';
 
-/** `buttons` holds Button props. They never scroll out of a thumb's reach. */
-export function SafetyPrompt({ banner, buttons, isLocked, ...headingProps }) {
+/** `buttons` holds Button props. They and `notice` are outside the scroll view. */
+export function SafetyPrompt({ banner, notice, buttons, ...headingProps }) {
     const isShortScreen = useIsShortScreen();
     const paddingBottom = useBottomPadding();
 
@@ -20,12 +20,13 @@ export function SafetyPrompt({ banner, buttons, isLocked, ...headingProps }) {
                 <GuideHeading {...headingProps} />
             </ScreenScrollView>
             <View style={[styles.buttons, { paddingBottom }]}>
+                {notice}
                 {buttons.map((button) => (
                     <Button
                         key={button.label}
                         size="large"
                         variant="secondary"
-                        isLocked={isLocked}
+
                         style={!isShortScreen && styles.tallButton}
                         {...button}
                     />

@@ -1,23 +1,17 @@
 import { CommonActions } from '@react-navigation/native';
 
-export const CAMERA_ROUTE_NAMES = ['Guide', 'ExtraPhotos', 'Retake'];
+export const HOME_ROUTE = { name: 'Home' };
 
-const REPLACED_ROUTE_NAMES = [...CAMERA_ROUTE_NAMES, 'PhotoViewer'];
+export function getGuideRoutes(params) {
+    return [HOME_ROUTE, { name: 'Guide', params }];
+}
 
-/** Other screens stay below the guide, so an open editor keeps its text. */
+/** Closes every screen above Home. An open editor keeps its text as a draft. */
 export function openGuide(navigation, recordId) {
-    navigation.dispatch((state) => {
-        const openRoute = state.routes.find(
-            ({ name, params }) =>
-                name === 'Guide' && params.recordId === recordId,
-        );
-        const routes = [
-            ...state.routes.filter(
-                ({ name }) => !REPLACED_ROUTE_NAMES.includes(name),
-            ),
-            openRoute ?? { name: 'Guide', params: { recordId } },
-        ];
-
-        return CommonActions.reset({ routes, index: routes.length - 1 });
-    });
+    navigation.dispatch(({ routes: [homeRoute] }) =>
+        CommonActions.reset({
+            routes: [homeRoute, { name: 'Guide', params: { recordId } }],
+            index: 1,
+        }),
+    );
 }

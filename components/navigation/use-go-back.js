@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Like navigation.goBack, but a second tap does not pop a second screen. */
+/** Like navigation.goBack, but a late call never pops another screen. */
 export function useGoBack() {
     const navigation = useNavigation();
 

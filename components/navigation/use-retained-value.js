@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /**
- * Returns `value`, or its last defined value. A screen stays mounted for a
- * moment after the record or photo that it shows has been deleted.
+ * Returns `value`, or its last defined value. A screen renders between the
+ * deletion of its record or photo and the removal of its route.
  */
 export function useRetainedValue(value) {
     const [retainedValue, setRetainedValue] = useState(value);

@@ -7,7 +7,7 @@ import { ThumbnailButton } from './thumbnail';
 const THUMBNAIL_MARGIN = 4;
 
 /** With `followsNewest`, the strip scrolls to each photo as it is added. */
-export function PhotoStrip({ photos, size, followsNewest }) {
+export function PhotoStrip({ photos, size, cameraRouteKey, followsNewest }) {
     const listRef = useRef(null);
 
     function handleContentSizeChange() {
@@ -25,7 +25,11 @@ export function PhotoStrip({ photos, size, followsNewest }) {
                 keyExtractor={(photo) => photo.id}
                 renderItem={({ item }) => (
                     <View style={styles.item}>
-                        <ThumbnailButton photo={item} size={size} />
+                        <ThumbnailButton
+                            photo={item}
+                            size={size}
+                            cameraRouteKey={cameraRouteKey}
+                        />
                     </View>
                 )}
                 contentContainerStyle={styles.content}

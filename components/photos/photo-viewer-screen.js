@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
 import { formatOffset } from '../../lib/domain/offsets';
@@ -23,10 +24,14 @@ export function PhotoViewerScreen({ navigation, route }) {
     // Two camera views must never overlap, so an open camera screen is reused.
     function startRetake() {
         const params = { recordId: record.id, retakePhotoId: photo.id };
-        const previousRoute = navigation.getState().routes.at(-2);
+        const { cameraRouteKey } = route.params;
 
-        if (isCapturing(record) || previousRoute.name === 'ExtraPhotos') {
-            navigation.popTo(previousRoute.name, params, { merge: true });
+        if (cameraRouteKey) {
+            navigation.dispatch({
+                ...CommonActions.setParams(params),
+                source: cameraRouteKey,
+            });
+            goBack();
         } else {
             navigation.replace('Retake', params);
         }

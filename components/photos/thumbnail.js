@@ -27,15 +27,24 @@ export function Thumbnail({ photo, size }) {
     );
 }
 
-/** A thumbnail with its step icon, which opens the photo viewer. */
-export const ThumbnailButton = memo(function ThumbnailButton({ photo, size }) {
+/**
+ * A thumbnail with its step icon, which opens the photo viewer. A camera screen
+ * passes its `cameraRouteKey`, and then handles the viewer's Retake itself.
+ */
+export const ThumbnailButton = memo(function ThumbnailButton({
+    photo,
+    size,
+    cameraRouteKey,
+}) {
     const styles = useStyles();
     const openScreen = useOpenRecordScreen();
 
     return (
         <TouchTarget
             aria-label={`View photo: ${CAPTURE_STEPS[photo.step].label}`}
-            onPress={() => openScreen('PhotoViewer', { itemId: photo.id })}
+            onPress={() =>
+                openScreen('PhotoViewer', { itemId: photo.id, cameraRouteKey })
+            }
         >
             <Thumbnail photo={photo} size={size} />
             <View style={styles.stepIcon}>

@@ -34,7 +34,6 @@ export function ZoomablePhoto({ photo, fillsWidth }) {
                     accessible
                     accessibilityLabel={`Photo: ${CAPTURE_STEPS[photo.step].label}`}
                     allowDownscaling={false}
-
                     style={imageSize}
                     onError={() => setHasFailed(true)}
                 />

@@ -3,6 +3,7 @@ import {
     SafeAreaFrameContext,
     SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
+import { makeScrollViewsFocusable } from './focusable-scroll-views';
 
 // preview.css has the same breakpoint.
 const MIN_FRAMED_WIDTH = 760;
@@ -37,7 +38,10 @@ export function PhoneFrame({ children }) {
             : { ...windowSize, insets: NO_INSETS };
 
     return (
-        <main style={{ width, height, '--top-inset': `${insets.top}px` }}>
+        <main
+            ref={makeScrollViewsFocusable}
+            style={{ width, height, '--top-inset': `${insets.top}px` }}
+        >
             <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
                 <SafeAreaInsetsContext value={insets}>
                     {children}

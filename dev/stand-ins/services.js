@@ -55,8 +55,10 @@ export const services = {
     reportError,
     sharing: { shareFile },
     shortcut,
-    // A browser window has no use for these three.
+    // A browser window has no use for these.
+    backHandler: { addEventListener: () => ({ remove: () => {} }) },
     haptics: { playTick: async () => {} },
     KeepAwake: () => null,
+    screenReader: { announce: () => {} },
     splashScreen: { hide: () => {} },
 };

@@ -1,11 +1,28 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
+import {
+    DOUBLE_TAP_MS,
+    DOUBLE_TAP_RADIUS,
+} from '../../components/design-system/theme';
 import { SIMULATED_ERROR_MESSAGE } from './stand-in-access';
 
 const CAPTURE_STEP_COUNT = 7;
+const SECOND_CLICK_DELAY_MS = 300;
+
+// With a margin, since a control in a sheet can move while the sheet opens.
+const NEARBY_DISTANCE = DOUBLE_TAP_RADIUS + 25;
+
+async function getCenter(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+
+    return { x: x + width / 2, y: y + height / 2 };
+}
 
 /** Drives the dev entry point as a user would, by accessible names. */
 export class AppPage {
+    #clicks = [];
+
     constructor(page) {
         this.page = page;
         this.phone = page.getByRole('main');
@@ -30,9 +47,47 @@ export class AppPage {
         await this.phone.getByRole('heading').first().waitFor();
     }
 
+    /** Clicks `control` once that no longer counts as a double tap. */
+    async press(control, options) {
+        await control.click({ ...options, trial: true });
+
+        const { x, y } = await getCenter(control);
+        const nearbyClick = this.#clicks.findLast(
+            (click) => Math.hypot(click.x - x, click.y - y) <= NEARBY_DISTANCE,
+        );
+
+        if (nearbyClick) {
+            await setTimeout(
+                Math.max(0, nearbyClick.time + DOUBLE_TAP_MS - Date.now()),
+            );
+        }
+
+        await control.click(options);
+        this.#clicks.push({ x, y, time: Date.now() });
+    }
+
+    /** Clicks twice at one position, whatever the first click opens there. */
+    async pressTwice(name) {
+        const button = this.getButton(name);
+
+        await button.click({ trial: true });
+        await setTimeout(DOUBLE_TAP_MS);
+
+        const { x, y } = await getCenter(button);
+
+        // Not awaited in turn, so that a slow render cannot extend the interval.
+        await Promise.all([
+            this.page.mouse.click(x, y),
+            setTimeout(SECOND_CLICK_DELAY_MS).then(() =>
+                this.page.mouse.click(x, y),
+            ),
+        ]);
+        await setTimeout(DOUBLE_TAP_MS);
+    }
+
     async pressButtons(...names) {
         for (const name of names) {
-            await this.getButton(name).click();
+            await this.press(this.getButton(name));
         }
     }
 
@@ -49,6 +104,7 @@ export class AppPage {
         await this.page.mouse.down();
         await this.page.mouse.move(x + 100, y + 30, { steps: 10 });
         await this.page.mouse.up();
+        await setTimeout(DOUBLE_TAP_MS);
     }
 
     async fillFields(valuesByLabel) {
@@ -86,8 +142,12 @@ export class AppPage {
         await this.getText('Saving photo').waitFor({ state: 'hidden' });
     }
 
-    async photographAllSteps() {
-        for (let index = 0; index < CAPTURE_STEP_COUNT; index++) {
+    photographAllSteps() {
+        return this.photographSteps(CAPTURE_STEP_COUNT);
+    }
+
+    async photographSteps(stepCount) {
+        for (let index = 0; index < stepCount; index++) {
             await this.takePhoto();
             await this.pressButtons('Next');
         }
@@ -100,7 +160,7 @@ export class AppPage {
     async downloadFile(buttonName) {
         const [download] = await Promise.all([
             this.page.waitForEvent('download', { timeout: 300_000 }),
-            this.getButton(buttonName).click({ timeout: 300_000 }),
+            this.press(this.getButton(buttonName), { timeout: 300_000 }),
         ]);
 
         return {

@@ -16,6 +16,13 @@ export async function pauseService({ page }, serviceName, methodName) {
     return () => page.evaluate(() => window.resumeService());
 }
 
+export function rejectDialerCalls({ page }) {
+    return page.evaluate(() => {
+        window.scenekeepServices.linking.openURL = () =>
+            Promise.reject(new Error('No dialer'));
+    });
+}
+
 export function readStoredRecords({ page }) {
     return page.evaluate(() =>
         Object.entries(localStorage)

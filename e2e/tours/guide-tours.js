@@ -1,4 +1,4 @@
-import { pauseService } from '../support/stand-in-access';
+import { pauseService, rejectDialerCalls } from '../support/stand-in-access';
 
 async function visitSafetyCheck(app, inspectScreen) {
     await inspectScreen('home-empty');
@@ -8,10 +8,7 @@ async function visitSafetyCheck(app, inspectScreen) {
     await inspectScreen('exit-empty');
     await app.pressButtons('Keep going', 'Yes');
     await inspectScreen('emergency');
-    await app.page.evaluate(() => {
-        window.scenekeepServices.linking.openURL = () =>
-            Promise.reject(new Error('No dialer'));
-    });
+    await rejectDialerCalls(app);
     await app.pressButtons('Call emergency services');
     await inspectScreen('dialer-failed');
     await app.pressButtons('Back', 'No');
@@ -62,11 +59,15 @@ async function visitCameraFaults(app, inspectScreen) {
     await app.setFault('Camera denied');
     await app.openCamera();
     await inspectScreen('denied');
+    await app.page.reload();
+    await inspectScreen('denied-resumed', 'Open settings');
     await app.setFault('Camera fails');
     await app.setFault('Camera denied', false);
     await inspectScreen('failed', 'The camera did not start');
-    await app.setFault('Camera fails', false);
     await app.setFault('Disk full');
+    await app.pressButtons('Skip');
+    await inspectScreen('record-unsaved', 'This record is not saved yet');
+    await app.setFault('Camera fails', false);
     await app.pressButtons('Try again', 'Take photo');
     await inspectScreen('disk-full', 'Photo not saved');
     await app.finishGuideEarly();
@@ -79,6 +80,20 @@ async function visitCameraFaults(app, inspectScreen) {
     await inspectScreen('detail-empty');
 }
 
+async function visitHelp(app, inspectScreen) {
+    await app.openCamera();
+    await app.takePhoto();
+    await app.pressButtons('Help');
+    await inspectScreen('sheet');
+    await app.saveForm(/other driver's number/, { Phone: '555 0142' });
+    await rejectDialerCalls(app);
+    await app.pressButtons('Help', 'Call emergency services');
+    await inspectScreen('dialer-failed');
+    await app.pressButtons('Back to photos');
+    await app.finishGuideEarly();
+    await inspectScreen('finished');
+}
+
 async function visitPracticeRun(app, inspectScreen) {
     await app.pressButtons(
         'Practice run',
@@ -88,7 +103,7 @@ async function visitPracticeRun(app, inspectScreen) {
     await inspectScreen('call');
     await app.pressButtons('Back to practice', 'Continue to photos');
     await app.takePhoto();
-    await app.phone.getByRole('switch', { name: 'Light' }).click();
+    await app.press(app.phone.getByRole('switch', { name: 'Light' }));
     await inspectScreen('camera');
     await app.finishGuideEarly();
     await inspectScreen('finished');
@@ -103,5 +118,6 @@ export const GUIDE_TOURS = {
     safety: visitSafetyCheck,
     capture: visitCaptureSteps,
     'camera-faults': visitCameraFaults,
+    help: visitHelp,
     practice: visitPracticeRun,
 };

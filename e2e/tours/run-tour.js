@@ -5,7 +5,7 @@ import { RECORD_TOURS } from './record-tours';
 import { REPORT_TOURS } from './report-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 
-// Longer than any transition, image decode or tap lock.
+// Longer than any transition or image decode.
 const SETTLE_MS = 400;
 
 // A tour calls inspectScreen(screenName, expectedText) on each state it reaches.

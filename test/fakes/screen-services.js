@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { TextInput, View } from 'react-native';
+import { BackHandler, TextInput, View } from 'react-native';
 import { createFakeImage } from './image-resizer';
 
 function createFakeCamera() {
@@ -12,17 +12,24 @@ function createFakeCamera() {
         Viewfinder,
     };
 
-    function Viewfinder({ ref, isTorchOn, onReady, onError }) {
+    function Viewfinder({ ref, onReady, onError, ...props }) {
         const startPreview = useEffectEvent(() =>
             camera.startPreview({ onReady, onError }),
         );
 
-        useImperativeHandle(ref, () => ({ takePicture: camera.takePicture }));
+        // As on Android, unmounting leaves a pending capture unsettled.
+        async function takePicture() {
+            const image = await camera.takePicture();
+
+            return ref.current ? image : new Promise(() => {});
+        }
+
+        useImperativeHandle(ref, () => ({ takePicture }));
         useEffect(() => {
             startPreview();
         }, []);
 
-        return <View testID="viewfinder" isTorchOn={isTorchOn} />;
+        return <View testID="viewfinder" {...props} />;
     }
 
     return camera;
@@ -61,12 +68,14 @@ function createAsyncSpy() {
 export function createFakeScreenServices() {
     return {
         appVersion: '1.2.3',
+        backHandler: BackHandler,
         camera: createFakeCamera(),
         DatePicker,
         haptics: { playTick: createAsyncSpy() },
         KeepAwake: () => <View testID="keep-awake" />,
         linking: { openSettings: createAsyncSpy(), openURL: createAsyncSpy() },
         PdfViewer: (props) => <View testID="pdf-viewer" {...props} />,
+        screenReader: { announce: jest.fn() },
         sharing: { shareFile: createAsyncSpy() },
         shortcut: createFakeShortcut(),
         splashScreen: { hide: jest.fn() },

@@ -13,7 +13,7 @@ import {
     renderRecordDetail,
 } from '../../../test/render-app';
 
-test('the fourth tap from Home saves a photo, with a haptic tick', async () => {
+test('the fourth tap from Home saves a photo', async () => {
     const phone = await renderApp();
 
     await pressButtons(
@@ -24,16 +24,27 @@ test('the fourth tap from Home saves a photo, with a haptic tick', async () => {
     );
 
     expect(getStoredRecord(phone).photos).toHaveLength(1);
+});
+
+test('a haptic tick confirms a saved photo', async () => {
+    const phone = await renderFirstCaptureStep();
+
+    await pressButtons('Take photo');
+
     expect(phone.haptics.playTick).toHaveBeenCalledTimes(1);
 });
 
-test('the thumbnail does not appear before the record is written', async () => {
+test('the thumbnail appears only once the photo file is in its record', async () => {
     const phone = await renderFirstCaptureStep();
+    const resumeMove = deferNextCall(phone.fileStorage, 'move');
 
-    deferNextCall(phone.keyValueStorage, 'setItem');
     await pressButtons('Take photo');
+    const countBeforeMove = queryThumbnails().length;
+    resumeMove();
+    await advanceTimers();
 
-    expect(queryThumbnails()).toHaveLength(0);
+    expect(countBeforeMove).toBe(0);
+    expect(queryThumbnails()).toHaveLength(1);
 });
 
 test('capturedAt is the time of the shutter press', async () => {

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import {
+    createPhone,
+    createPhoneWithRecords,
     getButton,
     pressButtons,
     renderApp,
@@ -48,7 +50,7 @@ test('Back asks before it leaves the first question', async () => {
     expect(getButton('Keep going')).toBeOnTheScreen();
 });
 
-test.each(['Finish now', 'View photo: Wide view'])(
+test.each(['Finish now', 'Help', 'View photo: Wide view'])(
     'Back closes what %j opened, and stays on the step',
     async (buttonName) => {
         await renderFirstCaptureStep();
@@ -59,3 +61,25 @@ test.each(['Finish now', 'View photo: Wide view'])(
         expect(screen.getByText('Photograph the whole scene')).toBeVisible();
     },
 );
+
+describe('when the guide is the first screen', () => {
+    test('Back goes to the previous step after a resume', async () => {
+        await renderApp(
+            await createPhoneWithRecords({ currentStep: 'other_car' }),
+        );
+
+        await pressSystemBack();
+
+        expect(screen.getByText('Photograph the whole scene')).toBeVisible();
+    });
+
+    test('Back asks before it leaves after a shortcut launch', async () => {
+        const phone = createPhone();
+        phone.shortcut.consumeLaunchAction.mockResolvedValueOnce(true);
+        await renderApp(phone);
+
+        await pressSystemBack();
+
+        expect(getButton('Keep going')).toBeOnTheScreen();
+    });
+});

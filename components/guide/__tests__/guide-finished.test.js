@@ -33,6 +33,7 @@ test('shows the photo count and the strip', async () => {
 
 test.each([
     ['Add a witness', { Name: 'Priya Nair' }, '1 added'],
+    ["Get the other driver's number", { Phone: '555 0142' }, '555 0142'],
     ['Note where you are', { Location: 'Mill Road' }, 'Mill Road'],
 ])(
     '%j returns here and confirms the entry',
@@ -46,6 +47,28 @@ test.each([
         });
     },
 );
+
+test('one tap opens the dialer', async () => {
+    const phone = await renderGuideFinished();
+
+    await pressButtons('Call emergency services');
+
+    expect(phone.linking.openURL).toHaveBeenCalledWith('tel:112');
+});
+
+test("does not say that names can wait without the other driver's number", async () => {
+    await renderGuideFinished();
+
+    expect(screen.queryByText(/can wait/)).toBeNull();
+});
+
+test("says that names can wait once the other driver's number is saved", async () => {
+    await renderGuideFinished();
+
+    await saveForm("Get the other driver's number", { Phone: '555 0142' });
+
+    expect(screen.getByText(/can wait/)).toBeVisible();
+});
 
 test('offers to delete a practice run', async () => {
     const phone = await renderGuideFinished('Practice run');

@@ -51,6 +51,20 @@ test('a retake after the guide asks first, then returns to the record', async ()
     );
 });
 
+test('a retake from the extra-photo camera returns to that camera', async () => {
+    await renderRecordDetail({ steps: ['damage'] });
+
+    await pressButtons(
+        'Add more photos',
+        'View photo: Damage',
+        'Retake',
+        'Retake photo',
+        'Take photo',
+    );
+
+    expect(screen.getByText('Photograph anything else')).toBeVisible();
+});
+
 test('a cancelled retake keeps the photo', async () => {
     await renderRecordDetail({ steps: ['damage'] });
 

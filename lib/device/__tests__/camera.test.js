@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { camera } from '../camera';
 
 jest.mock('expo-camera', () => ({
@@ -12,11 +13,25 @@ function renderViewfinder(props) {
     const ref = createRef();
     const takePictureAsync = jest.fn();
 
-    render(<camera.Viewfinder isTorchOn={false} ref={ref} {...props} />, {
-        createNodeMock: () => ({ takePictureAsync }),
-    });
+    render(
+        <camera.Viewfinder
+            isTorchOn={false}
+            zoomScale={1}
+            onReady={() => {}}
+            ref={ref}
+            {...props}
+        />,
+        {
+            createNodeMock: () => ({ takePictureAsync }),
+        },
+    );
 
     return { takePictureAsync, viewfinder: ref.current };
+}
+
+/** The formulas of the library's native modules. */
+function getMagnification(zoom) {
+    return Platform.OS === 'android' ? Math.max(1, zoom * 10) : 100 ** zoom;
 }
 
 describe.each([
@@ -48,10 +63,38 @@ describe('Viewfinder', () => {
         expect(screen.root).toHaveProp(propName, expected);
     });
 
-    test('turns the torch on', () => {
+    test('leaves the torch off until the camera is ready', () => {
         renderViewfinder({ isTorchOn: true });
 
+        expect(screen.root).toHaveProp('enableTorch', false);
+    });
+
+    test('turns the torch on once the camera is ready', () => {
+        renderViewfinder({ isTorchOn: true });
+
+        fireEvent(screen.root, 'cameraReady');
+
         expect(screen.root).toHaveProp('enableTorch', true);
+    });
+
+    test.each([1, 2, 10])(
+        'zoomScale %d magnifies a typical lens by that factor',
+        (zoomScale) => {
+            renderViewfinder({ zoomScale });
+
+            expect(getMagnification(screen.root.props.zoom)).toBeCloseTo(
+                zoomScale,
+            );
+        },
+    );
+
+    test.each([
+        [0.5, 0],
+        [1000, 1],
+    ])('clamps zoomScale %d to zoom %d', (zoomScale, expectedZoom) => {
+        renderViewfinder({ zoomScale });
+
+        expect(screen.root).toHaveProp('zoom', expectedZoom);
     });
 
     test.each([

@@ -1,7 +1,7 @@
 import { Button } from '../design-system/button';
 import { Sheet } from '../design-system/sheet';
 
-/** A driver can be in a practice run by mistake, so the dialer stays in reach. */
+/** A driver can be in a practice run by mistake, so this offers the dialer. */
 export function PracticeCallSheet({ dialer, onClose }) {
     function handleOpenDialer() {
         onClose();

@@ -1,0 +1,12 @@
+import { Notice } from '../design-system/notice';
+
+/** Worded as a condition, since iOS also rejects after a cancelled call prompt. */
+export function DialerFailureNotice({ dialer }) {
+    return (
+        dialer.hasFailed && (
+            <Notice
+                title={`If the dialer did not open, dial ${dialer.emergencyNumber} by hand`}
+            />
+        )
+    );
+}

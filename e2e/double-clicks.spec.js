@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+import { test } from './support/app-page';
+
+test.beforeEach(({ app }) => app.open());
+
+test('"Delete record" does not confirm its own sheet', async ({ app }) => {
+    await app.pressButtons(
+        'I had an accident',
+        'Close',
+        'Finish now',
+        'Add details now',
+    );
+
+    await app.pressTwice('Delete record');
+
+    await expect(app.getText('Delete this record?')).toBeVisible();
+});
+
+test('"Keep going" does not answer the question below it', async ({ app }) => {
+    await app.pressButtons('I had an accident', 'Close');
+
+    await app.pressTwice('Keep going');
+
+    await expect(app.getButton('Not sure')).toBeVisible();
+});
+
+test('Skip moves one step', async ({ app }) => {
+    await app.openCamera();
+
+    await app.pressTwice('Skip');
+
+    await expect(app.getText(/^Photograph the other car$/)).toBeVisible();
+});
+
+test('Help does not close its sheet through the backdrop', async ({ app }) => {
+    await app.openCamera();
+
+    await app.pressTwice('Help');
+
+    await expect(app.getButton('Call emergency services')).toBeVisible();
+});
+
+test('a closing sheet takes no click', async ({ app }) => {
+    await app.pressButtons('I had an accident', 'Close');
+    const finishButton = await app.getButton('Finish now').elementHandle();
+
+    await app.pressButtons('Keep going');
+    await finishButton.evaluate((button) => button.click());
+
+    await app.getText('Finish the guide?').waitFor({ state: 'hidden' });
+    await expect(app.getButton('Not sure')).toBeVisible();
+});
