@@ -13,7 +13,7 @@ async function saveForm(app, { buttonName, texts, choices, dates }) {
     await app.pressButtons(buttonName);
 
     for (const [label, optionName] of Object.entries({ ...choices })) {
-        await getOption(app, label, optionName).click();
+        await app.press(getOption(app, label, optionName));
     }
 
     await app.fillFields({ ...texts });
