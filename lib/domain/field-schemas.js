@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+    clearInvisibleText,
     collapseWhitespace,
     countCharacters,
     normalizeEmergencyNumber,
@@ -19,12 +20,17 @@ function createMaxLengthCheck(
 export function createLineSchema(maxLength) {
     return z
         .string()
+        .overwrite(clearInvisibleText)
         .overwrite(collapseWhitespace)
         .check(createMaxLengthCheck(maxLength));
 }
 
 export function createMultilineSchema(maxLength) {
-    return z.string().trim().check(createMaxLengthCheck(maxLength));
+    return z
+        .string()
+        .overwrite(clearInvisibleText)
+        .trim()
+        .check(createMaxLengthCheck(maxLength));
 }
 
 export const shortTextSchema = createLineSchema(100);
@@ -62,4 +68,4 @@ export const phoneSchema = z
 export const emergencyNumberSchema = z
     .string()
     .overwrite(normalizeEmergencyNumber)
-    .regex(/^[0-9]{2,6}$/, 'Enter one number of 2 to 6 digits, using 0–9.');
+    .regex(/^[0-9]{2,6}$/, 'Enter one number of 2 to 6 digits.');

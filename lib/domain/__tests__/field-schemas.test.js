@@ -1,5 +1,6 @@
 import {
     createLineSchema,
+    createMultilineSchema,
     emergencyNumberSchema,
     phoneSchema,
     plateSchema,
@@ -60,11 +61,13 @@ describe('emergency number', () => {
         ['000', '000'],
         ['9-9-9 ', '999'],
         ['１１０', '110'],
+        ['٩٩٩', '999'],
+        ['१०८', '108'],
     ])('stores %j as %j', (input, expectedValue) => {
         expect(emergencyNumberSchema.parse(input)).toBe(expectedValue);
     });
 
-    test.each(['', '1', '7654321', '٩٩٩', '*112#'])('rejects %j', (input) => {
+    test.each(['', '1', '7654321', '*112#'])('rejects %j', (input) => {
         expect(getFirstError(emergencyNumberSchema, input)).toMatch(
             /2 to 6 digits/,
         );
@@ -84,5 +87,18 @@ describe('single-line text', () => {
         expect(getFirstError(createLineSchema(2), 'abc')).toBe(
             'Use at most 2 characters.',
         );
+    });
+});
+
+describe.each([
+    ['single-line', createLineSchema(20)],
+    ['multiline', createMultilineSchema(20)],
+])('invisible characters in %s text', (_, schema) => {
+    test('are an empty value on their own', () => {
+        expect(schema.parse('\u200b \u3164\n\u2800')).toBe('');
+    });
+
+    test('are kept inside a word', () => {
+        expect(schema.parse('علی\u200cرضا')).toBe('علی\u200cرضا');
     });
 });
