@@ -1,10 +1,10 @@
-export const clock = {
-    getTimestamp() {
-        return new Date().toISOString();
-    },
+function getTimestamp() {
+    return new Date().toISOString();
+}
 
-    getUtcOffsetMinutes() {
-        // Unary negation would return -0 in UTC.
-        return 0 - new Date().getTimezoneOffset();
-    },
-};
+function getUtcOffsetMinutes(timestamp = getTimestamp()) {
+    // A historical offset can include seconds. Unary negation returns -0 in UTC.
+    return 0 - Math.round(new Date(timestamp).getTimezoneOffset());
+}
+
+export const clock = { getTimestamp, getUtcOffsetMinutes };
