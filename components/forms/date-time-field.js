@@ -26,15 +26,24 @@ function getToday(clock) {
     );
 }
 
-/** Opens the system picker. Only a date can be `isClearable`, to null. */
-export function DateTimeField({ name, label, mode, isClearable }) {
+/**
+ * Opens the system picker. Only a date can be `isClearable`, to null. A change
+ * also validates the fields `dependentFieldNames` again.
+ */
+export function DateTimeField({
+    name,
+    label,
+    mode,
+    isClearable,
+    dependentFieldNames,
+}) {
     const fieldStyles = useFieldStyles();
-    const { clock, DatePicker } = useServices();
+    const { clock, DatePicker, reportError } = useServices();
     const { scrollToField } = useFormLayout();
     const {
         field: { value, onChange },
         fieldState: { error },
-    } = useController({ name });
+    } = useController({ name, rules: { deps: dependentFieldNames } });
     const [isOpen, setIsOpen] = useState(false);
     const { formatClockTime } = useTimeFormat();
     const formatValue = mode === 'date' ? formatDate : formatClockTime;
@@ -86,6 +95,7 @@ export function DateTimeField({ name, label, mode, isClearable }) {
                         value={value ?? getToday(clock)}
                         onChange={onChange}
                         onClose={() => setIsOpen(false)}
+                        onError={reportError}
                     />
                 </View>
             )}

@@ -1,4 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+
 export function DatePicker({ mode, label, value, onChange }) {
+    const reportInitialValue = useEffectEvent(() => onChange(value));
+
+    useEffect(() => {
+        reportInitialValue();
+    }, []);
+
     // Like the system picker, it reports complete values only.
     function handleChange({ target }) {
         if (target.validity.valid) {

@@ -21,6 +21,13 @@ function formatValue(mode, date) {
 }
 
 function InlineDatePicker({ label, mode, onChange, value }) {
+    const reportInitialValue = useEffectEvent(() => onChange(value));
+
+    // The wheel has no confirm button, and sends no event until it moves.
+    useEffect(() => {
+        reportInitialValue();
+    }, []);
+
     return (
         <DateTimePicker
             accessibilityLabel={label}
@@ -36,7 +43,7 @@ function InlineDatePicker({ label, mode, onChange, value }) {
 
 // The library's Android component reopens the dialog, discarding the selection,
 // whenever a callback prop changes. The imperative API opens it once.
-function DialogDatePicker({ mode, onChange, onClose, value }) {
+function DialogDatePicker({ mode, onChange, onClose, onError, value }) {
     const getInitialDate = useEffectEvent(() => parseValue(mode, value));
 
     const handleResult = useEffectEvent((selectedDate) => {
@@ -44,6 +51,11 @@ function DialogDatePicker({ mode, onChange, onClose, value }) {
             onChange(formatValue(mode, selectedDate));
         }
 
+        onClose();
+    });
+
+    const handleError = useEffectEvent((error) => {
+        onError(error);
         onClose();
     });
 
@@ -60,7 +72,7 @@ function DialogDatePicker({ mode, onChange, onClose, value }) {
         DateTimePickerAndroid.open({
             mode,
             onDismiss: () => reportResult(null),
-            onError: () => reportResult(null),
+            onError: (error) => handleError(error),
             onValueChange: (event, date) => reportResult(date),
             timeZoneName: PICKER_TIME_ZONE,
             value: getInitialDate(),
@@ -77,6 +89,7 @@ function DialogDatePicker({ mode, onChange, onClose, value }) {
     return null;
 }
 
+// Without is24Hour or locale, both follow the phone's 12- or 24-hour setting.
 export const DatePicker = Platform.select({
     android: DialogDatePicker,
     ios: InlineDatePicker,

@@ -14,6 +14,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const handleChange = jest.fn();
 const handleClose = jest.fn();
+const handleError = jest.fn();
 
 function createPicker(props) {
     return (
@@ -22,6 +23,7 @@ function createPicker(props) {
             mode="time"
             onChange={handleChange}
             onClose={handleClose}
+            onError={handleError}
             value="14:05"
             {...props}
         />
@@ -78,7 +80,7 @@ test.each([
 
     advanceSelection(minutes);
 
-    expect(handleChange.mock.calls).toEqual([[expected]]);
+    expect(handleChange).toHaveBeenLastCalledWith(expected);
 });
 
 if (Platform.OS === 'ios') {
@@ -86,6 +88,12 @@ if (Platform.OS === 'ios') {
         render(createPicker());
 
         expect(screen.getByLabelText('Accident time')).toBeOnTheScreen();
+    });
+
+    test('reports the displayed value before the wheel moves', () => {
+        render(createPicker({ mode: 'date', value: '2027-01-08' }));
+
+        expect(handleChange.mock.calls).toEqual([['2027-01-08']]);
     });
 
     test('stays open after a selection', () => {
@@ -117,6 +125,15 @@ if (Platform.OS === 'android') {
             expect(handleChange).not.toHaveBeenCalled();
         },
     );
+
+    test('passes on the error of a dialog that cannot open', () => {
+        const error = new Error('No current activity');
+        render(createPicker());
+
+        getPickerOptions().onError(error);
+
+        expect(handleError).toHaveBeenCalledWith(error);
+    });
 
     test('does not reopen the dialog when props change', () => {
         render(createPicker());
