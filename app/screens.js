@@ -26,6 +26,7 @@ import { TimelineScreen } from '../components/record-detail/timeline-screen';
 import { RecordsScreen } from '../components/records/records-screen';
 import { ReportScreen } from '../components/report/report-screen';
 import { EmergencyNumberScreen } from '../components/settings/emergency-number-screen';
+import { PrivacyScreen } from '../components/settings/privacy-screen';
 import { ProfileScreen } from '../components/settings/profile-screen';
 import { SettingsScreen } from '../components/settings/settings-screen';
 import { ShowDetailsScreen } from '../components/settings/show-details-screen';
@@ -57,6 +58,7 @@ export const SCREENS = {
     WitnessEditor: WitnessScreen,
     Settings: SettingsScreen,
     EmergencyNumber: EmergencyNumberScreen,
+    Privacy: PrivacyScreen,
     Profile: ProfileScreen,
     ShowDetails: ShowDetailsScreen,
 };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EMPTY_PROFILE, PROFILE_TITLE } from '../../lib/domain/profile';
 import { SETTINGS_LABELS } from '../../lib/domain/settings';
 import { formatCount, joinNonEmpty } from '../../lib/domain/text-format';
@@ -109,7 +109,17 @@ export function SettingsScreen({ navigation }) {
                     </ListCard>
                 </Section>
                 <Section title="About">
-                    <AboutCard />
+                    <View style={styles.cards}>
+                        <AboutCard />
+                        <ListCard>
+                            <ListRow
+                                icon="lock"
+                                title="Privacy"
+                                subtitle="What is kept, and what can leave"
+                                onPress={() => navigation.navigate('Privacy')}
+                            />
+                        </ListCard>
+                    </View>
                 </Section>
             </ScreenScrollView>
         </Screen>
@@ -117,5 +127,6 @@ export function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+    cards: { gap: SPACING.sm },
     content: { gap: SPACING.xs, paddingTop: SPACING.sm },
 });
