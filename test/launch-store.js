@@ -61,6 +61,7 @@ export async function launchStore(phone = createFakePhone()) {
 
     await actions.loadLaunchState();
     await actions.loadRemainingState();
+    await actions.flushWrites();
 
     return {
         actions,

@@ -66,7 +66,7 @@ export async function createRecordBuilder({ maxLongEdge = 2560 } = {}) {
             });
 
             if (captions[step]) {
-                await actions.updateListItem('photos', photo, {
+                await actions.saveListItem('photos', photo, {
                     caption: captions[step],
                 });
             }
@@ -76,6 +76,7 @@ export async function createRecordBuilder({ maxLongEdge = 2560 } = {}) {
     }
 
     await actions.loadLaunchState();
+    await actions.loadRemainingState();
 
     return { actions, addRecord };
 }

@@ -14,6 +14,10 @@ import {
     SAMPLE_WITNESS,
 } from './sample-details';
 
+function createItemIds(recordId) {
+    return { recordId, id: crypto.randomUUID() };
+}
+
 export async function loadSampleRecords() {
     const { actions, addRecord } = await createRecordBuilder();
 
@@ -28,7 +32,7 @@ export async function loadSampleRecords() {
     });
 
     await actions.updateRecord(id, SAMPLE_DETAILS);
-    await actions.addListItem('witnesses', id, SAMPLE_WITNESS);
+    await actions.saveListItem('witnesses', createItemIds(id), SAMPLE_WITNESS);
 }
 
 export async function loadLargestRecord() {
@@ -50,14 +54,14 @@ export async function loadLongestText() {
     const dayBefore = new Date(Date.parse(accidentAt) - 86_400_000);
 
     await actions.updateRecord(id, LONGEST_DETAILS);
-    await actions.updateListItem('photos', photos[1], { isExcluded: true });
+    await actions.saveListItem('photos', photos[1], { isExcluded: true });
     await actions.editAccidentTime(id, {
         accidentAt: dayBefore.toISOString(),
         reason: LONGEST_REASON,
     });
 
     for (const [listName, fields] of Object.entries(LONGEST_LIST_ITEMS)) {
-        await actions.addListItem(listName, id, fields);
+        await actions.saveListItem(listName, createItemIds(id), fields);
     }
 }
 

@@ -16,6 +16,11 @@ export class ImageDecodeError extends OperationalError {
     name = 'ImageDecodeError';
 }
 
+/** The list already has its maximum number of items. */
+export class ListLimitError extends OperationalError {
+    name = 'ListLimitError';
+}
+
 /** A storage read rejected, so the value is unknown, not absent. */
 export class StorageReadError extends OperationalError {
     name = 'StorageReadError';
@@ -36,7 +41,7 @@ export class SystemDialogError extends OperationalError {
     name = 'SystemDialogError';
 }
 
-/** A stored value cannot be parsed, so it must not be overwritten. */
+/** A stored value is unread or of a newer version, so it is not overwritten. */
 export class UnreadableValueError extends OperationalError {
     name = 'UnreadableValueError';
 }
@@ -45,5 +50,14 @@ export class UnreadableValueError extends OperationalError {
 export function reportUnexpectedError({ reportError }, error) {
     if (!(error instanceof OperationalError)) {
         reportError(error);
+    }
+}
+
+/** Awaits work whose failure is not the caller's, such as cleanup. */
+export async function awaitBestEffort(services, ...promises) {
+    for (const { status, reason } of await Promise.allSettled(promises)) {
+        if (status === 'rejected') {
+            reportUnexpectedError(services, reason);
+        }
     }
 }

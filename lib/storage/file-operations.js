@@ -1,8 +1,6 @@
-import pTimeout from 'p-timeout';
+import { awaitBestEffort, StorageWriteError } from '../domain/errors';
 import { isCompleteJpeg } from '../domain/jpeg';
-import { TEMPORARY_DIRECTORY } from './paths';
-
-const RESIZE_TIMEOUT_MS = 30_000;
+import { joinPath, TEMPORARY_DIRECTORY } from './paths';
 
 export async function readText(fileStorage, path) {
     return new TextDecoder().decode(await fileStorage.readBytes(path));
@@ -14,7 +12,7 @@ export function writeText(fileStorage, path, text) {
 
 export async function removeEntries(fileStorage, directory, names) {
     for (const name of names) {
-        await fileStorage.remove(`${directory}/${name}`);
+        await fileStorage.remove(joinPath(directory, name));
     }
 }
 
@@ -28,26 +26,25 @@ export async function emptyDirectory(fileStorage, directory) {
  * Writes are not atomic, so `task` writes to a temporary path and then moves
  * the result. When `task` rejects, what it wrote is removed.
  */
-export async function runWithTemporaryPath({ crypto, fileStorage }, task) {
+export async function runWithTemporaryPath(services, task) {
+    const { crypto, fileStorage } = services;
     const temporaryPath = `${TEMPORARY_DIRECTORY}/${crypto.createId()}`;
 
     try {
         return await task(temporaryPath);
     } catch (error) {
-        await fileStorage.remove(temporaryPath);
+        await awaitBestEffort(services, fileStorage.remove(temporaryPath));
         throw error;
     }
 }
 
 /** Runs a ResizeRequest, and rejects when its output is truncated. */
 export async function saveVerifiedJpeg({ fileStorage, imageResizer }, request) {
-    const { width, height } = await pTimeout(imageResizer.saveJpeg(request), {
-        milliseconds: RESIZE_TIMEOUT_MS,
-    });
+    const { width, height } = await imageResizer.saveJpeg(request);
     const bytes = await fileStorage.readBytes(request.outputPath);
 
     if (!isCompleteJpeg(bytes)) {
-        throw new Error(
+        throw new StorageWriteError(
             `JPEG at outputPath ${request.outputPath} is truncated at ${bytes.length} bytes`,
         );
     }

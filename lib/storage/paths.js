@@ -9,18 +9,19 @@ export const SIDECAR_FILE_NAME = 'photo.json';
 
 export const NAME_PREFIXES = {
     archive: 'archive-',
+    damaged: 'damaged-',
     photo: 'photo-',
-    recordCopy: 'record-',
     report: 'report-',
     tombstone: 'deleted-',
 };
 
-export function getRecordPath(recordId, ...names) {
-    return [RECORDS_DIRECTORY, recordId, ...names].join('/');
+/** The data directory's own path, '', adds no separator. */
+export function joinPath(...segments) {
+    return segments.filter((segment) => segment !== '').join('/');
 }
 
-export function getRecordCopyName(revision) {
-    return `${NAME_PREFIXES.recordCopy}${revision}.json`;
+export function getRecordPath(recordId, ...names) {
+    return joinPath(RECORDS_DIRECTORY, recordId, ...names);
 }
 
 export function getRecordTombstonePath(recordId) {

@@ -1,22 +1,40 @@
+import { awaitBestEffort, reportUnexpectedError } from '../domain/errors';
 import { recomputeOffsets } from '../domain/offsets';
-import { createRecord, NO_PDF, reviseRecord } from '../domain/record';
-import { removeEntries } from './file-operations';
+import { isEditableStatus } from '../domain/read-status';
 import {
-    getNameSuffixes,
-    getRecordCopyName,
-    getRecordPath,
-    isExportName,
-    NAME_PREFIXES,
-    TEMPORARY_DIRECTORY,
-} from './paths';
+    createRecord,
+    isPdfCurrent,
+    NO_PDF,
+    reviseRecord,
+} from '../domain/record';
+import { getNameSuffixes, getPhotoTombstonePath, NAME_PREFIXES } from './paths';
+import { readSidecars } from './sidecars';
 
-// Only exports and tombstones can be obsolete, so no cleanup removes a photo.
-function isObsoleteName(record, name) {
-    if (isExportName(name)) {
-        return !record.pdfPath?.startsWith(getRecordPath(record.id, name));
-    }
+const ABSENT_RESULT = { status: 'loaded', record: null };
 
-    return name.startsWith(NAME_PREFIXES.tombstone);
+function listUnlistedPhotoIds(record, names) {
+    const listedIds = new Set(record?.photos.map(({ id }) => id));
+
+    return getNameSuffixes(names, NAME_PREFIXES.photo).filter(
+        (id) => !listedIds.has(id),
+    );
+}
+
+/** Its guide is finished, so that it cannot receive a new accident's photos. */
+function rebuildRecord(sidecars) {
+    const { record } = sidecars.at(-1);
+
+    return {
+        ...createRecord(record),
+        revision: record.revision,
+        currentStep: null,
+    };
+}
+
+function unlinkStalePdf(record) {
+    return record.pdfPath === null || isPdfCurrent(record)
+        ? record
+        : { ...record, ...NO_PDF };
 }
 
 /** Completes, at launch, what a failed write or process death left unfinished. */
@@ -26,118 +44,103 @@ export function createRecordRecovery(
 ) {
     const { clock, fileStorage } = services;
 
-    /** Sidecars of the photos in `names` that are not in `listedPhotos`. */
-    async function readUnlistedSidecars(recordId, names, listedPhotos) {
-        const listedIds = new Set(listedPhotos.map((photo) => photo.id));
-        const results = await Promise.allSettled(
-            getNameSuffixes(names, NAME_PREFIXES.photo)
-                .filter((id) => !listedIds.has(id))
-                .map((id) => photoRepository.readSidecar({ recordId, id })),
-        );
-
-        // A photo with an unreadable sidecar stays on disk, unlisted.
-        return results
-            .filter(({ status }) => status === 'fulfilled')
-            .map(({ value }) => value)
-            .sort(
-                (first, second) =>
-                    first.record.revision - second.record.revision,
-            );
-    }
-
-    async function restoreRecord(recordId, names) {
-        const copy = await recordRepository.readCopy(recordId);
-
-        if (copy !== null) {
-            return copy;
-        }
-
-        const [sidecar] = await readUnlistedSidecars(recordId, names, []);
-
-        return sidecar ? createRecord(sidecar.record) : null;
-    }
-
-    /** Lists photos that the record lacks, and unlists those with a tombstone. */
-    async function reconcilePhotos(record, names) {
+    /** Lists the photos of `sidecars`, and unlists those with a tombstone. */
+    function reconcilePhotos(record, sidecars, names) {
         const deletedIds = getNameSuffixes(names, NAME_PREFIXES.tombstone);
-        const remainingPhotos = record.photos.filter(
-            (photo) => !deletedIds.includes(photo.id),
-        );
-        const sidecars = await readUnlistedSidecars(
-            record.id,
-            names,
-            record.photos,
-        );
+        const photos = [
+            ...record.photos.filter(({ id }) => !deletedIds.includes(id)),
+            ...sidecars.map(({ photo }) => photo),
+        ];
 
-        if (
-            sidecars.length === 0 &&
-            remainingPhotos.length === record.photos.length
-        ) {
+        if (sidecars.length === 0 && photos.length === record.photos.length) {
             return record;
         }
 
-        const photos = recomputeOffsets(
-            [...remainingPhotos, ...sidecars.map(({ photo }) => photo)],
-            record.accidentAt,
-        );
-
         return reviseRecord(
             record,
-            { photos, ...NO_PDF },
+            { photos: recomputeOffsets(photos, record.accidentAt) },
             clock.getTimestamp(),
         );
     }
 
-    async function repairStorage({ record, storedRecord, names }) {
-        if (record !== storedRecord) {
-            await recordRepository.writeRecord(record);
+    async function repairStorage(record, replicas) {
+        const deletedPhotos = getNameSuffixes(
+            replicas.names,
+            NAME_PREFIXES.tombstone,
+        ).map((id) => ({ recordId: record.id, id }));
+
+        // Removals come first, since they succeed on a full disk.
+        await recordRepository.removeObsoleteExports(record, replicas.names);
+
+        for (const photo of deletedPhotos) {
+            await photoRepository.purgeDeletedPhoto(photo);
         }
 
-        if (!names.includes(getRecordCopyName(record.revision))) {
-            await recordRepository.writeCopy(record);
-        }
+        await recordRepository
+            .getReplicatedValue(record.id)
+            .repairReplicas(record, replicas);
 
-        // Tombstones are needed until both writes have succeeded.
-        await removeEntries(
-            fileStorage,
-            getRecordPath(record.id),
-            names.filter((name) => isObsoleteName(record, name)),
+        // A tombstone is needed until neither replica lists its photo.
+        for (const photo of deletedPhotos) {
+            await fileStorage.remove(getPhotoTombstonePath(photo));
+        }
+    }
+
+    async function recoverRecord(recordId, replicas) {
+        const { names, status, value } = replicas;
+        const { sidecars, failureStatuses } = await readSidecars(
+            services,
+            recordId,
+            listUnlistedPhotoIds(value, names),
         );
+
+        // With no photo either, a `status` of loaded means an absent record.
+        if (value === null && sidecars.length === 0) {
+            return { status: failureStatuses[0] ?? status, record: null };
+        }
+
+        // A photo with an unreadable sidecar stays on disk for the next launch.
+        const record = unlinkStalePdf(
+            reconcilePhotos(value ?? rebuildRecord(sidecars), sidecars, names),
+        );
+
+        // The record opens on a full disk too.
+        await awaitBestEffort(services, repairStorage(record, replicas));
+
+        return { status: 'loaded', record };
+    }
+
+    async function readRecord(recordId) {
+        const replicas = await recordRepository
+            .getReplicatedValue(recordId)
+            .readReplicas();
+        const { names, status } = replicas;
+
+        if (
+            names.length === 0 &&
+            (await recordRepository.isMarkedDeleted(recordId))
+        ) {
+            return ABSENT_RESULT;
+        }
+
+        return isEditableStatus(status)
+            ? recoverRecord(recordId, replicas)
+            : { status, record: null };
     }
 
     /**
-     * Resolves with null when nothing of the record exists. Rejects, and
-     * changes nothing, when the record cannot be read.
+     * Resolves with a ReadStatus `status` and the `record`, which is null when
+     * it is absent or unrecoverable. Never rejects.
      */
     async function loadRecord(recordId) {
-        const names = await fileStorage.listNames(getRecordPath(recordId));
-        const storedRecord = await recordRepository.readRecord(recordId);
-        const baseRecord =
-            storedRecord ?? (await restoreRecord(recordId, names));
-
-        if (baseRecord === null) {
-            return null;
-        }
-
-        const record = await reconcilePhotos(baseRecord, names);
-
         try {
-            await repairStorage({ record, storedRecord, names });
-        } catch {
-            // The record opens on a full disk too; the next launch retries.
+            return await readRecord(recordId);
+        } catch (error) {
+            reportUnexpectedError(services, error);
+
+            return { status: 'read_failed', record: null };
         }
-
-        return record;
     }
 
-    /** Never rejects: each launch calls it again. */
-    async function removeLeftovers() {
-        await Promise.allSettled([
-            recordRepository.purgeDeletedRecords(),
-            fileStorage.remove(TEMPORARY_DIRECTORY),
-            fileStorage.clearCaches(),
-        ]);
-    }
-
-    return { loadRecord, removeLeftovers };
+    return { loadRecord };
 }

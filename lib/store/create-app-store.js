@@ -1,44 +1,118 @@
 import { createStore } from 'zustand';
-import { DEFAULT_SETTINGS } from '../domain/settings';
 import { createStorage } from '../storage/create-storage';
+import { addStorageErrors, addStorageTimeouts } from '../storage/storage-calls';
 import { createArchiveActions } from './archive-actions';
+import { createAtomicRunner } from './atomic-runner';
+import { createDrafts } from './drafts';
 import { createGuideActions } from './guide-actions';
+import { INITIAL_STATE } from './initial-state';
 import { createLaunchActions } from './launch-actions';
+import { createPendingWrites } from './pending-writes';
 import { createPhotoActions } from './photo-actions';
+import { createPreference } from './preference';
 import { createPreferenceActions } from './preference-actions';
 import { createRecordActions } from './record-actions';
+import { maintainRecordIndexes } from './record-indexes';
 import { createRecordWriter } from './record-writer';
 import { createReportActions } from './report-actions';
+import { createTaskQueue } from './task-queue';
 
-const INITIAL_STATE = {
-    /** @type {'loading' | 'loaded' | 'failed'} */
-    loadStatus: 'loading',
-    /** Records by id. */
-    records: {},
-    unreadableRecordCount: 0,
-    hasUnsavedProgress: false,
-    profile: null,
-    settings: DEFAULT_SETTINGS,
-    hasUnreadablePreferences: false,
-};
+function createDependencies(platformServices, { queue, store }) {
+    const untimedServices = addStorageErrors(platformServices);
+    const pendingWrites = createPendingWrites({
+        queue,
+        services: platformServices,
+    });
+    const services = addStorageTimeouts(untimedServices, {
+        onLateWrite: pendingWrites.repeatWrites,
+    });
+    const storage = createStorage(services);
+    const base = { pendingWrites, services, storage, store };
+
+    return {
+        ...base,
+        drafts: createDrafts(base),
+        preferences: {
+            profile: createPreference('profile', { ...base, queue }),
+            settings: createPreference('settings', { ...base, queue }),
+        },
+        runAtomically: createAtomicRunner({ queue, services: untimedServices }),
+        writer: createRecordWriter(base),
+    };
+}
+
+/**
+ * Makes each action one task, which ends by flushing the pending writes. These
+ * actions never receive the queue, so none can deadlock it with a nested task.
+ */
+function createQueuedActions(dependencies, queue) {
+    const actions = {
+        ...createPhotoActions(dependencies),
+        ...createPreferenceActions(dependencies),
+        ...createRecordActions(dependencies),
+    };
+
+    async function runAction(action, args) {
+        const result = await action(...args);
+
+        await dependencies.pendingWrites.flushWrites();
+
+        return result;
+    }
+
+    return Object.fromEntries(
+        Object.entries(actions).map(([name, action]) => [
+            name,
+            (...args) => queue.enqueueTask(() => runAction(action, args)),
+        ]),
+    );
+}
 
 export function createAppStore(services) {
     const store = createStore(() => INITIAL_STATE);
-    const storage = createStorage(services);
-    const writer = createRecordWriter({ services, storage, store });
-    const dependencies = { services, storage, store, writer };
+    const queue = createTaskQueue();
+    const dependencies = createDependencies(services, { queue, store });
+    const { drafts, pendingWrites } = dependencies;
 
+    // BEGIN former names
+    Object.assign(dependencies.writer, {
+        enqueueTask: queue.enqueueTask,
+        publishRecord: dependencies.writer.publishOptimistically,
+        writeUnsavedRecords: pendingWrites.flushWrites,
+    });
+    dependencies.storage.recordRepository.writeRecord = (record) =>
+        dependencies.storage.recordRepository
+            .getReplicatedValue(record.id)
+            .writeKey(record);
+    store.subscribe((state) => {
+        const derived = {
+            unreadableRecordCount: state.unrecoverableRecords.length,
+            hasUnsavedProgress: Object.keys(state.recordSaveErrors).length > 0,
+            hasUnreadablePreferences: [
+                state.profileStatus,
+                state.settingsStatus,
+            ].some((status) => !status.startsWith('load')),
+        };
+
+        if (Object.keys(derived).some((key) => derived[key] !== state[key])) {
+            store.setState(derived);
+        }
+    });
+    // END former names
+
+    maintainRecordIndexes(dependencies);
     store.setState({
         actions: {
-            ...createLaunchActions(dependencies),
             ...createGuideActions(dependencies),
-            ...createPhotoActions(dependencies),
-            ...createRecordActions(dependencies),
-            ...createReportActions(dependencies),
-            ...createArchiveActions(dependencies),
-            ...createPreferenceActions(dependencies),
+            ...createQueuedActions(dependencies, queue),
+            // Each of these runs as many short tasks.
+            ...createArchiveActions({ ...dependencies, queue }),
+            ...createLaunchActions({ ...dependencies, queue }),
+            ...createReportActions({ ...dependencies, queue }),
+            discardDraft: drafts.discardDraft,
+            saveDraft: drafts.saveDraft,
             /** Resolves once queued and previously failed writes have run. */
-            flushWrites: () => writer.enqueueTask(writer.writeUnsavedRecords),
+            flushWrites: () => queue.enqueueTask(pendingWrites.flushWrites),
         },
     });
 

@@ -1,9 +1,7 @@
 import { getElapsedSeconds } from '../domain/offsets';
-import {
-    createRecord,
-    hasAnswersOrPhotos,
-    isCapturing,
-} from '../domain/record';
+import { isEditableStatus } from '../domain/read-status';
+import { createRecord, hasAnswersOrPhotos } from '../domain/record';
+import { selectOpenRecord } from './selectors';
 
 const REPEATED_START_SECONDS = 2;
 
@@ -25,11 +23,26 @@ export function createGuideActions({ services, store, writer }) {
         writer.reviseOptimistically(recordId, { currentStep: null });
     }
 
+    /** Leaves myDetails alone when the user has edited it in the meantime. */
+    function copyProfileWhenLoaded({ id, myDetails }) {
+        const unsubscribe = store.subscribe(({ profile, profileStatus }) => {
+            if (!isEditableStatus(profileStatus)) {
+                return;
+            }
+
+            unsubscribe();
+
+            if (profile && writer.findRecord(id)?.myDetails === myDetails) {
+                writer.reviseOptimistically(id, { myDetails: profile });
+            }
+        });
+    }
+
     /** Returns the record's id, which is the same one for a double tap. */
     function startRecord({ isPractice }) {
-        const { profile, records } = store.getState();
+        const state = store.getState();
         const createdAt = clock.getTimestamp();
-        const openRecord = Object.values(records).find(isCapturing);
+        const openRecord = selectOpenRecord(state);
 
         if (openRecord) {
             if (isRepeatedStart(openRecord, { isPractice, createdAt })) {
@@ -44,10 +57,14 @@ export function createGuideActions({ services, store, writer }) {
             isPractice,
             createdAt,
             utcOffsetMinutes: clock.getUtcOffsetMinutes(),
-            profile,
+            profile: state.profile,
         });
 
         writer.publishOptimistically(record);
+
+        if (!isEditableStatus(state.profileStatus)) {
+            copyProfileWhenLoaded(record);
+        }
 
         return record.id;
     }

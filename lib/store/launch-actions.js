@@ -1,118 +1,91 @@
-import { yieldToEventLoop } from '../domain/event-loop';
-import { isCapturing, sortNewestFirst } from '../domain/record';
+import { awaitBestEffort, reportUnexpectedError } from '../domain/errors';
+import { TEMPORARY_DIRECTORY } from '../storage/paths';
+import { createRecordLoader } from './record-loader';
 
-// A tap on the start button is handled between two batches.
-const RECORDS_PER_BATCH = 10;
+/** No action here rejects: a storage failure must not block the start button. */
+export function createLaunchActions(dependencies) {
+    const { drafts, preferences, queue, services, storage, store } =
+        dependencies;
+    const { fileStorage } = services;
+    const { listRecordIds, purgeDeletedRecords } = storage.recordRepository;
+    const { loadRecords } = createRecordLoader(dependencies);
 
-/**
- * A launch has two phases. loadLaunchState precedes the first screen, and its
- * cost does not depend on the record count. loadRemainingState follows it.
- * Neither rejects: a storage failure must not block the start button.
- */
-export function createLaunchActions({ services, storage, store, writer }) {
-    const { recordRecovery, recordRepository } = storage;
+    async function loadOpenRecord() {
+        const recordIds = await storage.openGuideIndex.readRecordIds();
 
-    async function loadPreference(stateKey, repository) {
+        // Without the index, as after an AsyncStorage reset, it can be any.
+        await loadRecords(recordIds ?? (await listRecordIds()));
+    }
+
+    async function loadRecentRecords() {
+        const recordIds = await storage.recentRecordsIndex.readRecordIds();
+
+        if (recordIds !== null) {
+            await loadRecords(recordIds);
+            store.setState({ hasLoadedRecentRecords: true });
+        }
+    }
+
+    async function loadAllRecords() {
+        let loadStatus = 'loaded';
+
+        store.setState({ loadStatus: 'loading' });
+
         try {
-            const value = await repository.readValue();
-
-            if (value !== null) {
-                store.setState({ [stateKey]: value });
-            }
-        } catch {
-            store.setState({ hasUnreadablePreferences: true });
+            await loadRecords(await listRecordIds());
+        } catch (error) {
+            reportUnexpectedError(services, error);
+            loadStatus = 'failed';
         }
+
+        store.setState({ hasLoadedRecentRecords: true, loadStatus });
     }
 
-    /** One guide stays unfinished: the one on screen, or else the newest. */
-    function publishRecords(loadedRecords) {
-        const shownRecords = store.getState().records;
-        const records = { ...loadedRecords, ...shownRecords };
-        const unfinishedRecords = sortNewestFirst(
-            Object.values(records).filter(isCapturing),
+    function removeObsoleteFiles() {
+        return awaitBestEffort(
+            services,
+            purgeDeletedRecords(),
+            fileStorage.remove(TEMPORARY_DIRECTORY),
+            fileStorage.clearCaches(),
         );
-        const openRecord =
-            Object.values(shownRecords).find(isCapturing) ??
-            unfinishedRecords[0];
-
-        store.setState({ records });
-
-        for (const record of unfinishedRecords) {
-            if (record !== openRecord) {
-                writer.reviseOptimistically(record.id, { currentStep: null });
-            }
-        }
     }
 
-    async function listUnloadedRecordIds() {
-        const recordIds = await recordRepository.listRecordIds();
-
-        return recordIds.filter((id) => !store.getState().records[id]);
+    /** Precedes the first screen, and reads at most one record. */
+    function loadLaunchState() {
+        return awaitBestEffort(
+            services,
+            queue.enqueueTask(fileStorage.prepareDataDirectory),
+            loadOpenRecord(),
+            drafts.loadDrafts(),
+            preferences.profile.loadValue(),
+            preferences.settings.loadValue(),
+            // The call button needs its number even when AsyncStorage is slow.
+            preferences.settings.preloadCopy(),
+        );
     }
 
-    async function loadRecords(recordIds) {
-        const loadedRecords = {};
-        let unreadableRecordCount = 0;
-
-        // One task for each record, so that a photo never waits for them all.
-        for (const [index, recordId] of recordIds.entries()) {
-            if (index > 0 && index % RECORDS_PER_BATCH === 0) {
-                await yieldToEventLoop();
-            }
-
-            try {
-                const record = await writer.enqueueTask(() =>
-                    recordRecovery.loadRecord(recordId),
-                );
-
-                if (record !== null) {
-                    loadedRecords[recordId] = record;
-                }
-            } catch {
-                unreadableRecordCount += 1;
-            }
-        }
-
-        publishRecords(loadedRecords);
-        store.setState({ unreadableRecordCount });
+    /** Follows the first screen, and starts with the records that Home lists. */
+    async function loadRemainingState() {
+        await loadRecentRecords();
+        await queue.enqueueTask(removeObsoleteFiles);
+        await loadAllRecords();
     }
 
-    async function listResumableRecordIds() {
-        const openGuide = await recordRepository.readOpenGuide();
+    async function retryFailedReads() {
+        const state = store.getState();
 
-        // The key is missing on a new install and after an AsyncStorage reset.
-        if (openGuide === null) {
-            return listUnloadedRecordIds();
-        }
-
-        const { recordId } = openGuide;
-        const isResumable =
-            recordId !== null &&
-            !(await recordRepository.isMarkedDeleted(recordId));
-
-        return isResumable ? [recordId] : [];
-    }
-
-    async function loadLaunchState() {
-        // loadRemainingState repeats a failed record read and reports it.
-        await Promise.allSettled([
-            writer.enqueueTask(services.fileStorage.prepareDataDirectory),
-            writer.enqueueTask(listResumableRecordIds).then(loadRecords),
-            loadPreference('profile', storage.profileRepository),
-            loadPreference('settings', storage.settingsRepository),
+        await Promise.all([
+            state.profileStatus === 'read_failed' &&
+                preferences.profile.loadValue(),
+            state.settingsStatus === 'read_failed' &&
+                preferences.settings.loadValue(),
+            state.draftsStatus === 'read_failed' && drafts.loadDrafts(),
+            state.loadStatus === 'failed' && loadAllRecords(),
+            ...state.unrecoverableRecords
+                .filter(({ reason }) => reason === 'read_failed')
+                .map(({ id }) => loadRecords([id])),
         ]);
     }
 
-    async function loadRemainingState() {
-        try {
-            await loadRecords(await writer.enqueueTask(listUnloadedRecordIds));
-            store.setState({ loadStatus: 'loaded' });
-        } catch {
-            store.setState({ loadStatus: 'failed' });
-        }
-
-        await writer.enqueueTask(recordRecovery.removeLeftovers);
-    }
-
-    return { loadLaunchState, loadRemainingState };
+    return { loadLaunchState, loadRemainingState, retryFailedReads };
 }

@@ -1,105 +1,118 @@
+import { awaitBestEffort, CancellationError } from '../domain/errors';
+import { recomputeOffsets } from '../domain/offsets';
 import { getReachedLimit } from '../domain/photos';
 import { NO_PDF } from '../domain/record';
-import { isFormatFinal, selectPhotoFormat } from '../report/photo-formats';
+import { getItemRemovalChanges } from '../domain/record-changes';
 
-export function createPhotoActions({ services, storage, writer }) {
-    const { fileStorage } = services;
-    const { exportRepository, photoRepository } = storage;
+export function createPhotoActions({
+    pendingWrites,
+    runAtomically,
+    services,
+    storage,
+    store,
+    writer,
+}) {
+    const { photoRepository, recordRepository } = storage;
 
-    /** Between shots, so that a large report has fewer photos to resize. */
-    function prepareReducedCopy(photo, photoCount) {
-        const format = selectPhotoFormat(photo.step, photoCount);
+    // Orders this launch's photos, since a write can complete after later ones.
+    const captureNumbers = new Map();
+    let captureCount = 0;
 
-        writer
-            .enqueueTask(() =>
-                storage.reducedCopyRepository.loadReducedCopy(photo, format),
-            )
-            .catch(() => {
-                // The report build creates any copy that is missing.
-            });
+    async function publishPhoto(photo, captureNumber) {
+        const record = writer.findRecord(photo.recordId);
+
+        // The record was deleted while this photo's write was overdue.
+        if (!record) {
+            await recordRepository.removeDirectory(photo.recordId);
+
+            return;
+        }
+
+        function isTakenLater({ id }) {
+            return (captureNumbers.get(id) ?? 0) > captureNumber;
+        }
+
+        captureNumbers.set(photo.id, captureNumber);
+        writer.reviseOptimistically(record.id, {
+            photos: [
+                ...record.photos.filter((other) => !isTakenLater(other)),
+                ...recomputeOffsets([photo], record.accidentAt),
+                ...record.photos.filter(isTakenLater),
+            ],
+        });
     }
 
-    async function commitPhoto(recordId, image, fields) {
+    function savePhoto(recordId, image, fields) {
         const record = writer.getRecord(recordId);
-        const photo = await photoRepository.writePhoto(record, image, fields);
+        const captureNumber = ++captureCount;
 
-        try {
-            await writer.commitChanges(recordId, ({ photos }) => ({
-                photos: [...photos, photo],
-            }));
-        } catch (error) {
-            await photoRepository.markDeleted(photo);
-            await photoRepository.purgeDeletedPhoto(photo);
-            throw error;
-        }
-
-        const photoCount = record.photos.length + 1;
-
-        if (isFormatFinal(photoCount)) {
-            prepareReducedCopy(photo, photoCount);
-        }
-
-        return photo;
+        return runAtomically(
+            ({ writePhoto }) => writePhoto(record, image, fields),
+            (photo) => publishPhoto(photo, captureNumber),
+        );
     }
 
-    async function commitDeletion(photo) {
-        await photoRepository.markDeleted(photo);
+    async function unpublishPhoto(photo) {
+        const record = writer.findRecord(photo.recordId);
 
-        // The tombstone has committed the deletion, even on a full disk.
-        const { photos } = writer.getRecord(photo.recordId);
+        if (!record) {
+            return;
+        }
 
-        writer.reviseOptimistically(photo.recordId, {
-            photos: photos.filter(({ id }) => id !== photo.id),
+        writer.reviseOptimistically(record.id, {
+            ...getItemRemovalChanges(record, 'photos', photo.id),
             ...NO_PDF,
         });
-
-        // The next launch repeats whichever of these fails.
-        await Promise.allSettled([
+        await awaitBestEffort(
+            services,
             photoRepository.purgeDeletedPhoto(photo),
-            exportRepository.removeExports(photo.recordId),
-            fileStorage.clearCaches(),
-        ]);
+            writer.removeObsoleteExports(record.id),
+            services.fileStorage.clearCaches(),
+        );
     }
 
     function addPhoto(recordId, { image, step, capturedAt }) {
-        return writer.enqueueTask(() => {
-            const limit = getReachedLimit(writer.getRecord(recordId), step);
+        const limit = getReachedLimit(writer.getRecord(recordId), step);
 
-            if (limit !== null) {
-                throw new Error(`Step ${step} is at the ${limit} photo limit`);
-            }
+        if (limit !== null) {
+            throw new Error(`Step ${step} is at the ${limit} photo limit`);
+        }
 
-            return commitPhoto(recordId, image, {
-                step,
-                capturedAt,
-                caption: '',
-                isExcluded: false,
-            });
-        });
-    }
-
-    /** Saves the new photo before it deletes oldPhoto. */
-    function retakePhoto(oldPhoto, { image, capturedAt }) {
-        return writer.enqueueTask(async () => {
-            const newPhoto = await commitPhoto(oldPhoto.recordId, image, {
-                step: oldPhoto.step,
-                capturedAt,
-                caption: oldPhoto.caption,
-                isExcluded: oldPhoto.isExcluded,
-            });
-
-            try {
-                await commitDeletion(oldPhoto);
-            } catch {
-                // newPhoto is saved, and both photos are visible to the user.
-            }
-
-            return newPhoto;
-        });
+        return savePhoto(recordId, image, { step, capturedAt });
     }
 
     function deletePhoto(photo) {
-        return writer.enqueueTask(() => commitDeletion(photo));
+        return runAtomically(
+            ({ markPhotoDeleted }) => markPhotoDeleted(photo),
+            () => unpublishPhoto(photo),
+        );
+    }
+
+    /**
+     * Saves the new photo before it deletes oldPhoto, and keeps both when
+     * storage fails in between. When the optional `signal` is aborted, oldPhoto
+     * stays and the new photo is deleted.
+     */
+    async function retakePhoto(oldPhoto, { image, capturedAt, signal }) {
+        const { recordId } = oldPhoto;
+        const newPhoto = await savePhoto(recordId, image, {
+            ...oldPhoto,
+            capturedAt,
+        });
+
+        // The new photo's caption is in the record only, not in its sidecar.
+        await pendingWrites.flushWrites();
+
+        if (signal?.aborted) {
+            await deletePhoto(newPhoto);
+            throw new CancellationError('signal.aborted is true');
+        }
+
+        if (!store.getState().recordSaveErrors[recordId]) {
+            await awaitBestEffort(services, deletePhoto(oldPhoto));
+        }
+
+        return newPhoto;
     }
 
     return { addPhoto, deletePhoto, retakePhoto };

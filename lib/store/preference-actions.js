@@ -1,28 +1,16 @@
-export function createPreferenceActions({ services, storage, store, writer }) {
-    const { profileRepository, settingsRepository } = storage;
-
-    async function commitPreference(stateKey, repository, value) {
-        await repository.writeValue(value);
-        store.setState({ [stateKey]: value });
-        await writer.writeUnsavedRecords();
-    }
-
+export function createPreferenceActions({ preferences, services, store }) {
     function saveProfile(fields) {
-        return writer.enqueueTask(() =>
-            commitPreference('profile', profileRepository, {
-                ...fields,
-                updatedAt: services.clock.getTimestamp(),
-            }),
-        );
+        return preferences.profile.commitValue({
+            ...fields,
+            updatedAt: services.clock.getTimestamp(),
+        });
     }
 
     function updateSettings(fields) {
-        return writer.enqueueTask(() =>
-            commitPreference('settings', settingsRepository, {
-                ...store.getState().settings,
-                ...fields,
-            }),
-        );
+        return preferences.settings.commitValue({
+            ...store.getState().settings,
+            ...fields,
+        });
     }
 
     return { saveProfile, updateSettings };

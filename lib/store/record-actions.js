@@ -1,85 +1,88 @@
-import { recomputeOffsets } from '../domain/offsets';
-
-function getAccidentTimeChanges(record, { accidentAt, reason }) {
-    if (record.accidentAtEdited !== null) {
-        throw new Error(`accidentAt of record ${record.id} is already edited`);
-    }
-
-    return {
-        accidentAt,
-        accidentAtEdited: { original: record.accidentAt, reason },
-        photos: recomputeOffsets(record.photos, accidentAt),
-    };
-}
+import { awaitBestEffort } from '../domain/errors';
+import {
+    getAccidentTimeChanges,
+    getItemRemovalChanges,
+    getItemUpsertChanges,
+} from '../domain/record-changes';
+import { selectRecords } from './selectors';
 
 /** `listName` names one of a record's arrays, such as 'witnesses'. */
-export function createRecordActions({ services, storage, store, writer }) {
-    const { recordRecovery, recordRepository } = storage;
-
-    function saveChanges(recordId, getChanges) {
-        return writer.enqueueTask(() =>
-            writer.commitChanges(recordId, getChanges),
-        );
-    }
-
-    function updateRecord(recordId, fields) {
-        return saveChanges(recordId, () => fields);
-    }
+export function createRecordActions({
+    runAtomically,
+    services,
+    storage,
+    store,
+    writer,
+}) {
+    const { commitChanges, getRecord } = writer;
 
     function editAccidentTime(recordId, edit) {
-        return saveChanges(recordId, (record) =>
-            getAccidentTimeChanges(record, edit),
+        return commitChanges(
+            recordId,
+            getAccidentTimeChanges(getRecord(recordId), edit),
         );
     }
 
-    function addListItem(listName, recordId, fields) {
-        const item = { id: services.crypto.createId(), recordId, ...fields };
+    /** Adds or updates the item with this `id`. An empty item is removed. */
+    function saveListItem(listName, { recordId, id }, fields) {
+        const item = { ...fields, id, recordId };
 
-        return saveChanges(recordId, (record) => ({
-            [listName]: [...record[listName], item],
-        }));
-    }
-
-    function updateListItem(listName, { recordId, id }, fields) {
-        return saveChanges(recordId, (record) => ({
-            [listName]: record[listName].map((item) =>
-                item.id === id ? { ...item, ...fields } : item,
-            ),
-        }));
+        return commitChanges(
+            recordId,
+            getItemUpsertChanges(getRecord(recordId), listName, item),
+        );
     }
 
     function deleteListItem(listName, { recordId, id }) {
-        return saveChanges(recordId, (record) => ({
-            [listName]: record[listName].filter((item) => item.id !== id),
-        }));
+        return commitChanges(
+            recordId,
+            getItemRemovalChanges(getRecord(recordId), listName, id),
+        );
     }
 
-    function deleteRecord(recordId) {
-        return writer.enqueueTask(async () => {
-            await recordRepository.markDeleted(recordId);
-            writer.unpublishRecord(recordId);
-            await recordRecovery.removeLeftovers();
+    async function finishDeletion(recordId) {
+        writer.unpublishRecord(recordId);
+        store.setState(({ unrecoverableRecords }) => ({
+            unrecoverableRecords: unrecoverableRecords.filter(
+                ({ id }) => id !== recordId,
+            ),
+        }));
+        await awaitBestEffort(
+            services,
+            storage.recordRepository.purgeDeletedRecords(),
+            services.fileStorage.clearCaches(),
+        );
+    }
 
-            // The deletion may have freed the space that these needed.
-            await writer.writeUnsavedRecords();
-        });
+    /** Also accepts the id of an unrecoverable record. */
+    function deleteRecord(recordId) {
+        return runAtomically(
+            ({ markRecordDeleted }) => markRecordDeleted(recordId),
+            () => finishDeletion(recordId),
+        );
     }
 
     async function deletePracticeRecords() {
-        const records = Object.values(store.getState().records);
+        const records = selectRecords(store.getState(), { isPractice: true });
 
-        for (const record of records.filter(({ isPractice }) => isPractice)) {
-            await deleteRecord(record.id);
+        for (const { id } of records) {
+            await deleteRecord(id);
         }
     }
 
     return {
-        addListItem,
+        addListItem: (listName, recordId, fields) =>
+            saveListItem(
+                listName,
+                { recordId, id: services.crypto.createId() },
+                fields,
+            ),
         deleteListItem,
         deletePracticeRecords,
         deleteRecord,
         editAccidentTime,
-        updateListItem,
-        updateRecord,
+        saveListItem,
+        updateListItem: saveListItem,
+        updateRecord: commitChanges,
     };
 }

@@ -1,20 +1,25 @@
-import pLimit from 'p-limit';
-import { reviseRecord } from '../domain/record';
+import { awaitBestEffort } from '../domain/errors';
+import { NO_PDF, reviseRecord } from '../domain/record';
+import { isTextRemoved } from '../domain/record-changes';
+import { setEntry } from './set-entry';
 
-/**
- * Keeps the store's records equal to the stored ones. `getChanges` is a pure
- * function from a record to its changed fields.
- */
-export function createRecordWriter({ services, storage, store }) {
+/** Keeps the stored records equal to the published ones. */
+export function createRecordWriter({
+    pendingWrites,
+    services,
+    storage,
+    store,
+}) {
     const { clock } = services;
     const { recordRepository } = storage;
+    const { getReplicatedValue } = recordRepository;
 
-    // Every task that touches storage runs through this queue, one at a time.
-    const enqueueTask = pLimit(1);
-    const unsavedRecordIds = new Set();
+    function findRecord(recordId) {
+        return store.getState().records[recordId];
+    }
 
     function getRecord(recordId) {
-        const record = store.getState().records[recordId];
+        const record = findRecord(recordId);
 
         if (!record) {
             throw new Error(`Unknown recordId ${recordId}`);
@@ -23,75 +28,47 @@ export function createRecordWriter({ services, storage, store }) {
         return record;
     }
 
-    function publishRecord(record) {
-        store.setState(({ records }) => ({
-            records: { ...records, [record.id]: record },
-        }));
+    function setSaveError(recordId, error) {
+        setEntry(store, 'recordSaveErrors', recordId, error);
     }
 
-    function unpublishRecord(recordId) {
-        const records = { ...store.getState().records };
-
-        delete records[recordId];
-        unsavedRecordIds.delete(recordId);
-        store.setState({ records });
-    }
-
-    async function writeCopy(record) {
+    async function saveKey(record) {
         try {
-            await recordRepository.writeCopy(record);
-        } catch {
-            // The record is committed, so this is not the caller's failure.
-            unsavedRecordIds.add(record.id);
+            await getReplicatedValue(record.id).writeKey(record);
+            setSaveError(record.id, undefined);
+        } catch (error) {
+            setSaveError(record.id, error);
+            throw error;
         }
     }
 
-    /** Never rejects: the next write retries what this one leaves unsaved. */
-    async function writeUnsavedRecords() {
-        let hasUnsavedProgress = false;
+    // The removals below undo a late write to a deleted record.
 
-        for (const recordId of [...unsavedRecordIds]) {
-            const record = getRecord(recordId);
+    function scheduleKeyWrite(recordId) {
+        pendingWrites.scheduleWrite(`record key ${recordId}`, () => {
+            const record = findRecord(recordId);
 
-            unsavedRecordIds.delete(recordId);
-
-            try {
-                await recordRepository.writeRecord(record);
-                await writeCopy(record);
-            } catch {
-                unsavedRecordIds.add(recordId);
-                hasUnsavedProgress = true;
-            }
-        }
-
-        store.setState({ hasUnsavedProgress });
+            return record
+                ? saveKey(record)
+                : recordRepository.removeKeys(recordId);
+        });
     }
 
-    /** Writes first and publishes second. Call it inside a queued task. */
-    async function commitChanges(recordId, getChanges) {
-        const updatedAt = clock.getTimestamp();
+    function scheduleCopyWrite(recordId) {
+        pendingWrites.scheduleWrite(`record copy ${recordId}`, () => {
+            const record = findRecord(recordId);
 
-        function getRevisedRecord() {
-            const record = getRecord(recordId);
-
-            return reviseRecord(record, getChanges(record), updatedAt);
-        }
-
-        const writtenRecord = getRevisedRecord();
-
-        await recordRepository.writeRecord(writtenRecord);
-
-        // Revised again, since the guide can have advanced during the write.
-        publishRecord(getRevisedRecord());
-        await writeCopy(writtenRecord);
-        await writeUnsavedRecords();
+            return record
+                ? getReplicatedValue(recordId).writeCopy(record)
+                : recordRepository.removeDirectory(recordId);
+        });
     }
 
     /** Publishes at once and writes later, so that storage cannot block it. */
     function publishOptimistically(record) {
-        publishRecord(record);
-        unsavedRecordIds.add(record.id);
-        enqueueTask(writeUnsavedRecords);
+        setEntry(store, 'records', record.id, record);
+        scheduleKeyWrite(record.id);
+        scheduleCopyWrite(record.id);
     }
 
     function reviseOptimistically(recordId, changes) {
@@ -100,14 +77,71 @@ export function createRecordWriter({ services, storage, store }) {
         );
     }
 
+    function unpublishRecord(recordId) {
+        setSaveError(recordId, undefined);
+        setEntry(store, 'records', recordId, undefined);
+    }
+
+    async function writeUnpublishedKey(record) {
+        try {
+            await getReplicatedValue(record.id).writeKey(record);
+        } catch (error) {
+            // The write can still take effect: late, or from the cache on iOS.
+            scheduleKeyWrite(record.id);
+            throw error;
+        }
+    }
+
+    /** Removes every PDF and ZIP that the record does not refer to. */
+    async function removeObsoleteExports(recordId) {
+        const names = await recordRepository.listFileNames(recordId);
+
+        await recordRepository.removeObsoleteExports(
+            getRecord(recordId),
+            names,
+        );
+    }
+
+    /** Writes first and publishes second, so that a failure changes nothing. */
+    async function commitChanges(recordId, changedFields) {
+        const record = getRecord(recordId);
+        const hasRemovedText = isTextRemoved(record, changedFields);
+        const changes = { ...changedFields, ...(hasRemovedText && NO_PDF) };
+        const revisedRecord = reviseRecord(
+            record,
+            changes,
+            clock.getTimestamp(),
+        );
+
+        await writeUnpublishedKey(revisedRecord);
+
+        if (getRecord(recordId) === record) {
+            setEntry(store, 'records', recordId, revisedRecord);
+            scheduleCopyWrite(recordId);
+        } else {
+            // The guide, which never waits, advanced during the write.
+            reviseOptimistically(recordId, changes);
+        }
+
+        if (hasRemovedText) {
+            await awaitBestEffort(services, removeObsoleteExports(recordId));
+        }
+    }
+
+    /** Creates no revision, since one would make this PDF stale. */
+    async function commitPdfFields(recordId, pdfFields) {
+        await writeUnpublishedKey({ ...getRecord(recordId), ...pdfFields });
+        publishOptimistically({ ...getRecord(recordId), ...pdfFields });
+    }
+
     return {
         commitChanges,
-        enqueueTask,
+        commitPdfFields,
+        findRecord,
         getRecord,
         publishOptimistically,
-        publishRecord,
+        removeObsoleteExports,
         reviseOptimistically,
         unpublishRecord,
-        writeUnsavedRecords,
     };
 }

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { sortNewestFirst } from '../domain/record';
+import { selectRecentRecords, selectRecords } from './selectors';
 
 export const StoreContext = createContext(null);
 
@@ -16,12 +16,28 @@ export function useActions() {
 /** The real or the practice records, newest first. */
 export function useRecords({ isPractice }) {
     return useAppStore(
+        useShallow((state) => selectRecords(state, { isPractice })),
+    );
+}
+
+/** Null while they load. They do not wait for the other records. */
+export function useRecentRecords() {
+    return useAppStore(
         useShallow((state) =>
-            sortNewestFirst(
-                Object.values(state.records).filter(
-                    (record) => record.isPractice === isPractice,
-                ),
-            ),
+            state.hasLoadedRecentRecords ? selectRecentRecords(state) : null,
+        ),
+    );
+}
+
+/** Keys of the drafts that can be opened: their record, if any, is loaded. */
+export function useDraftKeys() {
+    return useAppStore(
+        useShallow(({ drafts, records }) =>
+            Object.keys(drafts).filter((draftKey) => {
+                const { recordId } = drafts[draftKey].target;
+
+                return recordId === null || recordId in records;
+            }),
         ),
     );
 }

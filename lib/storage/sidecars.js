@@ -1,0 +1,66 @@
+import { photoSchema } from '../domain/photo';
+import { writeText } from './file-operations';
+import { SIDECAR_FORMAT } from './formats';
+import { getPhotoPath, joinPath, SIDECAR_FILE_NAME } from './paths';
+import { readFileValue, serializeValue } from './serialization';
+
+// A sidecar is stored beside each photo, so that the photo can be listed when
+// its record's key and copy are lost or were never written.
+
+export function writeSidecar({ fileStorage }, directory, { photo, record }) {
+    const { caption, ...photoFields } = photo;
+    const { id, revision, isPractice, createdAt, utcOffsetMinutes } = record;
+    const sidecar = {
+        photo: photoFields,
+        record: { id, revision, isPractice, createdAt, utcOffsetMinutes },
+    };
+
+    return writeText(
+        fileStorage,
+        joinPath(directory, SIDECAR_FILE_NAME),
+        serializeValue(sidecar, SIDECAR_FORMAT),
+    );
+}
+
+/** Replaces sidecars of format 1, which can hold a caption. */
+export async function rewriteSidecars(services, record) {
+    for (const [index, photo] of record.photos.entries()) {
+        // A sidecar's revision only orders its photo among the others.
+        await writeSidecar(services, getPhotoPath(photo), {
+            photo,
+            record: { ...record, revision: index },
+        });
+    }
+}
+
+function compareCaptureOrder(first, second) {
+    return (
+        first.record.revision - second.record.revision ||
+        Date.parse(first.photo.capturedAt) - Date.parse(second.photo.capturedAt)
+    );
+}
+
+/**
+ * Resolves with the readable `sidecars` in capture order, and the
+ * `failureStatuses` of the others.
+ */
+export async function readSidecars(services, recordId, photoIds) {
+    const results = await Promise.all(
+        photoIds
+            .map((id) => getPhotoPath({ recordId, id }, SIDECAR_FILE_NAME))
+            .map((path) => readFileValue(services, path, SIDECAR_FORMAT)),
+    );
+
+    return {
+        sidecars: results
+            .filter(({ status }) => status === 'loaded')
+            .map(({ value }) => ({
+                ...value,
+                photo: photoSchema.parse(value.photo),
+            }))
+            .sort(compareCaptureOrder),
+        failureStatuses: results
+            .map(({ status }) => status)
+            .filter((status) => status !== 'loaded'),
+    };
+}

@@ -1,0 +1,95 @@
+import { createDraft, getDraftKey, isDraftObsolete } from '../domain/draft';
+import { reportUnexpectedError } from '../domain/errors';
+import { subscribeToRecords } from './selectors';
+import { setEntry } from './set-entry';
+
+/** Keeps state.drafts and the stored drafts equal, and removes obsolete ones. */
+export function createDrafts({ pendingWrites, services, storage, store }) {
+    const { draftRepository } = storage;
+
+    // A slow read must not replace what the user has typed or discarded since.
+    const changedKeys = new Set();
+
+    function writeDraft(draftKey) {
+        const draft = store.getState().drafts[draftKey];
+
+        return draft
+            ? draftRepository.writeDraft(draftKey, draft)
+            : draftRepository.removeDraft(draftKey);
+    }
+
+    function setDraft(draftKey, draft) {
+        changedKeys.add(draftKey);
+        setEntry(store, 'drafts', draftKey, draft);
+        pendingWrites.scheduleWrite(`draft ${draftKey}`, () =>
+            writeDraft(draftKey),
+        );
+    }
+
+    function saveDraft(target, values) {
+        const record = store.getState().records[target.recordId];
+
+        if (target.recordId === null || record) {
+            setDraft(getDraftKey(target), createDraft(target, values, record));
+        }
+    }
+
+    function discardDraft(target) {
+        setDraft(getDraftKey(target), undefined);
+    }
+
+    function isObsolete(draft, previousRecords) {
+        const { loadStatus, records, unrecoverableRecords } = store.getState();
+        const { recordId } = draft.target;
+
+        if (
+            recordId === null ||
+            unrecoverableRecords.some(({ id }) => id === recordId)
+        ) {
+            return false;
+        }
+
+        if (recordId in records) {
+            return isDraftObsolete(draft, records[recordId]);
+        }
+
+        return recordId in previousRecords || loadStatus === 'loaded';
+    }
+
+    function discardObsoleteDrafts(previousRecords = {}) {
+        Object.values(store.getState().drafts)
+            .filter((draft) => isObsolete(draft, previousRecords))
+            .forEach(({ target }) => discardDraft(target));
+    }
+
+    function publishResult({ draftKey, status, value }) {
+        if (status === 'damaged') {
+            // It could never be shown or discarded, and would keep its text.
+            setDraft(draftKey, undefined);
+        } else if (value !== null) {
+            setEntry(store, 'drafts', draftKey, value);
+        }
+    }
+
+    /** Never rejects. */
+    async function loadDrafts() {
+        try {
+            const results = await draftRepository.readDrafts();
+
+            results
+                .filter(({ draftKey }) => !changedKeys.has(draftKey))
+                .forEach(publishResult);
+            discardObsoleteDrafts();
+            store.setState({ draftsStatus: 'loaded' });
+        } catch (error) {
+            reportUnexpectedError(services, error);
+            store.setState({ draftsStatus: 'read_failed' });
+        }
+    }
+
+    subscribeToRecords(store, (_, previousState) =>
+        discardObsoleteDrafts(previousState.records),
+    );
+
+    return { discardDraft, loadDrafts, saveDraft };
+}

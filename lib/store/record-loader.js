@@ -1,0 +1,66 @@
+import { yieldToEventLoop } from '../domain/event-loop';
+import { isCapturing, sortNewestFirst } from '../domain/record';
+import { selectOpenRecord } from './selectors';
+
+// Renders and taps are handled between two batches.
+const RECORDS_PER_BATCH = 5;
+
+export function createRecordLoader({ queue, storage, store, writer }) {
+    const { recordRecovery } = storage;
+
+    /** One guide stays unfinished: `openRecord`, or else the newest. */
+    function finishOtherGuides(openRecord) {
+        const records = sortNewestFirst(
+            Object.values(store.getState().records).filter(isCapturing),
+        );
+
+        for (const record of records) {
+            if (record !== (openRecord ?? records[0])) {
+                writer.reviseOptimistically(record.id, { currentStep: null });
+            }
+        }
+    }
+
+    function publishResults(resultsById) {
+        const state = store.getState();
+        const records = { ...state.records };
+        const unrecoverableRecords = state.unrecoverableRecords.filter(
+            ({ id }) => !resultsById.has(id),
+        );
+
+        for (const [id, { record, status }] of resultsById) {
+            if (record !== null) {
+                records[id] ??= record;
+            } else if (status !== 'loaded' && !records[id]) {
+                unrecoverableRecords.push({ id, reason: status });
+            }
+        }
+
+        store.setState({ records, unrecoverableRecords });
+        finishOtherGuides(selectOpenRecord(state));
+    }
+
+    /** Skips the records that are published already. Never rejects. */
+    async function loadRecords(recordIds) {
+        const unloadedIds = recordIds.filter((id) => !writer.findRecord(id));
+        const resultsById = new Map();
+
+        for (const [index, id] of unloadedIds.entries()) {
+            if (index > 0 && index % RECORDS_PER_BATCH === 0) {
+                await yieldToEventLoop();
+            }
+
+            // One task for each record, so that a photo never waits for all.
+            resultsById.set(
+                id,
+                await queue.enqueueBackgroundTask(() =>
+                    recordRecovery.loadRecord(id),
+                ),
+            );
+        }
+
+        publishResults(resultsById);
+    }
+
+    return { loadRecords };
+}
