@@ -21,6 +21,11 @@ export class ListLimitError extends OperationalError {
     name = 'ListLimitError';
 }
 
+/** The print engine rejected or timed out. */
+export class PrintError extends OperationalError {
+    name = 'PrintError';
+}
+
 /** A storage read rejected, so the value is unknown, not absent. */
 export class StorageReadError extends OperationalError {
     name = 'StorageReadError';
