@@ -1,0 +1,84 @@
+// The package's React Native build, which needs no WebAssembly. It is named so
+// that tests and benchmarks run the same code as a phone.
+import {
+    configure,
+    Uint8ArrayReader,
+    ZipWriter,
+} from '@zip.js/zip.js/index-native.cjs';
+import { throwIfAborted, yieldAndCheckSignal } from './cancellation';
+import { computeCrc32 } from './zip-crc32';
+
+// The CRC-32 of one chunk is the longest that the JavaScript thread is blocked.
+const CHUNK_BYTES = 512 * 1024;
+
+const ZIP_OPTIONS = {
+    // JPEGs and PDFs do not compress further.
+    level: 0,
+    // Each entry supplies its own CRC-32, as `signature`.
+    passThrough: true,
+    // A streaming reader finds the end of an uncompressed entry only when the
+    // size is in the entry's header.
+    dataDescriptor: false,
+    // Extractors would convert these UTC fields to the recipient's time zone.
+    extendedTimestamp: false,
+};
+
+configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false });
+
+/**
+ * zip.js reads a date through its local getters. The phone's zone must not
+ * apply, because it can skip localTime when daylight saving time starts.
+ */
+function createEntryDate(localTime) {
+    const date = new Date(`${localTime}Z`);
+
+    return Object.assign(date, {
+        getFullYear: date.getUTCFullYear,
+        getMonth: date.getUTCMonth,
+        getDate: date.getUTCDate,
+        getHours: date.getUTCHours,
+        getMinutes: date.getUTCMinutes,
+    });
+}
+
+async function computeCrc32InChunks(bytes, signal) {
+    let crc = 0;
+
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+        await yieldAndCheckSignal(signal);
+        crc = computeCrc32(bytes.subarray(start, start + CHUNK_BYTES), crc);
+    }
+
+    return crc;
+}
+
+/**
+ * Streams a ZIP to `writeChunk(bytes)`. Await each call before the next, and
+ * only one entry is in memory. Once `signal` is aborted, nothing is written
+ * and each call rejects with CancellationError.
+ */
+export function createZipWriter({ writeChunk, signal }) {
+    const output = new WritableStream({
+        write(chunk) {
+            throwIfAborted(signal);
+
+            return writeChunk(chunk);
+        },
+    });
+    const zipWriter = new ZipWriter(output, ZIP_OPTIONS);
+
+    /** The format rounds localTime down to 2 s, and limits it to 1980–2107. */
+    async function addEntry({ name, bytes, localTime }) {
+        await zipWriter.add(name, new Uint8ArrayReader(bytes), {
+            lastModDate: createEntryDate(localTime),
+            signature: await computeCrc32InChunks(bytes, signal),
+            uncompressedSize: bytes.length,
+        });
+    }
+
+    async function closeArchive() {
+        await zipWriter.close();
+    }
+
+    return { addEntry, closeArchive };
+}
