@@ -1,13 +1,20 @@
 import { CAPTURE_STEPS } from '../domain/capture-steps';
-import { formatIsoDate, getAccidentLocalTime } from '../domain/local-time';
+import {
+    formatIsoDate,
+    formatTime,
+    getAccidentLocalTime,
+} from '../domain/local-time';
 
 // No file name contains text that a user typed.
 
+/** accident-report-2027-01-08-1742.pdf */
 function getExportFileName(record, noun, extension) {
     const prefix = record.isPractice ? 'practice' : 'accident';
-    const date = formatIsoDate(getAccidentLocalTime(record));
+    const localTime = getAccidentLocalTime(record);
+    const date = formatIsoDate(localTime);
+    const time = formatTime(localTime).replace(':', '');
 
-    return `${prefix}-${noun}-${date}.${extension}`;
+    return `${prefix}-${noun}-${date}-${time}.${extension}`;
 }
 
 export function getReportFileName(record) {
