@@ -1,73 +1,144 @@
 import { useState } from 'react';
-import { getArchivePhotos } from '../../lib/domain/photos';
+import { StorageWriteError, SystemDialogError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
+import { countOmittedPhotos } from '../../lib/report/archive-contents';
+import { useServices } from '../../lib/store/services-context';
 import { Button } from '../design-system/button';
 import { Notice } from '../design-system/notice';
 import { ProgressBar } from '../design-system/progress-bar';
 import { Sheet } from '../design-system/sheet';
+import { Text } from '../design-system/text';
 import { ToggleRow } from '../design-system/toggle-row';
 import { useRecord } from '../navigation/record-scope';
-import { describeMissingPhotos } from './report-labels';
+import { ArchiveContentsCard } from './archive-contents-card';
+import { describeMissingPhotos, formatFileSize } from './report-labels';
+import { useArchiveContents } from './use-archive-contents';
 import { useArchiveSharing } from './use-archive-sharing';
 
-function countPhotos(record, includesExtraPhotos) {
-    return getArchivePhotos(record, { includesExtraPhotos }).length;
+function describeFile(contents) {
+    if (contents === null) {
+        return 'Checking the photos';
+    }
+
+    return contents.photoCount === 0
+        ? 'Nothing to share'
+        : `ZIP file · about ${formatFileSize(contents.byteCount)}`;
+}
+
+function describeSharingError(error) {
+    if (error instanceof StorageWriteError) {
+        return 'Photos not shared — free some space';
+    }
+
+    return error instanceof SystemDialogError
+        ? 'Sharing did not start. Try again.'
+        : 'Photos not shared. Try again.';
+}
+
+function BuildProgress({ progress }) {
+    const { KeepAwake } = useServices();
+
+    return (
+        <>
+            <KeepAwake />
+            <ProgressBar
+                label={`${progress.completedCount} of ${formatCount(progress.totalCount, 'photo')} added`}
+                {...progress}
+            />
+        </>
+    );
+}
+
+function UnavailableSheet({ title, message, onClose }) {
+    return (
+        <Sheet
+            icon="warning"
+            tone="danger"
+            title={title}
+            message={message}
+            onClose={onClose}
+        >
+            <Button label="Close" variant="secondary" onPress={onClose} />
+        </Sheet>
+    );
 }
 
 export function ArchiveSheet({ onClose }) {
     const record = useRecord();
-    const [includesExtraPhotos, setIncludesExtraPhotos] = useState(false);
-    const { runAction, isRunning, error, progress, missingPhotoNumbers } =
-        useArchiveSharing({
-            recordId: record.id,
-            includesExtraPhotos,
-            onShared: onClose,
-        });
-    const photoCount = countPhotos(record, includesExtraPhotos);
-    const extraPhotoCount =
-        countPhotos(record, true) - countPhotos(record, false);
+    const [extraPhotosChoice, setExtraPhotosChoice] = useState(null);
+    const { contents, error, repeatCheck } = useArchiveContents(
+        record,
+        extraPhotosChoice,
+    );
+    const sharing = useArchiveSharing({
+        recordId: record.id,
+        contents,
+        onContentsChange: repeatCheck,
+        onShared: onClose,
+    });
+
+    if (error) {
+        return (
+            <UnavailableSheet
+                title="Photos could not be checked"
+                message="Nothing was shared. Close this and try again."
+                onClose={onClose}
+            />
+        );
+    }
+
+    if (contents && !contents.hasIntactPhotos) {
+        return (
+            <UnavailableSheet
+                title="No photos to share"
+                message={`${describeMissingPhotos(contents.missingPhotoNumbers)}. You can still share the report.`}
+                onClose={onClose}
+            />
+        );
+    }
 
     return (
         <Sheet
             icon="archive"
             tone="accent"
             title="Share full-size photos?"
-            message={`A ZIP file with ${formatCount(photoCount, 'photo')} and a list of checksums. License and insurance photos, and photos you left out, are not included.`}
+            message="One file, numbered as in the report."
             onClose={onClose}
         >
-            {extraPhotoCount > 0 && (
+            <ArchiveContentsCard
+                contents={contents}
+                omittedPhotoCount={countOmittedPhotos(record)}
+            />
+            {contents?.extraPhotoCount > 0 && (
                 <ToggleRow
                     label="Include extra photos"
-                    description={`${formatCount(extraPhotoCount, 'extra photo')}, which may show a document.`}
-                    value={includesExtraPhotos}
-                    isDisabled={isRunning}
-                    onChange={setIncludesExtraPhotos}
+                    description={`${formatCount(contents.extraPhotoCount, 'extra photo')}, which may show a document.`}
+                    value={contents.includesExtraPhotos}
+                    isDisabled={sharing.isRunning}
+                    onChange={setExtraPhotosChoice}
                 />
             )}
-            {isRunning && progress && (
-                <ProgressBar
-                    label={`Photo ${progress.completedCount} of ${progress.totalCount}`}
-                    {...progress}
-                />
-            )}
-            {error && (
-                <Notice
-                    title="Photos not shared"
-                    message="Check that the phone has free space, then try again."
-                />
-            )}
-            {missingPhotoNumbers.length > 0 && (
+            {contents?.missingPhotoNumbers.length > 0 && (
                 <Notice
                     tone="accent"
-                    title={describeMissingPhotos(missingPhotoNumbers)}
-                    message="Only intact photos go into the ZIP file."
+                    title={describeMissingPhotos(contents.missingPhotoNumbers)}
                 />
+            )}
+            {sharing.error && (
+                <Notice title={describeSharingError(sharing.error)} />
+            )}
+            {sharing.progress ? (
+                <BuildProgress progress={sharing.progress} />
+            ) : (
+                <Text variant="mono" tone="muted" isCentered>
+                    {describeFile(contents)}
+                </Text>
             )}
             <Button
                 label="Share photos"
                 icon="share"
-                isDisabled={isRunning || photoCount === 0}
-                onPress={runAction}
+                isDisabled={sharing.isRunning || !contents?.photoCount}
+                onPress={sharing.runAction}
             />
             <Button label="Cancel" variant="secondary" onPress={onClose} />
         </Sheet>

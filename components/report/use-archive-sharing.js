@@ -1,41 +1,59 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { StorageReadError } from '../../lib/domain/errors';
+import { throwIfAborted } from '../../lib/report/cancellation';
 import { useServices } from '../../lib/store/services-context';
 import { useActions } from '../../lib/store/store-context';
 import { useAsyncAction } from '../design-system/use-async-action';
+import { openSystemDialog } from '../navigation/open-system-dialog';
 
-/** Builds and shares the ZIP. Unmounting or leaving the screen cancels it. */
-export function useArchiveSharing({ recordId, includesExtraPhotos, onShared }) {
+/**
+ * Builds the ZIP that `contents` describes, and shares it. Unmounting or leaving
+ * the screen cancels it. `progress` is null unless the ZIP is being built.
+ */
+export function useArchiveSharing({
+    recordId,
+    contents,
+    onContentsChange,
+    onShared,
+}) {
     const { sharing } = useServices();
     const { prepareArchive } = useActions();
     const controllerRef = useRef(null);
     const [progress, setProgress] = useState(null);
-    const [missingPhotoNumbers, setMissingPhotoNumbers] = useState([]);
 
     useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
 
     const action = useAsyncAction(async () => {
         controllerRef.current = new AbortController();
-        setProgress(null);
+        setProgress({ completedCount: 0, totalCount: contents.photoCount });
 
         const { signal } = controllerRef.current;
-        const archive = await prepareArchive(recordId, {
-            includesExtraPhotos,
+        const { path, photoCount } = await prepareArchive(recordId, {
+            includesExtraPhotos: contents.includesExtraPhotos,
             signal,
-            onProgress: setProgress,
-        });
+            onProgress: ({ completedCount }) =>
+                setProgress({
+                    completedCount,
+                    totalCount: contents.photoCount,
+                }),
+        }).finally(() => setProgress(null));
 
-        setMissingPhotoNumbers(archive.missingPhotoNumbers);
+        throwIfAborted(signal);
 
-        if (archive.photoCount > 0 && !signal.aborted) {
-            await sharing.shareFile(archive.path, 'application/zip');
+        // Only a ZIP with the photo count that the sheet stated is shared.
+        if (photoCount !== contents.photoCount) {
+            onContentsChange();
+            throw new StorageReadError(
+                `Expected photoCount ${contents.photoCount}, got ${photoCount}`,
+            );
         }
 
-        // Otherwise the sheet stays open to say which photos the ZIP lacks.
-        if (archive.missingPhotoNumbers.length === 0) {
-            onShared();
-        }
+        await openSystemDialog(() =>
+            sharing.shareFile(path, 'application/zip'),
+        );
+        onShared();
     });
 
-    return { ...action, missingPhotoNumbers, progress };
+    return { ...action, progress };
 }

@@ -1,46 +1,11 @@
-import { mergeUint8Arrays } from '@cantoo/pdf-lib';
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { toLocalTime } from '../domain/local-time';
 import { getArchivePhotos } from '../domain/photos';
-import { yieldAndCheckSignal } from './cancellation';
 import { getPhotoFileName } from './file-names';
-
-/** fflate emits chunks synchronously; each method writes them, then resolves. */
-function createZipWriter(writeChunk) {
-    const pendingChunks = [];
-    const zip = new Zip((error, chunk) => {
-        if (error) {
-            throw error;
-        }
-
-        pendingChunks.push(chunk);
-    });
-
-    function flushChunks() {
-        return writeChunk(mergeUint8Arrays(pendingChunks.splice(0)));
-    }
-
-    function addFile(fileName, bytes) {
-        // JPEGs do not compress further, so entries are stored as they are.
-        const entry = new ZipPassThrough(fileName);
-
-        zip.add(entry);
-        entry.push(bytes, true);
-
-        return flushChunks();
-    }
-
-    function closeArchive() {
-        zip.end();
-
-        return flushChunks();
-    }
-
-    return { addFile, closeArchive };
-}
+import { createZipWriter } from './zip-writer';
 
 /**
  * Streams a ZIP of the full-size photos to writeChunk, one photo at a time.
- * `loadPhoto` resolves with null for a missing or damaged photo.
+ * `loadPhoto` resolves with null for a missing or damaged photo, which is skipped.
  */
 export async function buildArchive({
     record,
@@ -51,27 +16,28 @@ export async function buildArchive({
     signal,
 }) {
     const photos = getArchivePhotos(record, { includesExtraPhotos });
-    const zipWriter = createZipWriter(writeChunk);
+    const zipWriter = createZipWriter({ writeChunk, signal });
     const checksumLines = [];
-    const missingPhotoNumbers = [];
 
-    for (const [index, photo] of photos.entries()) {
+    for (const photo of photos) {
         const bytes = await loadPhoto(photo);
-        const fileName = getPhotoFileName(photo);
 
-        if (bytes === null) {
-            missingPhotoNumbers.push(photo.number);
-        } else {
-            await zipWriter.addFile(fileName, bytes);
-            checksumLines.push(`${photo.sha256}  ${fileName}\n`);
+        if (bytes !== null) {
+            const name = getPhotoFileName(photo);
+            const localTime = toLocalTime(photo.capturedAt, record);
+
+            await zipWriter.addEntry({ name, bytes, localTime });
+            checksumLines.push(`${photo.sha256}  ${name}\n`);
+            onProgress({ completedCount: checksumLines.length });
         }
-
-        onProgress({ completedCount: index + 1, totalCount: photos.length });
-        await yieldAndCheckSignal(signal);
     }
 
-    await zipWriter.addFile('SHA256SUMS', strToU8(checksumLines.join('')));
+    await zipWriter.addEntry({
+        name: 'SHA256SUMS',
+        bytes: new TextEncoder().encode(checksumLines.join('')),
+        localTime: toLocalTime(record.createdAt, record),
+    });
     await zipWriter.closeArchive();
 
-    return { photoCount: checksumLines.length, missingPhotoNumbers };
+    return { photoCount: checksumLines.length };
 }

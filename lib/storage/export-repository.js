@@ -1,5 +1,9 @@
 import { removeEntries } from './file-operations';
-import { getRecordPath, isExportName, NAME_PREFIXES } from './paths';
+import { getRecordPath, NAME_PREFIXES } from './paths';
+
+function isArchiveName(name) {
+    return name.startsWith(NAME_PREFIXES.archive);
+}
 
 /** An export is a file built for sharing: a PDF report or a ZIP archive. */
 export function createExportRepository({ crypto, fileStorage }) {
@@ -17,12 +21,16 @@ export function createExportRepository({ crypto, fileStorage }) {
         return path;
     }
 
-    async function removeExports(recordId) {
+    async function removeArchives(recordId) {
         const directory = getRecordPath(recordId);
         const names = await fileStorage.listNames(directory);
 
-        await removeEntries(fileStorage, directory, names.filter(isExportName));
+        await removeEntries(
+            fileStorage,
+            directory,
+            names.filter(isArchiveName),
+        );
     }
 
-    return { addExport, removeExports };
+    return { addExport, removeArchives };
 }
