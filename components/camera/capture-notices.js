@@ -67,12 +67,14 @@ function isSavedAfterTimeout(record, { error, step, capturedAt }) {
 /** One notice for the last photo's `failure` and for an unsaved record. */
 export function CaptureNotice({ failure, currentStep }) {
     const record = useRecord();
-    const isRecordUnsaved = useAppStore((state) => state.hasUnsavedProgress);
+    const recordSaveError = useAppStore(
+        (state) => state.recordSaveErrors[record.id],
+    );
 
     if (failure && !isSavedAfterTimeout(record, failure)) {
         const sentences = [
             getFailureHint(failure, currentStep),
-            isRecordUnsaved &&
+            recordSaveError &&
                 'This record is not saved yet either, so keep Scenekeep open.',
         ];
 
@@ -86,11 +88,15 @@ export function CaptureNotice({ failure, currentStep }) {
     }
 
     return (
-        isRecordUnsaved && (
+        recordSaveError && (
             <Notice
                 isSolid
                 title="This record is not saved yet"
-                message="Free some space without closing Scenekeep."
+                message={
+                    recordSaveError instanceof StorageWriteError
+                        ? 'Free some space without closing Scenekeep.'
+                        : 'Keep Scenekeep open until it is saved.'
+                }
             />
         )
     );

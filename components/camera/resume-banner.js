@@ -23,10 +23,11 @@ export function ResumeBanner({ onDismiss }) {
     const { startRecord } = useActions();
     const { formatLocalTime } = useTimeFormat();
     const startTime = toLocalTime(record.createdAt, record);
-    const title = record.isPractice ? 'Practice run started' : 'Record started';
-    const message = `${formatDate(startTime)}, ${formatLocalTime(startTime)}`;
+    const dateText = `Started ${formatDate(startTime)}`;
+    const timeText = `at ${formatLocalTime(startTime)}`;
+    const noun = record.isPractice ? 'practice run' : 'record';
 
-    useAnnouncement(`${title} ${message}`);
+    useAnnouncement(`Continuing a ${noun}. ${dateText} ${timeText}`);
 
     function startNewRecord() {
         openGuide(navigation, startRecord({ isPractice: false }));
@@ -36,10 +37,10 @@ export function ResumeBanner({ onDismiss }) {
         <View style={styles.banner}>
             <View style={styles.content}>
                 <View accessible style={styles.text}>
+                    <Text variant="badge">{dateText}</Text>
                     <Text variant="small" tone="muted">
-                        {title}
+                        {timeText}
                     </Text>
-                    <Text variant="badge">{message}</Text>
                 </View>
                 <LinkButton
                     label="Start a new record"

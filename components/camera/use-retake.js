@@ -17,7 +17,7 @@ export function useRetake(capture, onEnd) {
     const isReplaced = Boolean(retakePhotoId) && !listedPhoto;
     const handleEnd = useEffectEvent(onEnd);
 
-    // A save can complete after its timeout, or below another screen.
+    // Ends a retake that was saved while another screen had the focus.
     useEffect(() => {
         if (isReplaced && isFocused) {
             handleEnd();

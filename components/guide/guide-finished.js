@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatCount } from '../../lib/domain/text-format';
 import { Button, LinkButton } from '../design-system/button';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
 import { Section } from '../design-system/section';
@@ -11,41 +10,9 @@ import { SceneActions } from '../help/scene-actions';
 import { useEmergencyCall } from '../help/use-emergency-call';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
-import { PhotoStrip } from '../photos/photo-strip';
 import { DeleteRecordSheet } from '../records/delete-record-sheet';
 import { UnsavedProgressNotice } from '../records/storage-notices';
-import { GuideHeading } from './guide-heading';
-
-function PhotoSummary() {
-    const { otherDriver, photos } = useRecord();
-    const message = otherDriver.phone
-        ? 'Names and notes can wait until you are home.'
-        : "The other driver's number is not recorded yet.";
-
-    if (photos.length === 0) {
-        return (
-            <GuideHeading
-                icon="camera"
-                title="No photos taken"
-                message={`You can add photos later. ${message}`}
-            />
-        );
-    }
-
-    return (
-        <>
-            <GuideHeading
-                icon="check"
-                tone="success"
-                title={`${formatCount(photos.length, 'photo')} saved`}
-                message={message}
-            />
-            <View style={styles.strip}>
-                <PhotoStrip photos={photos} size={72} />
-            </View>
-        </>
-    );
-}
+import { FinishedSummary } from './finished-summary';
 
 export function GuideFinished() {
     const navigation = useNavigation();
@@ -85,7 +52,7 @@ export function GuideFinished() {
             </View>
             <ScreenScrollView>
                 <UnsavedProgressNotice />
-                <PhotoSummary />
+                <FinishedSummary />
                 <Section title="While you are still here">
                     <SceneActions call={call} onOpenScreen={openScreen} />
                 </Section>
@@ -121,5 +88,4 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         paddingHorizontal: GUTTER,
     },
-    strip: { marginHorizontal: -GUTTER, marginBottom: SPACING.xs },
 });

@@ -24,6 +24,22 @@ export function GuideHeading({ icon, tone, title, message, children }) {
     );
 }
 
+export function CompactGuideHeading({ icon, tone, title, message }) {
+    useAnnouncement(title);
+
+    return (
+        <View style={styles.heading}>
+            <View style={styles.titleRow}>
+                <IconTile name={icon} tone={tone} />
+                <Text role="heading" variant="title">
+                    {title}
+                </Text>
+            </View>
+            <Text tone="muted">{message}</Text>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
     heading: {
         gap: SPACING.md,
@@ -31,5 +47,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.xs,
         paddingBottom: SPACING.lg,
     },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     spacious: { paddingTop: SPACING.xxl },
 });
