@@ -4,6 +4,7 @@ import { Text } from './text';
 import { SPACING } from './theme';
 import { TouchTarget } from './touch-target';
 
+/** A button when it has `onPress`, and plain text otherwise. */
 export function ListRow({
     icon,
     tone,
@@ -14,8 +15,10 @@ export function ListRow({
     style,
     ...props
 }) {
+    const Container = props.onPress ? TouchTarget : View;
+
     return (
-        <TouchTarget style={[styles.row, style]} {...props}>
+        <Container accessible style={[styles.row, style]} {...props}>
             <IconTile name={icon} tone={tone} />
             <View style={styles.content}>
                 <View style={styles.text}>
@@ -29,7 +32,7 @@ export function ListRow({
                 {Boolean(value) && <Text variant="monoLarge">{value}</Text>}
             </View>
             {hasChevron && <Icon name="forward" tone="muted" size={13} />}
-        </TouchTarget>
+        </Container>
     );
 }
 

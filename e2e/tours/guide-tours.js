@@ -35,6 +35,7 @@ async function visitCaptureSteps(app, inspectScreen) {
 
     await app.pressButtons('Take photo');
     await inspectScreen('saving');
+    await inspectScreen('slow-storage', 'storage is slow');
     await resumeResize();
     await app.pressButtons('Next');
     await app.takePhoto();

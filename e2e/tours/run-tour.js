@@ -1,3 +1,4 @@
+import { ARCHIVE_TOURS } from './archive-tours';
 import { EDGE_CASE_TOURS } from './edge-case-tours';
 import { EDITOR_TOURS } from './editor-tours';
 import { GUIDE_TOURS } from './guide-tours';
@@ -14,6 +15,7 @@ const TOURS = {
     ...RECORD_TOURS,
     ...EDITOR_TOURS,
     ...REPORT_TOURS,
+    ...ARCHIVE_TOURS,
     ...SETTINGS_TOURS,
     ...EDGE_CASE_TOURS,
 };
