@@ -23,22 +23,24 @@ function getRightToLeftCharacters(text) {
 }
 
 /** A separator between two left-to-right marks cannot reorder its groups. */
-function markDigitGroups(segment) {
-    // A mark would split the right-to-left phrase around such a number.
-    if (NUMBER_BETWEEN_WORDS.test(segment)) {
-        return segment;
-    }
-
-    return segment.replace(
-        ALPHANUMERIC_RUN,
-        (run) =>
-            LEFT_TO_RIGHT_MARK +
-            run.replace(/\p{Nd}+%?/gu, (group) => group + LEFT_TO_RIGHT_MARK),
+function markRun(run) {
+    const markedRun = run.replace(
+        /\p{Nd}+%?/gu,
+        (group) => LEFT_TO_RIGHT_MARK + group + LEFT_TO_RIGHT_MARK,
     );
+
+    return LEFT_TO_RIGHT_MARK + markedRun;
+}
+
+function markSegment(segment) {
+    // A mark would split the right-to-left phrase around such a number.
+    return NUMBER_BETWEEN_WORDS.test(segment)
+        ? segment
+        : segment.replace(ALPHANUMERIC_RUN, markRun);
 }
 
 function markLine(line) {
-    const markedLine = line.replace(LEFT_TO_RIGHT_SEGMENT, markDigitGroups);
+    const markedLine = line.replace(LEFT_TO_RIGHT_SEGMENT, markSegment);
     const isRightToLeft =
         countLetters(getRightToLeftCharacters(line)) > countLetters(line) / 2;
 
