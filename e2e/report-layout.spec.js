@@ -5,15 +5,20 @@ import {
     LONGEST_PROFILE,
     LONGEST_REASON,
 } from '../dev/sample-data/longest-details';
-import { PAGE, SLOT_HEIGHT } from '../lib/report/page-layout';
-import { findOverlaps, findTextItem } from './support/read-pdf';
+import { CONTENT_SIZE } from '../lib/report/page-layout';
+import { findOverlaps, findTextItem, getBodyText } from './support/read-pdf';
 import { getImageSize, test } from './support/report-app';
 
-const SLOT_BOUNDARY = PAGE.height - PAGE.margins.top - SLOT_HEIGHT;
-const FOOTER_ITEM_COUNT = 2;
+function getSlotIndex({ size: [, paperHeight] }, box) {
+    return box.bottom > paperHeight / 2 ? 0 : 1;
+}
 
-function getSlotIndex(box) {
-    return box.bottom > SLOT_BOUNDARY ? 0 : 1;
+function findTextInMargins({ size: [paperWidth], textItems }) {
+    const margin = (paperWidth - CONTENT_SIZE.width) / 2 - 1;
+
+    return textItems.filter(
+        ({ left, right }) => left < margin || right > paperWidth - margin,
+    );
 }
 
 function countMatches(text, fragment) {
@@ -28,9 +33,26 @@ function describePlacement(page, image, caption) {
     return {
         width: image.pixelWidth,
         height: Math.round(image.pixelWidth / aspectRatio),
-        imageSlot: getSlotIndex(image),
-        captionSlot: getSlotIndex(findTextItem(page, caption)),
+        imageSlot: getSlotIndex(page, image),
+        captionSlot: getSlotIndex(page, findTextItem(page, caption)),
     };
+}
+
+for (const [regionCode, paperSize] of [
+    ['US', [612, 792]],
+    ['DE', [595.28, 841.89]],
+]) {
+    test(`every page in ${regionCode} is ${paperSize.join(' × ')} pt`, async ({
+        app,
+    }) => {
+        const { id } = await app.addCaptionedRecord(['North', 'East']);
+
+        app.phone.region.getRegionCode = () => regionCode;
+
+        const { pages } = await app.readReport(id);
+
+        expect(pages.map(({ size }) => size)).toEqual(Array(4).fill(paperSize));
+    });
 }
 
 for (const photoCount of [0, 1, 5, 200]) {
@@ -59,11 +81,6 @@ for (const photoCount of [0, 1, 5, 200]) {
                 captionSlot: index % 2,
             })),
         );
-        expect(
-            pages.filter(
-                ({ textItems }) => textItems.length <= FOOTER_ITEM_COUNT,
-            ),
-        ).toEqual([]);
     });
 }
 
@@ -76,13 +93,10 @@ test.describe('with every field at its maximum length', () => {
     ];
     const WITNESS_COUNT = 12;
 
-    async function readLongestReport(app) {
+    async function addLongestRecord(app, captions) {
         await app.actions.saveProfile(LONGEST_PROFILE);
 
-        const { id } = await app.addCaptionedRecord(
-            Array(50).fill(CAPTIONS).flat(),
-            LONGEST_DETAILS,
-        );
+        const { id } = await app.addCaptionedRecord(captions, LONGEST_DETAILS);
         const listNames = [
             'additionalParties',
             'people',
@@ -90,11 +104,9 @@ test.describe('with every field at its maximum length', () => {
         ];
 
         for (const listName of listNames) {
-            await app.actions.addListItem(
-                listName,
-                id,
+            await app.addListItems(listName, id, [
                 LONGEST_LIST_ITEMS[listName],
-            );
+            ]);
         }
 
         await app.actions.editAccidentTime(id, {
@@ -102,35 +114,50 @@ test.describe('with every field at its maximum length', () => {
             reason: LONGEST_REASON,
         });
 
-        return app.readReport(id);
+        return id;
     }
 
-    test('nothing overlaps or crosses the margin', async ({ app }) => {
+    /** Three of each caption cover both photo shapes. */
+    async function readLongestReport(app) {
+        return app.readReport(
+            await addLongestRecord(app, Array(3).fill(CAPTIONS).flat()),
+        );
+    }
+
+    test('nothing overlaps', async ({ app }) => {
         const { pages } = await readLongestReport(app);
-        const textItems = pages.flatMap((page) => page.textItems);
 
         expect(pages.flatMap(findOverlaps)).toEqual([]);
-        expect(
-            textItems.filter(
-                ({ right }) => right > PAGE.width - PAGE.margins.right + 1,
-            ),
-        ).toEqual([]);
+    });
+
+    test('no text crosses a margin', async ({ app }) => {
+        const { pages } = await readLongestReport(app);
+
+        expect(pages.flatMap(findTextInMargins)).toEqual([]);
     });
 
     test('no text is lost', async ({ app }) => {
-        const { text } = await readLongestReport(app);
-        const { phone, statement } = LONGEST_LIST_ITEMS.witnesses;
+        const { pages } = await readLongestReport(app);
+        const text = pages.map(getBodyText).join(' ');
+        const { statement } = LONGEST_LIST_ITEMS.witnesses;
 
-        // Each caption is on 50 photos, in the timeline and on a photo page.
+        // Each caption is on 3 photos, in the timeline and on a photo page.
         expect(CAPTIONS.map((caption) => countMatches(text, caption))).toEqual([
-            100, 100, 100, 100,
+            6, 6, 6, 6,
         ]);
-        expect(countMatches(text, phone + statement)).toBe(WITNESS_COUNT);
+        expect(countMatches(text, `Statement ${statement}`)).toBe(
+            WITNESS_COUNT,
+        );
         expect(countMatches(text, LONGEST_DETAILS.notes)).toBe(1);
     });
 
     test('each print call stays under 1 MB of HTML', async ({ app }) => {
-        await readLongestReport(app);
+        const recordId = await addLongestRecord(
+            app,
+            Array(50).fill(CAPTIONS).flat(),
+        );
+
+        await app.buildReport(recordId);
 
         expect(
             Math.max(...app.printedHtml.map((html) => Buffer.byteLength(html))),

@@ -15,7 +15,8 @@ import { createStylesHook } from '../design-system/use-theme';
 import { useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 import { ArchiveSheet } from './archive-sheet';
-import { describeMissingPhotos, formatFileSize } from './report-labels';
+import { LostPhotosNotice } from './lost-photos-notice';
+import { formatFileSize } from './report-labels';
 import { useSystemDialog } from './use-system-dialog';
 
 function ReportPages({ pdfPath }) {
@@ -51,7 +52,7 @@ export function ReportPreview() {
         sharing.shareFile(record.pdfPath, 'application/pdf'),
     );
     const isLocked = print.isRunning || share.isRunning;
-    const { pageCount, byteCount, missingPhotoNumbers } = record.pdfSummary;
+    const { pageCount, byteCount } = record.pdfSummary;
     const hasArchivePhotos =
         getArchivePhotos(record, { includesExtraPhotos: true }).length > 0;
 
@@ -75,12 +76,7 @@ export function ReportPreview() {
                 <ReportPages pdfPath={record.pdfPath} />
             </View>
             <ActionBar>
-                {missingPhotoNumbers.length > 0 && (
-                    <Notice
-                        tone="accent"
-                        title={describeMissingPhotos(missingPhotoNumbers)}
-                    />
-                )}
+                <LostPhotosNotice />
                 {print.error && (
                     <Notice title="Printing did not start. Try again." />
                 )}

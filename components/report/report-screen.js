@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StorageWriteError } from '../../lib/domain/errors';
+import { useServices } from '../../lib/store/services-context';
 import { Button } from '../design-system/button';
 import { ProgressBar } from '../design-system/progress-bar';
 import { Screen } from '../design-system/screen';
@@ -8,7 +10,21 @@ import { ScreenHeader } from '../navigation/screen-header';
 import { ReportPreview } from './report-preview';
 import { useReportBuild } from './use-report-build';
 
+/** The photo pages come first, and the layout counts as one more step. */
+function describeProgress({ completedCount, totalCount }) {
+    return {
+        label:
+            completedCount < totalCount
+                ? `Photo page ${completedCount + 1} of ${totalCount}`
+                : 'Laying out the pages',
+        completedCount,
+        totalCount: totalCount + 1,
+    };
+}
+
 function BuildProgress({ progress }) {
+    const { KeepAwake } = useServices();
+
     return (
         <StateMessage
             icon="report"
@@ -16,29 +32,24 @@ function BuildProgress({ progress }) {
             title="Building your report"
             message="Your photos are already saved."
         >
-            {progress ? (
-                <ProgressBar
-                    label={`Photo page ${progress.completedCount} of ${progress.totalCount}`}
-                    {...progress}
-                />
-            ) : (
-                <ProgressBar
-                    label="Laying out the pages"
-                    completedCount={0}
-                    totalCount={1}
-                />
-            )}
+            <KeepAwake />
+            <ProgressBar {...describeProgress(progress)} />
         </StateMessage>
     );
 }
 
-function BuildFailure({ onRetry }) {
+function BuildFailure({ error, onRetry }) {
+    const advice =
+        error instanceof StorageWriteError
+            ? 'Free some space, then try again.'
+            : 'Keep the app open and try again.';
+
     return (
         <StateMessage
             icon="warning"
             tone="danger"
             title="Report could not be built"
-            message="Your photos and details are safe. Check that the phone has free space, then try again."
+            message={`Your photos and details are safe. ${advice}`}
         >
             <Button label="Retry" icon="retry" onPress={onRetry} />
         </StateMessage>
@@ -46,7 +57,7 @@ function BuildFailure({ onRetry }) {
 }
 
 function ReportBuild({ recordId, onRetry }) {
-    const { status, progress } = useReportBuild(recordId);
+    const { status, progress, error } = useReportBuild(recordId);
 
     if (status === 'ready') {
         return <ReportPreview />;
@@ -56,7 +67,7 @@ function ReportBuild({ recordId, onRetry }) {
         <Screen>
             <ScreenHeader title="Report" />
             {status === 'failed' ? (
-                <BuildFailure onRetry={onRetry} />
+                <BuildFailure error={error} onRetry={onRetry} />
             ) : (
                 <BuildProgress progress={progress} />
             )}

@@ -1,4 +1,5 @@
 import { useAsyncAction } from '../design-system/use-async-action';
+import { openSystemDialog } from '../navigation/open-system-dialog';
 
 const DIALOG_OPENING_MS = 600;
 
@@ -6,7 +7,7 @@ const DIALOG_OPENING_MS = 600;
 export function useSystemDialog(openDialog) {
     return useAsyncAction(() =>
         Promise.all([
-            openDialog(),
+            openSystemDialog(openDialog),
             new Promise((resolve) => setTimeout(resolve, DIALOG_OPENING_MS)),
         ]),
     );

@@ -1,21 +1,22 @@
+import { PrintError } from '../../lib/domain/errors';
 import { showSystemRequest, useFaults } from '../controls';
 import { fileStorage } from './file-storage';
 import { renderPages } from './pdf-pages';
 
 const PRINT_STYLESHEET = `
-@page { size: A4; margin: 0; }
+@page { margin: 0; }
 body { margin: 0; }
-canvas { display: block; height: 296mm; }
+canvas { display: block; height: 100vh; margin: auto; }
 `;
 
-async function renderPdf({ html }) {
+async function renderPdf(request) {
     if (useFaults.getState().isReportFailing) {
-        throw new Error('Cannot render a PDF: "Report fails" is on');
+        throw new PrintError('Cannot render a PDF: "Report fails" is on');
     }
 
     const response = await fetch('/print-to-file', {
         method: 'POST',
-        body: html,
+        body: JSON.stringify(request),
     });
 
     if (!response.ok) {

@@ -1,3 +1,5 @@
+import { getGlyphs, getImages, readOperations } from './read-pdf-operators';
+
 // Boxes are { left, bottom, right, top }, in points from the page's lower left.
 
 function toTextItem({ str, transform, width, height }) {
@@ -12,37 +14,7 @@ function toTextItem({ str, transform, width, height }) {
     };
 }
 
-async function readImages(page, { OPS, Util }) {
-    const { fnArray, argsArray } = await page.getOperatorList();
-    const matrices = [[1, 0, 0, 1, 0, 0]];
-    const images = [];
-
-    for (const [index, operator] of fnArray.entries()) {
-        if (operator === OPS.save) {
-            matrices.push(matrices.at(-1));
-        } else if (operator === OPS.restore) {
-            matrices.pop();
-        } else if (operator === OPS.transform) {
-            matrices.push(Util.transform(matrices.pop(), argsArray[index]));
-        } else if (operator === OPS.paintImageXObject) {
-            const [, pixelWidth, pixelHeight] = argsArray[index];
-            const [width, , , height, left, bottom] = matrices.at(-1);
-
-            images.push({
-                pixelWidth,
-                pixelHeight,
-                left,
-                bottom,
-                right: left + width,
-                top: bottom + height,
-            });
-        }
-    }
-
-    return images;
-}
-
-/** Resolves with `{ text, textItems, images }` for each page. */
+/** Resolves with `{ size, text, textItems, glyphs, images }` for each page. */
 export async function readPdfPages(bytes) {
     const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
     const pdf = await pdfjs.getDocument({
@@ -55,17 +27,25 @@ export async function readPdfPages(bytes) {
         const page = await pdf.getPage(pageNumber);
         const { items } = await page.getTextContent();
         const textItems = items.filter(({ str }) => str.trim()).map(toTextItem);
+        const operations = await readOperations(page, pdfjs);
 
         pages.push({
+            size: page.view.slice(2),
             text: textItems.map(({ text }) => text).join(' '),
             textItems,
-            images: await readImages(page, pdfjs),
+            glyphs: getGlyphs(operations, pdfjs),
+            images: getImages(operations, pdfjs),
         });
     }
 
     await pdf.destroy();
 
     return pages;
+}
+
+/** The page's text without its footer. */
+export function getBodyText(page) {
+    return page.text.replace(/ ?Accident report · .*/, '');
 }
 
 export function findTextItem(page, text) {

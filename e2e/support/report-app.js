@@ -1,6 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { printHtml } from '../../dev/server/chromium';
+import { isWebKitSelected, printWithWebKit } from '../../dev/server/webkit';
 import { takeReportedErrors } from '../../test/fakes/error-reporter';
 import { createFakePhone } from '../../test/fakes/phone';
 import { launchStore } from '../../test/launch-store';
@@ -15,27 +17,35 @@ export function getImageSize(photoIndex) {
     };
 }
 
-export function createImage(photoIndex) {
+function createImage(photoIndex) {
     return sharp({
         create: {
             ...getImageSize(photoIndex),
             channels: 3,
             background: '#4477AA',
         },
-    }).jpeg();
+    })
+        .jpeg()
+        .toBuffer();
 }
 
-/** `app` is the store in Node, with Chromium as printer and a real resizer. */
+export function createImages(imageCount) {
+    return Promise.all([...Array(imageCount).keys()].map(createImage));
+}
+
+/** `app` is the store in Node, with a real print engine and a real resizer. */
 export const test = baseTest.extend({
-    app: async ({ browser }, runTest) => {
+    app: async ({ browser }, runTest, testInfo) => {
         const phone = createFakePhone();
         const printedHtml = [];
 
         phone.imageResizer = createSharpResizer(phone.fileStorage);
-        phone.printer.renderPdf = ({ html }) => {
-            printedHtml.push(html);
+        phone.printer.renderPdf = (request) => {
+            printedHtml.push(request.html);
 
-            return printHtml(browser, html);
+            return isWebKitSelected()
+                ? printWithWebKit(request)
+                : printHtml(browser, request.html);
         };
 
         const app = await launchStore(phone);
@@ -46,14 +56,12 @@ export const test = baseTest.extend({
                 steps: captions.map((_, index) =>
                     index === 0 ? 'scene_wide' : 'extra',
                 ),
-                images: await Promise.all(
-                    captions.map((_, index) => createImage(index).toBuffer()),
-                ),
+                images: await createImages(captions.length),
                 ...fields,
             });
 
             for (const [index, photo] of record.photos.entries()) {
-                await app.actions.updateListItem('photos', photo, {
+                await app.actions.saveListItem('photos', photo, {
                     caption: captions[index],
                 });
             }
@@ -61,20 +69,58 @@ export const test = baseTest.extend({
             return record;
         }
 
+        async function addListItems(listName, recordId, items) {
+            for (const fields of items) {
+                await app.actions.saveListItem(
+                    listName,
+                    { recordId, id: phone.crypto.createId() },
+                    fields,
+                );
+            }
+        }
+
+        /** Also saves the PDF in the test's output directory. */
         async function readReport(recordId) {
             const { pdfPath } = await app.buildReport(recordId);
             const bytes = await phone.fileStorage.readBytes(pdfPath);
             const pages = await readPdfPages(bytes);
 
+            await writeFile(testInfo.outputPath('report.pdf'), bytes);
+
             return {
-                bytes,
                 pages,
                 text: pages.map(({ text }) => text).join(' '),
             };
         }
 
-        await runTest({ ...app, addCaptionedRecord, printedHtml, readReport });
+        await runTest({
+            ...app,
+            addCaptionedRecord,
+            addListItems,
+            printedHtml,
+            readReport,
+        });
 
         expect(takeReportedErrors()).toEqual([]);
     },
 });
+
+/** Runs in a page. Characters that no font has are all drawn alike. */
+function hasSystemFont([firstCharacter, secondCharacter]) {
+    function drawCharacter(character) {
+        const canvas = document.createElement('canvas');
+
+        canvas.getContext('2d').fillText(character, 10, 10);
+
+        return canvas.toDataURL();
+    }
+
+    return drawCharacter(firstCharacter) !== drawCharacter(secondCharacter);
+}
+
+export async function skipWithoutFont(page, text) {
+    test.skip(
+        !(await page.evaluate(hasSystemFont, text)),
+        'No installed font covers this script',
+    );
+}

@@ -1,32 +1,43 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { PrintError } from '../domain/errors';
 import { clearPrintCache } from './caches';
 import { getUri } from './data-directory';
 
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 
-async function renderPdf({ height, html, margins, width }) {
+async function printToCache({ height, html, width }) {
     try {
-        const { uri } = await printToFileAsync({
+        return await printToFileAsync({
+            height,
             html,
-            margins,
-            // Android takes whole points.
-            height: Math.round(height),
-            width: Math.round(width),
+            width,
             // By default, Android applies the system's font scale.
             textZoom: 100,
         });
-        const cacheFile = new File(uri);
-        const bytes = await cacheFile.bytes();
-
-        await cacheFile.delete();
-
-        return bytes;
-    } catch (error) {
+    } catch (cause) {
         // Android creates the file first and does not report its URI on failure.
         await clearPrintCache();
 
-        throw error;
+        throw new PrintError(`printToFileAsync rejected: ${cause.message}`, {
+            cause,
+        });
+    }
+}
+
+async function renderPdf(request) {
+    const { uri } = await printToCache(request);
+
+    if (!uri) {
+        throw new PrintError('printToFileAsync resolved without a uri');
+    }
+
+    const cacheFile = new File(uri);
+
+    try {
+        return await cacheFile.bytes();
+    } finally {
+        await cacheFile.delete();
     }
 }
 

@@ -1,11 +1,12 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { APP_NAME } from '../domain/brand';
 import { findCoverPhoto, getReportPhotos } from '../domain/photos';
-import { runConcurrently, yieldAndCheckSignal } from './cancellation';
-import { COVER_FRAME, getPhotoFrame, groupPhotosByPage } from './page-layout';
-import { drawPhoto, embedFonts, stampPages } from './pdf-drawing';
+import { yieldAndCheckSignal } from './cancellation';
+import { embedFonts, stampPages } from './pdf-drawing';
 import { selectPhotoFormat } from './photo-formats';
-import { printPages } from './print-pages';
+import { groupPhotosByPage } from './photo-page';
+import { printFixedPages, printSections } from './print-pages';
+import { layOutReport } from './report-layout';
 
 async function createDocument() {
     const pdf = await PDFDocument.create({ updateMetadata: false });
@@ -20,7 +21,10 @@ async function createDocument() {
 /** Resolves with a Map from each photo to its PDFImage, or to null. */
 async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
     const photoGroups = groupPhotosByPage(photos);
+    const totalCount = photoGroups.length;
     const images = new Map();
+
+    onProgress({ completedCount: 0, totalCount });
 
     for (const [pageIndex, group] of photoGroups.entries()) {
         // One photo at a time: a decoded one takes 20 MB.
@@ -31,38 +35,11 @@ async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
             images.set(photo, jpegBytes && (await pdf.embedJpg(jpegBytes)));
         }
 
-        onProgress({
-            completedCount: pageIndex + 1,
-            totalCount: photoGroups.length,
-        });
+        onProgress({ completedCount: pageIndex + 1, totalCount });
         await yieldAndCheckSignal(signal);
     }
 
     return images;
-}
-
-function placePhotos({ photos, images, coverPage, photoPages, fonts }) {
-    const coverPhoto = findCoverPhoto(photos);
-
-    if (coverPhoto) {
-        drawPhoto({
-            page: coverPage,
-            frame: COVER_FRAME,
-            image: images.get(coverPhoto),
-            fonts,
-        });
-    }
-
-    for (const [pageIndex, group] of groupPhotosByPage(photos).entries()) {
-        for (const [slotIndex, photo] of group.entries()) {
-            drawPhoto({
-                page: photoPages[pageIndex],
-                frame: getPhotoFrame(photo, slotIndex),
-                image: images.get(photo),
-                fonts,
-            });
-        }
-    }
 }
 
 /**
@@ -75,21 +52,41 @@ function placePhotos({ photos, images, coverPage, photoPages, fonts }) {
 export async function buildReport({
     record,
     builtAt,
+    paperSize,
     loadPhoto,
     renderPdf,
     onProgress,
-    signal: buildSignal,
+    signal,
 }) {
     const photos = getReportPhotos(record);
     const pdf = await createDocument();
-    const [pages, images, fonts] = await runConcurrently(buildSignal, [
-        (signal) =>
-            printPages({ pdf, record, photos, builtAt, renderPdf, signal }),
-        (signal) => embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }),
-        () => embedFonts(pdf),
-    ]);
+    const fonts = await embedFonts(pdf);
+    const images = await embedPhotos({
+        pdf,
+        photos,
+        loadPhoto,
+        onProgress,
+        signal,
+    });
+    const layout = layOutReport({
+        record,
+        builtAt,
+        photos,
+        coverPhoto: findCoverPhoto(photos.filter((photo) => images.get(photo))),
+    });
+    const printOptions = { pdf, paperSize, renderPdf, signal };
 
-    placePhotos({ photos, images, fonts, ...pages });
+    // Two print calls, so that the count of the fixed pages can be checked.
+    const textPages = await printSections(layout.textSections, printOptions);
+    const [coverPage, ...photoPages] = await printFixedPages(
+        [layout.coverPage, ...layout.photoPages],
+        { ...printOptions, images, fonts },
+    );
+
+    for (const page of [coverPage, ...textPages, ...photoPages]) {
+        pdf.addPage(page);
+    }
+
     stampPages({ pdf, record, fonts });
 
     const bytes = await pdf.save({ useObjectStreams: false });

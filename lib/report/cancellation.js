@@ -13,24 +13,3 @@ export async function yieldAndCheckSignal(signal) {
     await yieldToEventLoop();
     throwIfAborted(signal);
 }
-
-/**
- * Like Promise.all for tasks that each take a signal. When one task fails, it
- * cancels the others and waits for them, so that no work outlives the call.
- */
-export async function runConcurrently(signal, tasks) {
-    throwIfAborted(signal);
-
-    const controller = new AbortController();
-
-    signal.addEventListener('abort', () => controller.abort());
-
-    const promises = tasks.map((task) => task(controller.signal));
-
-    try {
-        return await Promise.all(promises);
-    } finally {
-        controller.abort();
-        await Promise.allSettled(promises);
-    }
-}

@@ -1,13 +1,33 @@
+import { CONTACT_LABELS } from '../domain/contact';
 import { findFact, hasAnyValue } from '../domain/facts';
+import { LOCATION_LABEL } from '../domain/location';
 import { NOTES_LABEL } from '../domain/notes';
 import { getPartyFacts, getPartyTitle } from '../domain/party';
 import { getPersonFacts, PEOPLE_TITLE } from '../domain/person';
 import { getPoliceFacts, POLICE_TITLE } from '../domain/police';
 import { getProfileFacts } from '../domain/profile';
 import { getSafetyFacts, SAFETY_TITLE } from '../domain/safety';
-import { getWitnessFacts, WITNESSES_TITLE } from '../domain/witness';
+import { VEHICLE_LABELS, VEHICLE_TITLE } from '../domain/vehicle';
+import {
+    getWitnessFacts,
+    WITNESS_LABELS,
+    WITNESS_TITLE,
+    WITNESSES_TITLE,
+} from '../domain/witness';
+import {
+    renderFactTable,
+    renderHeading,
+    renderList,
+    renderTable,
+    renderTextBlock,
+} from './blocks';
+import { isTooLongForCover } from './cover-page';
 import { html } from './html';
-import { renderFactTable, renderTable, renderValue } from './template-parts';
+import { splitIntoGroups } from './page-layout';
+import { renderValue } from './template-parts';
+
+// This many rows fit a page when every name has its maximum length.
+const PEOPLE_PER_TABLE = 6;
 
 function renderFactRow({ name, label }, ...values) {
     const cells = values.map(renderValue);
@@ -17,17 +37,12 @@ function renderFactRow({ name, label }, ...values) {
         : [label, ...cells];
 }
 
-function renderDrivers({ myDetails, otherDriver, otherVehicle }) {
-    const otherFacts = getPartyFacts({
-        driver: otherDriver,
-        vehicle: otherVehicle,
-    });
-
+function renderComparison({ heading, title, myFacts, otherFacts }) {
     return renderTable({
-        heading: html`<h2>Drivers and vehicles</h2>`,
+        heading,
         widths: [20, 40, 40],
-        headerCells: ['', 'My details', 'Other driver and vehicle'],
-        rows: getProfileFacts(myDetails).map((fact) =>
+        headerCells: [title, 'My details', 'Other driver and vehicle'],
+        rows: myFacts.map((fact) =>
             renderFactRow(
                 fact,
                 fact.value,
@@ -37,44 +52,71 @@ function renderDrivers({ myDetails, otherDriver, otherVehicle }) {
     });
 }
 
+/** Two tables, because one would exceed a page with the longest values. */
+function renderDrivers({ myDetails, otherDriver, otherVehicle }) {
+    const myFacts = getProfileFacts(myDetails);
+    const otherFacts = getPartyFacts({
+        driver: otherDriver,
+        vehicle: otherVehicle,
+    });
+
+    return [
+        renderComparison({
+            heading: renderHeading('Drivers and vehicles'),
+            title: 'Driver',
+            myFacts: myFacts.filter(({ name }) => !(name in VEHICLE_LABELS)),
+            otherFacts,
+        }),
+        renderComparison({
+            title: VEHICLE_TITLE,
+            myFacts: myFacts.filter(({ name }) => name in VEHICLE_LABELS),
+            otherFacts,
+        }),
+    ];
+}
+
 function renderParty(party, partyIndex) {
-    const table = renderTable({
-        heading: html`<h2>${getPartyTitle(partyIndex)}</h2>`,
+    return renderTable({
+        heading: renderHeading(getPartyTitle(partyIndex)),
         widths: [20, 80],
         headerCells: ['', 'Driver and vehicle'],
         rows: getPartyFacts(party).map((fact) =>
             renderFactRow(fact, fact.value),
         ),
     });
-
-    return html`<div class="block no-page-break">${table}</div>`;
 }
 
-/** `factLists` holds the facts of each row. */
-function renderListTable({ title, widths, factLists }) {
-    return renderTable({
-        heading: html`<h2>${title}</h2>`,
-        widths,
-        headerCells: factLists[0].map(({ label }) => label),
-        rows: factLists.map((facts) =>
-            facts.map(({ value }) => renderValue(value)),
-        ),
-    });
+function renderFactValues(facts) {
+    return facts.map(({ value }) => renderValue(value));
 }
 
 function renderPeople(people) {
-    return renderListTable({
-        title: PEOPLE_TITLE,
-        widths: [36, 26, 24, 14],
-        factLists: people.map(getPersonFacts),
-    });
+    const groups = splitIntoGroups(
+        people.map(getPersonFacts),
+        PEOPLE_PER_TABLE,
+    );
+
+    return groups.map((factLists, groupIndex) =>
+        renderTable({
+            heading: groupIndex === 0 && renderHeading(PEOPLE_TITLE),
+            widths: [36, 26, 24, 14],
+            headerCells: factLists[0].map(({ label }) => label),
+            rows: factLists.map(renderFactValues),
+        }),
+    );
 }
 
-function renderTextBlock(title, text) {
-    return html`<div class="block no-page-break">
-        <h2>${title}</h2>
-        ${renderValue(text)}
-    </div>`;
+function toWitnessItem(witness, witnessIndex) {
+    return {
+        cells: [
+            html`<strong>${WITNESS_TITLE} ${witnessIndex + 1}</strong>`,
+            renderValue(witness.name),
+            renderValue(witness.phone),
+        ],
+        textFacts: getWitnessFacts(witness).filter(
+            ({ name }) => !(name in CONTACT_LABELS),
+        ),
+    };
 }
 
 function renderWitnesses(witnesses) {
@@ -82,27 +124,27 @@ function renderWitnesses(witnesses) {
         return renderTextBlock(WITNESSES_TITLE, '');
     }
 
-    return renderListTable({
-        title: WITNESSES_TITLE,
-        widths: [22, 22, 56],
-        factLists: witnesses.map(getWitnessFacts),
+    return renderList({
+        heading: renderHeading(WITNESSES_TITLE),
+        widths: [20, 40, 40],
+        headerCells: ['', WITNESS_LABELS.name, WITNESS_LABELS.phone],
+        items: witnesses.map(toWitnessItem),
     });
 }
 
 export function renderDetailsPage(record) {
-    const { people, police } = record;
+    const { locationText, police, safety } = record;
     const blocks = [
         renderDrivers(record),
         record.additionalParties.map(renderParty),
-        renderFactTable(
-            getSafetyFacts(record.safety),
-            html`<h2>${SAFETY_TITLE}</h2>`,
-        ),
-        people.length > 0 && renderPeople(people),
+        isTooLongForCover(locationText) &&
+            renderTextBlock(LOCATION_LABEL, locationText),
+        renderFactTable(getSafetyFacts(safety), renderHeading(SAFETY_TITLE)),
+        renderPeople(record.people),
         hasAnyValue(police) &&
             renderFactTable(
                 getPoliceFacts(police),
-                html`<h2>${POLICE_TITLE}</h2>`,
+                renderHeading(POLICE_TITLE),
             ),
         renderWitnesses(record.witnesses),
         renderTextBlock(NOTES_LABEL, record.notes),

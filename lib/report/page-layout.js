@@ -1,41 +1,37 @@
 // The HTML and the code that draws over its PDF share these lengths, in points.
 
-export const PAGE = {
-    width: 595,
-    height: 842,
-    margins: { top: 44, right: 42, bottom: 46, left: 42 },
-};
+/**
+ * @typedef {object} Box Measured from the top-left corner of the content.
+ * @property {number} left
+ * @property {number} top
+ * @property {number} width
+ * @property {number} height
+ */
 
-export const CONTENT_WIDTH =
-    PAGE.width - PAGE.margins.left - PAGE.margins.right;
+/**
+ * The print engines disagree about margins, so they print only this area. It
+ * fits A4 and Letter, and Android converts multiples of 9 without rounding.
+ */
+export const CONTENT_SIZE = { width: 513, height: 702 };
 
-const PHOTOS_PER_PAGE = 2;
+/** Shorter than the content, so that rounding cannot add a blank page. */
+export const FIXED_PAGE_HEIGHT = 696;
 
-/** A slot holds one photo's frame and its caption. */
-export const SLOT_HEIGHT = 372;
-
-// A frame's `top` is its distance below the page's top margin.
-export const COVER_FRAME = { top: 132, width: CONTENT_WIDTH, height: 290 };
-export const LANDSCAPE_FRAME = { width: CONTENT_WIDTH, height: 280 };
-export const PORTRAIT_FRAME = { width: 261, height: 348 };
-
-export function isPortrait(photo) {
-    return photo.height > photo.width;
+/** WebKit prints absolute lengths 6.7% too large, but percentages exactly. */
+export function toPercent(length, referenceLength = CONTENT_SIZE.width) {
+    return `${((100 * length) / referenceLength).toFixed(3)}%`;
 }
 
-export function getPhotoFrame(photo, slotIndex) {
-    const frame = isPortrait(photo) ? PORTRAIT_FRAME : LANDSCAPE_FRAME;
+export function scaleToFit({ width, height }, maxSize) {
+    const scale = Math.min(maxSize.width / width, maxSize.height / height);
 
-    return { ...frame, top: slotIndex * SLOT_HEIGHT };
+    return { width: width * scale, height: height * scale };
 }
 
-export function groupPhotosByPage(photos) {
-    const pageCount = Math.ceil(photos.length / PHOTOS_PER_PAGE);
+export function splitIntoGroups(items, groupSize) {
+    const groupCount = Math.ceil(items.length / groupSize);
 
-    return Array.from({ length: pageCount }, (_, pageIndex) =>
-        photos.slice(
-            pageIndex * PHOTOS_PER_PAGE,
-            (pageIndex + 1) * PHOTOS_PER_PAGE,
-        ),
+    return Array.from({ length: groupCount }, (_, groupIndex) =>
+        items.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize),
     );
 }

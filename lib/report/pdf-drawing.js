@@ -2,13 +2,15 @@ import { rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { formatDate, getAccidentLocalTime } from '../domain/local-time';
 import { formatShortId } from '../domain/record';
 import { joinNonEmpty } from '../domain/text-format';
-import { PAGE } from './page-layout';
+import { getContentEdges } from './paper';
 import { appendImage, appendText } from './pdf-operators';
 
 const MUTED_COLOR = rgb(0.29, 0.34, 0.39);
 const PRACTICE_COLOR = rgb(0.09, 0.34, 0.71);
-const FOOTER_BASELINE = 26;
-const PRACTICE_MARK_BASELINE_FROM_TOP = 32;
+
+// From the edge of the content to the text's baseline.
+const FOOTER_OFFSET_POINTS = 19;
+const PRACTICE_MARK_OFFSET_POINTS = 12;
 
 export async function embedFonts(pdf) {
     return {
@@ -17,12 +19,11 @@ export async function embedFonts(pdf) {
     };
 }
 
-/** Draws `image` whole inside a frame, or a placeholder when it is null. */
-export function drawPhoto({ page, frame, image, fonts }) {
-    // PDF's y axis points up.
-    const centerX = PAGE.margins.left + frame.width / 2;
-    const centerY =
-        page.getHeight() - PAGE.margins.top - frame.top - frame.height / 2;
+/** Draws `image` whole inside `box`, or a placeholder when it is null. */
+export function drawPhoto({ page, box, image, fonts }) {
+    const { left, top } = getContentEdges(page);
+    const centerX = left + box.left + box.width / 2;
+    const centerY = top - box.top - box.height / 2;
 
     if (image === null) {
         appendText(page, 'Photo file missing or damaged', {
@@ -37,7 +38,7 @@ export function drawPhoto({ page, frame, image, fonts }) {
         return;
     }
 
-    const { width, height } = image.scaleToFit(frame.width, frame.height);
+    const { width, height } = image.scaleToFit(box.width, box.height);
 
     appendImage(page, image, {
         x: centerX - width / 2,
@@ -50,8 +51,9 @@ export function drawPhoto({ page, frame, image, fonts }) {
 /** WebKit repeats no HTML element on every page, so these marks are drawn. */
 export function stampPages({ pdf, record, fonts }) {
     const pages = pdf.getPages();
+    const { left, bottom, right, top } = getContentEdges(pages[0]);
     const footer = {
-        y: FOOTER_BASELINE,
+        y: bottom - FOOTER_OFFSET_POINTS,
         font: fonts.regular,
         size: 8,
         color: MUTED_COLOR,
@@ -65,18 +67,14 @@ export function stampPages({ pdf, record, fonts }) {
     pages.forEach((page, pageIndex) => {
         const pageLabel = `Page ${pageIndex + 1} of ${pages.length}`;
 
-        appendText(page, title, { ...footer, x: PAGE.margins.left });
-        appendText(page, pageLabel, {
-            ...footer,
-            x: page.getWidth() - PAGE.margins.right,
-            anchor: 1,
-        });
+        appendText(page, title, { ...footer, x: left });
+        appendText(page, pageLabel, { ...footer, x: right, anchor: 1 });
 
         if (record.isPractice) {
             appendText(page, 'PRACTICE', {
                 anchor: 0.5,
                 x: page.getWidth() / 2,
-                y: page.getHeight() - PRACTICE_MARK_BASELINE_FROM_TOP,
+                y: top + PRACTICE_MARK_OFFSET_POINTS,
                 font: fonts.bold,
                 size: 14,
                 color: PRACTICE_COLOR,

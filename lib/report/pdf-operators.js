@@ -1,19 +1,43 @@
 import {
+    clip,
     degrees,
     drawImage,
     drawText,
+    endPath,
     PDFContentStream,
+    popGraphicsState,
+    pushGraphicsState,
+    rectangle,
+    translate,
 } from '@cantoo/pdf-lib';
 
 const UPRIGHT = { rotate: degrees(0), xSkew: degrees(0), ySkew: degrees(0) };
 
 // PDFPage's own draw methods compress their stream. That saves a few bytes and
 // allocates about 200 KB for each page, so these streams stay uncompressed.
-function appendOperators(page, operators) {
-    const { context } = page.doc;
-    const stream = PDFContentStream.of(context.obj({}), operators, false);
+function registerStream({ doc: { context } }, operators) {
+    return context.register(
+        PDFContentStream.of(context.obj({}), operators, false),
+    );
+}
 
-    page.node.addContentStream(context.register(stream));
+function appendOperators(page, operators) {
+    page.node.addContentStream(registerStream(page, operators));
+}
+
+/** Moves the existing content by `x` and `y`, clipped to its own `clipBox`. */
+export function translateContent(page, { x, y, clipBox }) {
+    page.node.normalize();
+    page.node.wrapContentStreams(
+        registerStream(page, [
+            pushGraphicsState(),
+            translate(x, y),
+            rectangle(clipBox.x, clipBox.y, clipBox.width, clipBox.height),
+            clip(),
+            endPath(),
+        ]),
+        registerStream(page, [popGraphicsState()]),
+    );
 }
 
 /** `box` is `{ x, y, width, height }`. */

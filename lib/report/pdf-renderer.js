@@ -1,23 +1,29 @@
-import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
+import { PrintError } from '../domain/errors';
 import { throwIfAborted } from './cancellation';
-import { PAGE } from './page-layout';
+import { CONTENT_SIZE } from './page-layout';
+import { retryOnce } from './retry';
 
 const PRINT_TIMEOUT_MS = 60_000;
 
-/** expo-print has no timeout or cancellation, and hangs on concurrent calls. */
-export function createPdfRenderer(printer) {
-    const enqueuePrint = pLimit(1);
+/**
+ * expo-print has no timeout or cancellation, and hangs on concurrent calls.
+ * `runExclusively` runs one task at a time.
+ */
+export function createPdfRenderer(printer, runExclusively) {
+    function printHtml(html, signal) {
+        throwIfAborted(signal);
+
+        return pTimeout(printer.renderPdf({ html, ...CONTENT_SIZE }), {
+            milliseconds: PRINT_TIMEOUT_MS,
+            message: new PrintError(
+                `renderPdf exceeded ${PRINT_TIMEOUT_MS} ms`,
+            ),
+        });
+    }
 
     return function renderPdf(html, signal) {
-        const printJob = enqueuePrint(() => {
-            throwIfAborted(signal);
-
-            return pTimeout(printer.renderPdf({ html, ...PAGE }), {
-                milliseconds: PRINT_TIMEOUT_MS,
-            });
-        });
-
-        return pTimeout(printJob, { milliseconds: Infinity, signal });
+        // Android can garbage-collect the WebView of a print in progress.
+        return runExclusively(() => retryOnce(() => printHtml(html, signal)));
     };
 }

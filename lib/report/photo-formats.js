@@ -21,8 +21,3 @@ export function selectPhotoFormat(step, photoCount) {
 
     return isTooSmall ? SMALL_PRINT_FORMAT : { maxLongEdge, quality };
 }
-
-/** True when more photos can no longer change any photo's format. */
-export function isFormatFinal(photoCount) {
-    return photoCount > FORMAT_TIERS.at(-2).maxPhotoCount;
-}

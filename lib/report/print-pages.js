@@ -1,60 +1,46 @@
 import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
-import { findCoverPhoto } from '../domain/photos';
-import { renderCoverPage } from './cover-page';
-import { renderDetailsPage } from './details-page';
-import { groupPhotosByPage } from './page-layout';
-import { renderPhotoPage } from './photo-page';
+import { renderFixedPage } from './fixed-page';
+import { placeOnPaper } from './paper';
+import { drawPhoto } from './pdf-drawing';
 import { renderDocument } from './template-parts';
-import { renderTimelinePage } from './timeline-page';
 
-/** Appends every page to `pdf`, with its text and with empty photo frames. */
-export async function printPages({
-    pdf,
-    record,
-    photos,
-    builtAt,
-    renderPdf,
-    signal,
-}) {
-    async function appendSections(sections) {
-        if (sections.length === 0) {
-            return [];
-        }
+/** Resolves with pages that belong to `pdf` but are not yet added to it. */
+export async function printSections(
+    sections,
+    { pdf, paperSize, renderPdf, signal },
+) {
+    const bytes = await renderPdf(renderDocument(sections), signal);
+    const printedPdf = await PDFDocument.load(bytes, {
+        parseSpeed: ParseSpeeds.Fast,
+    });
+    const pages = await pdf.copyPages(printedPdf, printedPdf.getPageIndices());
 
-        const bytes = await renderPdf(renderDocument(sections), signal);
-        const printedPdf = await PDFDocument.load(bytes, {
-            parseSpeed: ParseSpeeds.Fast,
-        });
-        const pages = await pdf.copyPages(
-            printedPdf,
-            printedPdf.getPageIndices(),
-        );
+    pages.forEach((page) => placeOnPaper(page, paperSize));
 
-        return pages.map((page) => pdf.addPage(page));
-    }
+    return pages;
+}
 
-    const [coverPage] = await appendSections([
-        renderCoverPage({
-            record,
-            builtAt,
-            photoCount: photos.length,
-            hasPhoto: findCoverPhoto(photos) !== undefined,
-        }),
-        renderDetailsPage(record),
-        renderTimelinePage(record, photos),
-    ]);
-
-    // A separate print call, so that the count of these pages can be checked.
-    const photoGroups = groupPhotosByPage(photos);
-    const photoPages = await appendSections(
-        photoGroups.map((group) => renderPhotoPage(record, group)),
+/** Like printSections, and fills each frame with its photo from `images`. */
+export async function printFixedPages(
+    fixedPages,
+    { images, fonts, ...printOptions },
+) {
+    const pages = await printSections(
+        fixedPages.map(renderFixedPage),
+        printOptions,
     );
 
-    if (photoPages.length !== photoGroups.length) {
+    if (pages.length !== fixedPages.length) {
         throw new Error(
-            `Expected photo pageCount ${photoGroups.length}, got ${photoPages.length}`,
+            `Expected pageCount ${fixedPages.length}, got ${pages.length}`,
         );
     }
 
-    return { coverPage, photoPages };
+    for (const [pageIndex, page] of pages.entries()) {
+        for (const { box, photo } of fixedPages[pageIndex].frames) {
+            drawPhoto({ page, box, image: images.get(photo), fonts });
+        }
+    }
+
+    return pages;
 }

@@ -9,8 +9,9 @@ import {
 import { formatOffset, isAddedLater } from '../domain/offsets';
 import { PHOTO_LABELS } from '../domain/photo';
 import { formatCount } from '../domain/text-format';
+import { renderList } from './blocks';
 import { html } from './html';
-import { renderTable, renderValue } from './template-parts';
+import { renderValue } from './template-parts';
 
 function renderOffset(photo) {
     return html`<p class="monospace">${formatOffset(photo.offsetSeconds)}</p>
@@ -34,21 +35,23 @@ function renderExclusionNote(excludedCount) {
     </p>`;
 }
 
-function renderTimelineTable(record, photos) {
-    return renderTable({
+function renderTimelineRows(record, photos) {
+    return renderList({
         heading: html`<p class="note">
             Times come from the phone's clock at each shutter press, and are
             shown in ${formatUtcOffset(record.utcOffsetMinutes)}.
         </p>`,
-        widths: [7, 29, 14, 19, 31],
+        widths: [12, 28, 14, 18, 28],
         headerCells: ['No.', 'Offset', 'Time', 'Step', PHOTO_LABELS.caption],
-        rows: photos.map((photo) => [
-            photo.number,
-            renderOffset(photo),
-            renderCaptureTime(photo, record),
-            CAPTURE_STEPS[photo.step].label,
-            renderValue(photo.caption),
-        ]),
+        items: photos.map((photo) => ({
+            cells: [
+                `Photo ${photo.number}`,
+                renderOffset(photo),
+                renderCaptureTime(photo, record),
+                CAPTURE_STEPS[photo.step].label,
+                renderValue(photo.caption),
+            ],
+        })),
     });
 }
 
@@ -58,7 +61,7 @@ export function renderTimelinePage(record, photos) {
         record.photos.length === 0 &&
             html`<p class="note">This record has no photos.</p>`,
         excludedCount > 0 && renderExclusionNote(excludedCount),
-        photos.length > 0 && renderTimelineTable(record, photos),
+        photos.length > 0 && renderTimelineRows(record, photos),
     ];
 
     return html`<section>

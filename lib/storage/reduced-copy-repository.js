@@ -1,13 +1,62 @@
+import { reportUnexpectedError } from '../domain/errors';
 import { isCompleteJpeg } from '../domain/jpeg';
 import { runWithTemporaryPath, saveVerifiedJpeg } from './file-operations';
 import { getPhotoPath } from './paths';
 
-/** A reduced copy is a photo at the size that the report prints. */
+function getCopyPath(photo, { maxLongEdge, quality }) {
+    const qualityPercent = Math.round(quality * 100);
+
+    return getPhotoPath(photo, `reduced-${maxLongEdge}-${qualityPercent}.jpg`);
+}
+
+/**
+ * A reduced copy is a photo as a JPEG of the `format` that the report prints,
+ * cached beside the original.
+ */
 export function createReducedCopyRepository(services, { photoRepository }) {
     const { fileStorage } = services;
     const { readExistingBytes, readOriginal } = photoRepository;
 
-    function writeReducedCopy(photo, format, copyPath) {
+    function hasCopy(photo, format) {
+        return fileStorage.exists(getCopyPath(photo, format));
+    }
+
+    /** Resolves with null when the copy is missing, truncated or unreadable. */
+    async function readCopy(photo, format) {
+        try {
+            const bytes = await readExistingBytes(getCopyPath(photo, format));
+
+            return bytes !== null && isCompleteJpeg(bytes) ? bytes : null;
+        } catch (error) {
+            reportUnexpectedError(services, error);
+
+            return null;
+        }
+    }
+
+    async function commitCopy(photo, format, temporaryPath) {
+        const copyPath = getCopyPath(photo, format);
+
+        // The photo or its record can have been deleted during the resize.
+        if (await fileStorage.exists(photo.filePath)) {
+            await fileStorage.remove(copyPath);
+            await fileStorage.move(temporaryPath, copyPath);
+        } else {
+            await fileStorage.remove(temporaryPath);
+        }
+    }
+
+    /**
+     * Resolves with the copy's bytes, or with null when the original is missing
+     * or damaged. Only the final move runs through `enqueueTask`, so that no
+     * save waits for a resize.
+     */
+    async function createCopy(photo, format, enqueueTask) {
+        // Decoders accept a damaged JPEG and fill the lost part with gray.
+        if ((await readOriginal(photo)) === null) {
+            return null;
+        }
+
         return runWithTemporaryPath(services, async (outputPath) => {
             const { bytes } = await saveVerifiedJpeg(services, {
                 source: photo.filePath,
@@ -15,34 +64,11 @@ export function createReducedCopyRepository(services, { photoRepository }) {
                 ...format,
             });
 
-            await fileStorage.remove(copyPath);
-            await fileStorage.move(outputPath, copyPath);
+            await enqueueTask(() => commitCopy(photo, format, outputPath));
 
             return bytes;
         });
     }
 
-    /**
-     * Resolves with the photo as a JPEG of `format`, cached beside the
-     * original, or with null when the original is missing or damaged.
-     */
-    async function loadReducedCopy(photo, format) {
-        const qualityPercent = Math.round(format.quality * 100);
-        const copyName = `reduced-${format.maxLongEdge}-${qualityPercent}.jpg`;
-        const copyPath = getPhotoPath(photo, copyName);
-        const cachedBytes = await readExistingBytes(copyPath);
-
-        if (cachedBytes !== null && isCompleteJpeg(cachedBytes)) {
-            return cachedBytes;
-        }
-
-        // Decoders accept a damaged JPEG and fill the lost part with gray.
-        if ((await readOriginal(photo)) === null) {
-            return null;
-        }
-
-        return writeReducedCopy(photo, format, copyPath);
-    }
-
-    return { loadReducedCopy };
+    return { createCopy, hasCopy, readCopy };
 }

@@ -1,22 +1,64 @@
+import pLimit from 'p-limit';
+import { awaitBestEffort } from '../domain/errors';
+import { getReportPhotos } from '../domain/photos';
 import { isPdfCurrent } from '../domain/record';
 import { buildReport } from '../report/build-report';
 import { throwIfAborted } from '../report/cancellation';
 import { getReportFileName } from '../report/file-names';
+import { getPaperSize } from '../report/paper';
 import { createPdfRenderer } from '../report/pdf-renderer';
 import { runWithTemporaryPath } from '../storage/file-operations';
+import { createReportCopyScheduler } from './report-copy-scheduler';
+import { createReportPhotos } from './report-photos';
 
-/** prepareReport takes `onProgress`, and an AbortSignal `signal` that cancels. */
-export function createReportActions({ services, storage, writer }) {
-    const { clock, fileStorage, printer } = services;
-    const { exportRepository, recordRepository, reducedCopyRepository } =
-        storage;
-    const renderPdf = createPdfRenderer(printer);
+/** `signal` is an AbortSignal that cancels the action. */
+export function createReportActions({
+    queue,
+    services,
+    storage,
+    store,
+    writer,
+}) {
+    const { clock, fileStorage, printer, region } = services;
+    const { exportRepository } = storage;
 
-    async function hasCurrentPdf(recordId) {
-        const { pdfPath } = writer.getRecord(recordId);
-        const hasFile = pdfPath !== null && (await fileStorage.exists(pdfPath));
+    // On Android, a resize can trigger garbage collection of a printing WebView.
+    const runExclusively = pLimit(1);
+    const renderPdf = createPdfRenderer(printer, runExclusively);
+    const { findLostOriginals, loadCopy, prepareCopy } = createReportPhotos({
+        queue,
+        runExclusively,
+        storage,
+    });
+    const { pauseReportCopies } = createReportCopyScheduler({
+        prepareCopy,
+        services,
+        store,
+    });
 
-        return hasFile && isPdfCurrent(writer.getRecord(recordId));
+    async function isPdfFileComplete({ pdfPath, pdfSummary }) {
+        return (
+            (await fileStorage.exists(pdfPath)) &&
+            (await fileStorage.getByteCount(pdfPath)) === pdfSummary.byteCount
+        );
+    }
+
+    /** True when a photo that the PDF lacks has become readable again. */
+    async function hasRecoveredPhoto(record, signal) {
+        const omittedPhotos = getReportPhotos(record).filter(({ number }) =>
+            record.pdfSummary.missingPhotoNumbers.includes(number),
+        );
+        const lostPhotos = await findLostOriginals(omittedPhotos, signal);
+
+        return lostPhotos.length < omittedPhotos.length;
+    }
+
+    async function canReusePdf(record, signal) {
+        return (
+            isPdfCurrent(record) &&
+            (await isPdfFileComplete(record)) &&
+            !(await hasRecoveredPhoto(record, signal))
+        );
     }
 
     function writePdf(record, bytes) {
@@ -32,7 +74,6 @@ export function createReportActions({ services, storage, writer }) {
         });
     }
 
-    // Not through commitChanges: a new revision would make this PDF stale.
     async function commitPdf(record, pdfBuiltAt, { bytes, ...summary }) {
         const pdfFields = {
             pdfPath: await writePdf(record, bytes),
@@ -41,14 +82,14 @@ export function createReportActions({ services, storage, writer }) {
         };
 
         try {
-            await recordRepository.writeRecord({ ...record, ...pdfFields });
+            await writer.commitPdfFields(record.id, pdfFields);
         } catch (error) {
-            await fileStorage.remove(pdfFields.pdfPath);
+            await awaitBestEffort(
+                services,
+                fileStorage.remove(pdfFields.pdfPath),
+            );
             throw error;
         }
-
-        writer.publishRecord({ ...writer.getRecord(record.id), ...pdfFields });
-        await writer.writeUnsavedRecords();
     }
 
     async function rebuildPdf(record, { onProgress, signal }) {
@@ -56,16 +97,14 @@ export function createReportActions({ services, storage, writer }) {
         const report = await buildReport({
             record,
             builtAt,
-            loadPhoto: (photo, format) =>
-                writer.enqueueTask(() =>
-                    reducedCopyRepository.loadReducedCopy(photo, format),
-                ),
+            paperSize: getPaperSize(region.getRegionCode()),
+            loadPhoto: loadCopy,
             renderPdf,
             onProgress,
             signal,
         });
 
-        await writer.enqueueTask(async () => {
+        await queue.enqueueTask(async () => {
             throwIfAborted(signal);
 
             // A stale PDF is never written: it could hold a deleted photo.
@@ -76,15 +115,28 @@ export function createReportActions({ services, storage, writer }) {
     }
 
     /** Resolves once the record's pdfPath is current, building when needed. */
-    async function prepareReport(recordId, options) {
-        if (await hasCurrentPdf(recordId)) {
-            return;
-        }
+    async function prepareReport(recordId, { onProgress, signal }) {
+        let hasPdf = await canReusePdf(writer.getRecord(recordId), signal);
 
-        do {
-            await rebuildPdf(writer.getRecord(recordId), options);
-        } while (!isPdfCurrent(writer.getRecord(recordId)));
+        while (!hasPdf || !isPdfCurrent(writer.getRecord(recordId))) {
+            await rebuildPdf(writer.getRecord(recordId), {
+                onProgress,
+                signal,
+            });
+            hasPdf = true;
+        }
     }
 
-    return { prepareReport };
+    /**
+     * Resolves with the number of each photo whose original is missing or
+     * damaged. A build cannot tell, because it reads the cached copies.
+     */
+    async function findLostPhotoNumbers(recordId, { signal }) {
+        const photos = getReportPhotos(writer.getRecord(recordId));
+        const lostPhotos = await findLostOriginals(photos, signal);
+
+        return lostPhotos.map(({ number }) => number);
+    }
+
+    return { findLostPhotoNumbers, pauseReportCopies, prepareReport };
 }

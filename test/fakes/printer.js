@@ -6,7 +6,7 @@ export function createFakePrinter() {
         async renderPdf({ html, width, height }) {
             const pdf = await PDFDocument.create();
 
-            html.match(/<section>/g).forEach(() =>
+            html.match(/<section\b/g).forEach(() =>
                 pdf.addPage([width, height]),
             );
 

@@ -1,5 +1,6 @@
 import { Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { PrintError } from '../../domain/errors';
 import { printer } from '../printer';
 import {
     createFile,
@@ -15,12 +16,7 @@ jest.mock('expo-print', () => ({
 jest.mock('react-native-blob-util', () => ({}));
 
 const PDF_BYTES = new TextEncoder().encode('%PDF-1.4');
-const PDF_REQUEST = {
-    height: 841.89,
-    html: '<p>Report</p>',
-    margins: { bottom: 48, left: 36, right: 36, top: 40 },
-    width: 595.28,
-};
+const PDF_REQUEST = { height: 702, html: '<p>Report</p>', width: 513 };
 
 function createCacheFile() {
     return createFile(Paths.cache, 'Print/a.pdf', PDF_BYTES);
@@ -46,14 +42,12 @@ describe('renderPdf', () => {
         expect([...bytes]).toEqual([...PDF_BYTES]);
     });
 
-    test('requests whole points and a fixed text zoom', async () => {
+    test('requests a fixed text zoom and no margins', async () => {
         await printer.renderPdf(PDF_REQUEST);
 
         expect(printToFileAsync).toHaveBeenLastCalledWith({
             ...PDF_REQUEST,
-            height: 842,
             textZoom: 100,
-            width: 595,
         });
     });
 
@@ -79,7 +73,19 @@ describe('renderPdf', () => {
     test('rejects when iOS resolves without a URI', async () => {
         printToFileAsync.mockResolvedValue({});
 
-        await expect(printer.renderPdf(PDF_REQUEST)).rejects.toThrow();
+        await expect(printer.renderPdf(PDF_REQUEST)).rejects.toThrow(
+            PrintError,
+        );
+    });
+
+    test('rejects with a PrintError that keeps its cause', async () => {
+        const cause = createCodedError('ERR_PDF_WRITE');
+        printToFileAsync.mockRejectedValue(cause);
+
+        await expect(printer.renderPdf(PDF_REQUEST)).rejects.toMatchObject({
+            name: 'PrintError',
+            cause,
+        });
     });
 });
 

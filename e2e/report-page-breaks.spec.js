@@ -1,0 +1,119 @@
+import { expect } from '@playwright/test';
+import {
+    LONGEST_DETAILS,
+    LONGEST_LIST_ITEMS,
+    LONGEST_PROFILE,
+} from '../dev/sample-data/longest-details';
+import {
+    SAMPLE_DETAILS,
+    SAMPLE_PROFILE,
+    SAMPLE_WITNESS,
+} from '../dev/sample-data/sample-details';
+import { getBodyText } from './support/read-pdf';
+import { test } from './support/report-app';
+
+function createParagraphs(paragraphCount) {
+    return Array.from(
+        { length: paragraphCount },
+        (_, index) => `Paragraph ${index + 1}.`,
+    ).join('\n\n');
+}
+
+function fillWithWideLetters(fields) {
+    return Object.fromEntries(
+        Object.entries(fields).map(([name, value]) => [
+            name,
+            'W'.repeat(value.length),
+        ]),
+    );
+}
+
+async function readPageTexts(app, recordId) {
+    return (await app.readReport(recordId)).pages.map(getBodyText);
+}
+
+test('typical details with two witnesses fit one page', async ({ app }) => {
+    await app.actions.saveProfile(SAMPLE_PROFILE);
+
+    const { id } = await app.addRecord(SAMPLE_DETAILS);
+
+    await app.addListItems('witnesses', id, Array(2).fill(SAMPLE_WITNESS));
+
+    expect(await readPageTexts(app, id)).toHaveLength(3);
+});
+
+test('a statement taller than a page starts under its heading', async ({
+    app,
+}) => {
+    const { id } = await app.addRecord();
+
+    await app.addListItems('witnesses', id, [
+        { ...SAMPLE_WITNESS, statement: createParagraphs(29) },
+    ]);
+
+    expect((await readPageTexts(app, id))[1]).toMatch(
+        /Witnesses .* Paragraph 1\./,
+    );
+});
+
+test('notes taller than a page start under their heading', async ({ app }) => {
+    const { id } = await app.addRecord({ notes: createParagraphs(60) });
+
+    const pageTexts = await readPageTexts(app, id);
+
+    expect(pageTexts[1]).toContain('Notes Paragraph 1.');
+});
+
+// Each count moves the following headings by less than their own height.
+for (const personCount of [1, 2, 3, 4, 5, 6, 7]) {
+    test(`no heading ends a page, after ${personCount} passengers`, async ({
+        app,
+    }) => {
+        const { id } = await app.addRecord({ notes: createParagraphs(3) });
+        const person = { ...LONGEST_LIST_ITEMS.people, name: 'Ada', phone: '' };
+
+        await app.addListItems('people', id, Array(personCount).fill(person));
+        await app.addListItems('witnesses', id, [SAMPLE_WITNESS]);
+
+        expect((await readPageTexts(app, id))[1]).not.toMatch(
+            /(Witnesses|Statement|Notes)$/,
+        );
+    });
+}
+
+test('a continued comparison of the drivers names its columns again', async ({
+    app,
+}) => {
+    await app.actions.saveProfile(LONGEST_PROFILE);
+
+    const { id } = await app.addRecord({
+        otherDriver: fillWithWideLetters(LONGEST_DETAILS.otherDriver),
+        otherVehicle: fillWithWideLetters(LONGEST_DETAILS.otherVehicle),
+    });
+
+    expect((await readPageTexts(app, id))[2]).toMatch(
+        /^Vehicle My details Other driver and vehicle Plate/,
+    );
+});
+
+test('a continued list of passengers repeats its header', async ({ app }) => {
+    const { id } = await app.addRecord();
+
+    await app.addListItems(
+        'people',
+        id,
+        Array(20).fill({ ...LONGEST_LIST_ITEMS.people, name: 'Ada' }),
+    );
+
+    expect((await readPageTexts(app, id))[2]).toMatch(
+        /^Name Phone Where they were Hurt Ada/,
+    );
+});
+
+test('a witness on a later page is labeled as one', async ({ app }) => {
+    const { id } = await app.addRecord();
+
+    await app.addListItems('witnesses', id, Array(20).fill(SAMPLE_WITNESS));
+
+    expect((await readPageTexts(app, id))[2]).toMatch(/^Witness \d+ Priya/);
+});

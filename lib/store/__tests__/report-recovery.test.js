@@ -1,0 +1,131 @@
+import { createExportOptions, launchStore } from '../../../test/launch-store';
+import { ImageDecodeError } from '../../domain/errors';
+
+async function launchWithRecord() {
+    const app = await launchStore();
+    const record = await app.addRecord({ steps: ['damage', 'plate'] });
+
+    return { app, recordId: record.id, secondPhoto: record.photos[1] };
+}
+
+async function truncateFile({ fileStorage }, path, byteCount) {
+    const bytes = await fileStorage.readBytes(path);
+
+    await fileStorage.writeBytes(path, bytes.slice(0, byteCount));
+}
+
+/** Returns the spy. Reads of a matching path reject `failureCount` times. */
+function failReads({ fileStorage }, pathFragment, failureCount = Infinity) {
+    const { readBytes } = fileStorage;
+    let readCount = 0;
+
+    return jest
+        .spyOn(fileStorage, 'readBytes')
+        .mockImplementation((path) =>
+            path.includes(pathFragment) && readCount++ < failureCount
+                ? Promise.reject(new Error(`EIO: cannot read path ${path}`))
+                : readBytes(path),
+        );
+}
+
+async function buildMissingPhotoNumbers(app, recordId) {
+    return (await app.buildReport(recordId)).pdfSummary.missingPhotoNumbers;
+}
+
+test.each([0, 100])(
+    'a cached PDF of %d bytes is rebuilt',
+    async (byteCount) => {
+        const { app, recordId } = await launchWithRecord();
+        const { pdfPath } = await app.buildReport(recordId);
+
+        await truncateFile(app.phone, pdfPath, byteCount);
+
+        expect((await app.buildReport(recordId)).pdfPath).not.toBe(pdfPath);
+    },
+);
+
+test('a photo whose read fails once is printed', async () => {
+    const { app, recordId, secondPhoto } = await launchWithRecord();
+
+    failReads(app.phone, secondPhoto.filePath, 1);
+
+    expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
+});
+
+test('a photo whose read keeps failing is the only one missing', async () => {
+    const { app, recordId, secondPhoto } = await launchWithRecord();
+
+    failReads(app.phone, secondPhoto.filePath);
+
+    expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([2]);
+});
+
+test('a photo whose decoding fails once is printed', async () => {
+    const { app, recordId } = await launchWithRecord();
+
+    jest.spyOn(app.phone.imageResizer, 'saveJpeg').mockRejectedValueOnce(
+        new ImageDecodeError(),
+    );
+
+    expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
+});
+
+test('a PDF is rebuilt once its missing photo is readable again', async () => {
+    const { app, recordId, secondPhoto } = await launchWithRecord();
+    const readBytes = failReads(app.phone, secondPhoto.filePath);
+
+    await app.buildReport(recordId);
+    readBytes.mockRestore();
+
+    expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
+});
+
+test('a PDF is reused while its missing photo stays lost', async () => {
+    const { app, recordId, secondPhoto } = await launchWithRecord();
+
+    await app.phone.fileStorage.remove(secondPhoto.filePath);
+
+    const { pdfPath } = await app.buildReport(recordId);
+
+    expect((await app.buildReport(recordId)).pdfPath).toBe(pdfPath);
+});
+
+test('an unreadable reduced copy is made again', async () => {
+    const { app, recordId } = await launchWithRecord();
+
+    await app.buildReport(recordId);
+    await app.actions.updateRecord(recordId, { notes: 'Wet road' });
+    failReads(app.phone, 'reduced-');
+
+    expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
+});
+
+test.each([
+    ['removed', ({ fileStorage }, path) => fileStorage.remove(path)],
+    ['truncated', (phone, path) => truncateFile(phone, path, 10)],
+])(
+    'an original that is %s after the first build is reported',
+    async (_, damageFile) => {
+        const { app, recordId, secondPhoto } = await launchWithRecord();
+
+        await app.buildReport(recordId);
+        await damageFile(app.phone, secondPhoto.filePath);
+
+        expect(
+            await app.actions.findLostPhotoNumbers(
+                recordId,
+                createExportOptions(),
+            ),
+        ).toEqual([2]);
+    },
+);
+
+test('a rebuild prints the reduced copy of a lost original', async () => {
+    const { app, recordId, secondPhoto } = await launchWithRecord();
+
+    await app.buildReport(recordId);
+    await app.phone.fileStorage.remove(secondPhoto.filePath);
+    await app.actions.updateRecord(recordId, { notes: 'Wet road' });
+
+    expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
+});

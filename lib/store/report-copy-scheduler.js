@@ -1,0 +1,78 @@
+import { reportUnexpectedError } from '../domain/errors';
+import { getReportPhotos } from '../domain/photos';
+import { yieldAndCheckSignal } from '../report/cancellation';
+import { selectPhotoFormat } from '../report/photo-formats';
+
+// Lets the next screen's transition end before the first resize.
+export const IDLE_DELAY_MS = 2000;
+
+/** Makes reduced copies in idle time, so that a first build resizes nothing. */
+export function createReportCopyScheduler({ prepareCopy, services, store }) {
+    const pendingRecordIds = new Set();
+    let pauseCount = 0;
+    let cancelRun = null;
+
+    async function prepareRecordCopies(record, signal) {
+        const photos = getReportPhotos(record);
+
+        for (const photo of photos) {
+            await yieldAndCheckSignal(signal);
+            await prepareCopy(
+                photo,
+                selectPhotoFormat(photo.step, photos.length),
+            );
+        }
+    }
+
+    async function preparePendingCopies(signal) {
+        try {
+            for (const recordId of pendingRecordIds) {
+                const record = store.getState().records[recordId];
+
+                if (record) {
+                    await prepareRecordCopies(record, signal);
+                }
+
+                await yieldAndCheckSignal(signal);
+                pendingRecordIds.delete(recordId);
+            }
+        } catch (error) {
+            // The next run or the build makes the remaining copies.
+            reportUnexpectedError(services, error);
+        }
+    }
+
+    /** Returns the function that cancels the run. */
+    function scheduleRun() {
+        const controller = new AbortController();
+        const timeoutId = setTimeout(
+            () => preparePendingCopies(controller.signal),
+            IDLE_DELAY_MS,
+        );
+
+        return () => {
+            clearTimeout(timeoutId);
+            controller.abort();
+        };
+    }
+
+    /**
+     * Starts no further copy until the returned function is called, which also
+     * schedules the copies of `recordId`.
+     */
+    function pauseReportCopies(recordId) {
+        pauseCount += 1;
+        cancelRun?.();
+
+        return function resumeReportCopies() {
+            pauseCount -= 1;
+            pendingRecordIds.add(recordId);
+
+            if (pauseCount === 0) {
+                cancelRun = scheduleRun();
+            }
+        };
+    }
+
+    return { pauseReportCopies };
+}

@@ -1,0 +1,75 @@
+import { ImageDecodeError, StorageReadError } from '../domain/errors';
+import { yieldAndCheckSignal } from '../report/cancellation';
+import { retryOnce } from '../report/retry';
+
+/** One unreadable photo must not fail the report, so this resolves with null. */
+async function skipUnreadablePhoto(bytesPromise) {
+    try {
+        return await bytesPromise;
+    } catch (error) {
+        if (
+            error instanceof ImageDecodeError ||
+            error instanceof StorageReadError
+        ) {
+            return null;
+        }
+
+        throw error;
+    }
+}
+
+export function createReportPhotos({ queue, runExclusively, storage }) {
+    const { photoRepository, reducedCopyRepository } = storage;
+
+    // Deleting any photo clears the caches, which can fail a resize in progress.
+    function createCopy(photo, format) {
+        return retryOnce(() =>
+            runExclusively(() =>
+                reducedCopyRepository.createCopy(
+                    photo,
+                    format,
+                    queue.enqueueBackgroundTask,
+                ),
+            ),
+        );
+    }
+
+    /** Resolves with JPEG bytes, or with null for a missing or damaged photo. */
+    async function loadCopy(photo, format) {
+        const cachedBytes = await reducedCopyRepository.readCopy(photo, format);
+
+        return cachedBytes ?? skipUnreadablePhoto(createCopy(photo, format));
+    }
+
+    /** Creates a missing copy, once no save is running or waiting. */
+    async function prepareCopy(photo, format) {
+        const hasCopy = await queue.enqueueBackgroundTask(() =>
+            reducedCopyRepository.hasCopy(photo, format),
+        );
+
+        if (!hasCopy) {
+            await loadCopy(photo, format);
+        }
+    }
+
+    /** Resolves with the `photos` whose original is missing or damaged. */
+    async function findLostOriginals(photos, signal) {
+        const lostPhotos = [];
+
+        for (const photo of photos) {
+            await yieldAndCheckSignal(signal);
+
+            const bytes = await skipUnreadablePhoto(
+                photoRepository.readOriginal(photo),
+            );
+
+            if (bytes === null) {
+                lostPhotos.push(photo);
+            }
+        }
+
+        return lostPhotos;
+    }
+
+    return { findLostOriginals, loadCopy, prepareCopy };
+}
