@@ -12,7 +12,7 @@ import { useRecordItem } from '../navigation/record-scope';
 
 export function CaptionScreen() {
     const photo = useRecordItem('photos');
-    const { updateListItem } = useActions();
+    const { saveListItem } = useActions();
 
     return (
         <FormScreen
@@ -20,7 +20,7 @@ export function CaptionScreen() {
             schema={photoFormSchema}
             defaultValues={photo}
             referencePhotos={[photo]}
-            onSave={(values) => updateListItem('photos', photo, values)}
+            onSave={(values) => saveListItem('photos', photo, values)}
         >
             <TextField
                 name="caption"

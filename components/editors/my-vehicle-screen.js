@@ -1,46 +1,33 @@
-import { useFormContext, useWatch } from 'react-hook-form';
 import {
-    areProfilesEqual,
     MY_DETAILS_TITLE,
     MY_VEHICLE_TITLE,
     profileFormSchema,
 } from '../../lib/domain/profile';
+import { isEditableStatus } from '../../lib/domain/read-status';
 import { useActions, useAppStore } from '../../lib/store/store-context';
-import { Button } from '../design-system/button';
 import { Text } from '../design-system/text';
 import { ProfileFields } from '../forms/profile-fields';
 import { RecordFieldEditor } from './record-field-editor';
+import { SavedDetailsButton } from './saved-details-button';
 
-function SavedDetailsButton() {
-    const profile = useAppStore((state) => state.profile);
-    const { reset } = useFormContext();
-    const values = useWatch();
+function MyDetailsEditor({ title, createsProfile }) {
+    const { saveProfile } = useActions();
+    // A record that starts before the profile has loaded receives it later.
+    const isLoading = useAppStore((state) => state.profileStatus === 'loading');
 
-    if (profile === null || areProfilesEqual(profile, values)) {
-        return null;
-    }
-
-    return (
-        <Button
-            label="Use my saved details"
-            icon="car"
-            variant="secondary"
-            onPress={() => reset(profile, { keepDefaultValues: true })}
-        />
-    );
-}
-
-function MyDetailsForm({
-    hint = 'Changes here apply to this record only.',
-    ...editorProps
-}) {
     return (
         <RecordFieldEditor
+            title={title}
             fieldName="myDetails"
             schema={profileFormSchema}
-            {...editorProps}
+            readStatus={isLoading ? 'loading' : 'loaded'}
+            onSaved={createsProfile ? saveProfile : undefined}
         >
-            <Text tone="muted">{hint}</Text>
+            <Text tone="muted">
+                {createsProfile
+                    ? 'Saved in this record, and filled into every new one.'
+                    : 'Changes here apply to this record only.'}
+            </Text>
             <SavedDetailsButton />
             <ProfileFields />
         </RecordFieldEditor>
@@ -48,23 +35,20 @@ function MyDetailsForm({
 }
 
 export function MyVehicleScreen() {
-    return <MyDetailsForm title={MY_VEHICLE_TITLE} />;
+    return <MyDetailsEditor title={MY_VEHICLE_TITLE} />;
 }
 
 /** Opened from an empty "Show my details". It also creates a missing profile. */
 export function FirstDetailsScreen() {
-    const hasProfile = useAppStore((state) => state.profile !== null);
-    const { saveProfile } = useActions();
-
-    if (hasProfile) {
-        return <MyDetailsForm title={MY_DETAILS_TITLE} />;
-    }
+    const isProfileMissing = useAppStore(
+        ({ profile, profileStatus }) =>
+            profile === null && isEditableStatus(profileStatus),
+    );
 
     return (
-        <MyDetailsForm
+        <MyDetailsEditor
             title={MY_DETAILS_TITLE}
-            hint="Saved in this record, and filled into every new one."
-            onSaved={saveProfile}
+            createsProfile={isProfileMissing}
         />
     );
 }

@@ -8,19 +8,17 @@ import {
 import { INJURY_CHOICES } from '../../lib/domain/safety';
 import { ChoiceField } from '../forms/choice-field';
 import { ContactFields } from '../forms/contact-fields';
-import { FormScreen } from '../forms/form-screen';
-import { useListItemEditor } from './use-list-item-editor';
+import { ListItemEditor } from './list-item-editor';
 
 export function PersonScreen() {
-    const { item, saveItem, deletion } = useListItemEditor('people', 'person');
-
     return (
-        <FormScreen
+        <ListItemEditor
             title={PERSON_TITLE}
+            listName="people"
+            noun="person"
+            pluralNoun="people"
             schema={personFormSchema}
-            defaultValues={item ?? EMPTY_PERSON}
-            deletion={deletion}
-            onSave={saveItem}
+            emptyItem={EMPTY_PERSON}
         >
             <ContactFields />
             <ChoiceField
@@ -33,6 +31,6 @@ export function PersonScreen() {
                 label={PERSON_LABELS.injured}
                 labels={INJURY_CHOICES}
             />
-        </FormScreen>
+        </ListItemEditor>
     );
 }

@@ -6,23 +6,18 @@ import {
     witnessFormSchema,
 } from '../../lib/domain/witness';
 import { ContactFields } from '../forms/contact-fields';
-import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
-import { useListItemEditor } from './use-list-item-editor';
+import { ListItemEditor } from './list-item-editor';
 
 export function WitnessScreen() {
-    const { item, saveItem, deletion } = useListItemEditor(
-        'witnesses',
-        'witness',
-    );
-
     return (
-        <FormScreen
+        <ListItemEditor
             title={WITNESS_TITLE}
+            listName="witnesses"
+            noun="witness"
+            pluralNoun="witnesses"
             schema={witnessFormSchema}
-            defaultValues={item ?? EMPTY_WITNESS}
-            deletion={deletion}
-            onSave={saveItem}
+            emptyItem={EMPTY_WITNESS}
         >
             <ContactFields nextFieldName="statement" />
             <TextField
@@ -31,6 +26,6 @@ export function WitnessScreen() {
                 type="paragraphs"
                 maxLength={MAX_STATEMENT_LENGTH}
             />
-        </FormScreen>
+        </ListItemEditor>
     );
 }

@@ -1,6 +1,6 @@
 import { createContext, use, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
     KeyboardAwareScrollView,
     KeyboardStickyView,
@@ -11,8 +11,9 @@ import { ActionBar, useIsShortScreen } from '../design-system/screen';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { SaveErrorNotice } from './save-error-notice';
+import { KeepDraftButton } from './unsaved-changes';
 
-// Room below the focused input for its padding and its error message.
+// Space below the focused input for its padding and its error message.
 const FIELD_CLEARANCE = 44;
 
 const FormLayoutContext = createContext(null);
@@ -22,7 +23,7 @@ export function useFormLayout() {
 }
 
 /** Keeps the focused field and Save above the keyboard. */
-export function FormLayout({ reference, onSubmit, children }) {
+export function FormLayout({ reference, onSubmit, onKeepDraft, children }) {
     const { handleSubmit } = useFormContext();
     const insets = useSafeAreaInsets();
     const isShortScreen = useIsShortScreen();
@@ -30,7 +31,7 @@ export function FormLayout({ reference, onSubmit, children }) {
     const fieldOffsetsRef = useRef({});
     const [actionBarHeight, setActionBarHeight] = useState(0);
 
-    // The keyboard covers the home indicator, so that padding slides under it.
+    // The keyboard covers the home indicator, so that padding is not needed.
     const coveredHeight = Math.max(insets.bottom - SPACING.sm, 0);
 
     function setFieldOffset(fieldName, y) {
@@ -47,8 +48,15 @@ export function FormLayout({ reference, onSubmit, children }) {
         });
     }
 
+    // The fields take no input during a save, which would omit that input.
+    function submitValues(values) {
+        Keyboard.dismiss();
+
+        return onSubmit(values);
+    }
+
     const submission = useAsyncAction(() =>
-        handleSubmit(onSubmit, (errors) =>
+        handleSubmit(submitValues, (errors) =>
             scrollToField(...Object.keys(errors)),
         )(),
     );
@@ -60,7 +68,10 @@ export function FormLayout({ reference, onSubmit, children }) {
                 ref={scrollViewRef}
                 bottomOffset={actionBarHeight - coveredHeight + FIELD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[
+                    styles.content,
+                    submission.isRunning && styles.locked,
+                ]}
             >
                 {isShortScreen && reference && (
                     <View style={styles.inlineReference}>{reference}</View>
@@ -81,6 +92,9 @@ export function FormLayout({ reference, onSubmit, children }) {
                         isLocked={submission.isRunning}
                         onPress={submission.runAction}
                     />
+                    {submission.error && (
+                        <KeepDraftButton onPress={onKeepDraft} />
+                    )}
                 </ActionBar>
             </KeyboardStickyView>
         </FormLayoutContext>
@@ -89,5 +103,6 @@ export function FormLayout({ reference, onSubmit, children }) {
 
 const styles = StyleSheet.create({
     content: { gap: SPACING.lg, padding: GUTTER },
+    locked: { pointerEvents: 'none' },
     inlineReference: { marginTop: -GUTTER, marginHorizontal: -GUTTER },
 });

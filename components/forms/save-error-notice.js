@@ -1,17 +1,21 @@
-import { UnreadableValueError } from '../../lib/domain/errors';
+import {
+    StorageTimeoutError,
+    StorageWriteError,
+} from '../../lib/domain/errors';
 import { Notice } from '../design-system/notice';
 
-export const SAVE_ERROR_TITLE = 'Not saved — free some space';
-
-export function SaveErrorNotice({ error }) {
-    if (error instanceof UnreadableValueError) {
-        return (
-            <Notice
-                title="Not saved"
-                message="What you saved before could not be opened, and is being kept. Restart or update Scenekeep."
-            />
-        );
+function getTitle(error) {
+    if (error instanceof StorageWriteError) {
+        return 'Not saved — free some space';
     }
 
-    return <Notice title={SAVE_ERROR_TITLE} />;
+    if (error instanceof StorageTimeoutError) {
+        return 'Not saved — the phone took too long. Try again.';
+    }
+
+    return 'Not saved — try again';
+}
+
+export function SaveErrorNotice({ error }) {
+    return <Notice title={getTitle(error)} />;
 }

@@ -1,42 +1,37 @@
 import {
+    useFocusEffect,
     useNavigation,
     usePreventRemove,
-    useRoute,
 } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 
-/** Holds back any navigation that would discard unsaved changes. */
+/** Prevents going back while `hasUnsavedChanges`, until leaveForm is called. */
 export function useLeaveGuard(hasUnsavedChanges) {
     const navigation = useNavigation();
-    const route = useRoute();
-    const hasLeftRef = useRef(false);
-    const [blockedAction, setBlockedAction] = useState(null);
+    /** @type {['editing' | 'confirming' | 'leaving', Function]} */
+    const [status, setStatus] = useState('editing');
 
-    usePreventRemove(hasUnsavedChanges, ({ data }) => {
-        if (hasLeftRef.current) {
+    usePreventRemove(hasUnsavedChanges && status !== 'leaving', ({ data }) => {
+        // The shortcut resets the stack. The draft keeps the changes.
+        if (data.action.type === 'RESET') {
             navigation.dispatch(data.action);
-
-            return;
+        } else {
+            setStatus('confirming');
         }
-
-        // The icon shortcut can have opened the guide on top of this form.
-        if (!navigation.isFocused()) {
-            navigation.popTo(route.name, route.params);
-        }
-
-        setBlockedAction(data.action);
     });
 
-    function leaveForm() {
-        hasLeftRef.current = true;
-        navigation.goBack();
-    }
+    // A save can resolve while another screen is focused, which must stay open.
+    useFocusEffect(
+        useCallback(() => {
+            if (status === 'leaving') {
+                navigation.goBack();
+            }
+        }, [navigation, status]),
+    );
 
     return {
-        isBlocking: blockedAction !== null,
-        hasLeft: () => hasLeftRef.current,
-        leaveForm,
-        discardChanges: () => navigation.dispatch(blockedAction),
-        keepEditing: () => setBlockedAction(null),
+        isConfirming: status === 'confirming',
+        keepEditing: () => setStatus('editing'),
+        leaveForm: () => setStatus('leaving'),
     };
 }

@@ -12,12 +12,13 @@ import { Section } from '../design-system/section';
 import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { openGuide } from '../navigation/open-guide';
+import { DraftList } from '../records/draft-list';
 import {
-    UnreadablePreferencesNotice,
+    UnreadablePreferencesNotices,
     UnreadableRecordsNotice,
     UnsavedProgressNotice,
 } from '../records/storage-notices';
-import { ProfileBanner } from './profile-banner';
+import { HomeBanner } from './home-banner';
 import { RecentRecords } from './recent-records';
 import { StartButton } from './start-button';
 
@@ -67,8 +68,9 @@ export function HomeScreen({ navigation }) {
                     />
                     <UnsavedProgressNotice />
                     <UnreadableRecordsNotice />
-                    <UnreadablePreferencesNotice />
-                    <ProfileBanner />
+                    <UnreadablePreferencesNotices />
+                    <DraftList />
+                    <HomeBanner />
                 </View>
                 <Section
                     title="Recent records"

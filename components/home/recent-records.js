@@ -1,22 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { useAppStore, useRecords } from '../../lib/store/store-context';
+import { useAppStore, useRecentRecords } from '../../lib/store/store-context';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
+import { LoadingIndicator } from '../forms/loading-indicator';
 import { RecordRow } from '../records/record-row';
-import { RecordsLoading } from '../records/records-loading';
-
-const RECENT_RECORD_COUNT = 3;
 
 export function RecentRecords() {
-    const isLoading = useAppStore((state) => state.loadStatus === 'loading');
-    const records = useRecords({ isPractice: false });
+    const records = useRecentRecords();
+    const hasFailed = useAppStore((state) => state.loadStatus === 'failed');
 
-    if (isLoading) {
-        return <RecordsLoading />;
+    if (records === null) {
+        return <LoadingIndicator label="Loading records" />;
     }
 
-    if (records.length === 0) {
+    if (records.length === 0 && !hasFailed) {
         return (
             <Card style={styles.empty}>
                 <Text variant="bodyStrong" isCentered>
@@ -31,7 +29,7 @@ export function RecentRecords() {
 
     return (
         <View style={styles.rows}>
-            {records.slice(0, RECENT_RECORD_COUNT).map((record) => (
+            {records.map((record) => (
                 <RecordRow key={record.id} record={record} />
             ))}
         </View>

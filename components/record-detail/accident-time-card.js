@@ -35,8 +35,9 @@ export function AccidentTimeCard() {
                     {formatAccidentTime(record.accidentAt)}
                 </Text>
                 {edit && (
+                    // The reason has its own line, and so its own direction.
                     <Text variant="small" tone="muted">
-                        {`Edited. Originally ${formatAccidentTime(edit.original)}. Reason: ${edit.reason}`}
+                        {`Edited. Originally ${formatAccidentTime(edit.original)}. Reason:\n${edit.reason}`}
                     </Text>
                 )}
             </Section>

@@ -5,7 +5,7 @@ import { Text } from '../design-system/text';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { TimelineRow } from './timeline-row';
 
-// A longer timeline has its own screen, so the sections below stay in reach.
+// A longer timeline has its own screen, which limits the height of this one.
 const MAX_INLINE_PHOTO_COUNT = 10;
 const PREVIEW_PHOTO_COUNT = 5;
 

@@ -9,6 +9,7 @@ import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 import { useGoBack } from '../navigation/use-go-back';
 import { DeleteRecordSheet } from '../records/delete-record-sheet';
+import { DraftList } from '../records/draft-list';
 import { StatusBadge } from '../records/status-badge';
 import { AccidentTimeCard } from './accident-time-card';
 import { AddMoreSection } from './add-more-section';
@@ -55,6 +56,7 @@ export function RecordDetailScreen() {
             />
             <ScreenScrollView style={styles.content}>
                 <AccidentTimeCard />
+                <DraftList rowStyle={styles.draftRow} />
                 <CompletionPrompt />
                 <SafetySection safety={record.safety} />
                 <PhotosSection />
@@ -89,5 +91,6 @@ export function RecordDetailScreen() {
 
 const styles = StyleSheet.create({
     content: { gap: SPACING.xs, paddingTop: GUTTER, paddingBottom: GUTTER },
+    draftRow: { marginTop: SPACING.sm },
     deleteButton: { marginTop: SPACING.xl },
 });

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../design-system/icon';
@@ -9,21 +9,32 @@ import { RecordRow } from './record-row';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-/** Calls onDelete after a swipe, a long press or a screen reader's action. */
+/**
+ * Calls onDelete after a swipe, a long press or a screen reader's action.
+ * onSwipe receives the function that closes this row.
+ */
 export const DeletableRecordRow = memo(function DeletableRecordRow({
     record,
     onDelete,
+    onSwipe,
 }) {
     const swipeableRef = useRef(null);
     const [isSwiped, setIsSwiped] = useState(false);
 
+    const closeRow = useCallback(() => swipeableRef.current?.close(), []);
+
     // FlashList reuses this component for other records.
     useEffect(() => {
-        swipeableRef.current?.close();
-    }, [record.id]);
+        closeRow();
+    }, [closeRow, record.id]);
+
+    function handleSwipe() {
+        setIsSwiped(true);
+        onSwipe(closeRow);
+    }
 
     function handleDelete() {
-        swipeableRef.current.close();
+        closeRow();
         onDelete(record);
     }
 
@@ -50,7 +61,7 @@ export const DeletableRecordRow = memo(function DeletableRecordRow({
             containerStyle={styles.container}
             childrenContainerStyle={styles.row}
             renderRightActions={renderDeleteButton}
-            onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+            onSwipeableOpenStartDrag={handleSwipe}
             onSwipeableClose={() => setIsSwiped(false)}
         >
             <RecordRow

@@ -1,12 +1,12 @@
-import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
 import { formatCount } from '../../lib/domain/text-format';
 import { useActions } from '../../lib/store/store-context';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
+import { useFormatAccidentTime } from './use-format-accident-time';
 
 export function DeleteRecordSheet({ record, onDeleted, onCancel }) {
     const { deleteRecord } = useActions();
+    const formatAccidentTime = useFormatAccidentTime();
     const noun = record.isPractice ? 'practice run' : 'record';
-    const date = formatDate(getAccidentLocalTime(record));
     const photoCount = record.photos.length;
     const photoClause =
         photoCount > 0 ? `, its ${formatCount(photoCount, 'photo')}` : '';
@@ -19,7 +19,7 @@ export function DeleteRecordSheet({ record, onDeleted, onCancel }) {
     return (
         <ConfirmationSheet
             title={`Delete this ${noun}?`}
-            message={`The ${noun} of ${date}${photoClause} and its report will be removed from this phone for good.`}
+            message={`The ${noun} of ${formatAccidentTime(record)}${photoClause} and its report will be removed from this phone for good.`}
             confirmLabel={`Delete ${noun}`}
             onConfirm={handleConfirm}
             onCancel={onCancel}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../lib/domain/text-format';
@@ -8,59 +7,19 @@ import {
     useRecords,
 } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
-import { Screen, useBottomPadding } from '../design-system/screen';
-import { Section } from '../design-system/section';
+import { Screen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { GUTTER, SPACING } from '../design-system/theme';
+import { LoadingIndicator } from '../forms/loading-indicator';
 import { openGuide } from '../navigation/open-guide';
 import { ScreenHeader } from '../navigation/screen-header';
-import { DeletableRecordRow } from './deletable-record-row';
 import { DeleteRecordSheet } from './delete-record-sheet';
-import { RecordsLoading } from './records-loading';
+import { RecordList } from './record-list';
 import { UnreadableRecordsNotice } from './storage-notices';
+import { DeleteUnrecoverableSheet } from './unrecoverable-record';
 
-// A list item is a record, or the title of the section that follows.
-function isSectionTitle(item) {
-    return typeof item === 'string';
-}
-
-function toSectionItems(title, records) {
-    return records.length > 0 ? [title, ...records] : [];
-}
-
-function RecordList({ items, onDelete }) {
-    const paddingBottom = useBottomPadding();
-
-    function renderItem({ item }) {
-        if (isSectionTitle(item)) {
-            return (
-                <View style={styles.sectionTitle}>
-                    <Section title={item} />
-                </View>
-            );
-        }
-
-        return <DeletableRecordRow record={item} onDelete={onDelete} />;
-    }
-
-    return (
-        <FlashList
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={(item) => (isSectionTitle(item) ? item : item.id)}
-            getItemType={(item) => (isSectionTitle(item) ? 'title' : 'record')}
-            contentContainerStyle={{ paddingBottom }}
-            maintainVisibleContentPosition={{ disabled: true }}
-        />
-    );
-}
-
-function EmptyRecords({ onPractice }) {
-    const isLoading = useAppStore((state) => state.loadStatus === 'loading');
-
-    if (isLoading) {
-        return <RecordsLoading />;
-    }
+function EmptyRecords({ navigation }) {
+    const { startRecord } = useActions();
 
     return (
         <StateMessage
@@ -72,63 +31,99 @@ function EmptyRecords({ onPractice }) {
                 label="Practice run"
                 icon="practice"
                 variant="secondary"
-                onPress={onPractice}
+                onPress={() =>
+                    openGuide(navigation, startRecord({ isPractice: true }))
+                }
             />
         </StateMessage>
     );
 }
 
 export function RecordsScreen({ navigation }) {
-    const { startRecord } = useActions();
+    const loadStatus = useAppStore((state) => state.loadStatus);
     const realRecords = useRecords({ isPractice: false });
     const practiceRecords = useRecords({ isPractice: true });
+    const unrecoverableRecords = useAppStore(
+        (state) => state.unrecoverableRecords,
+    );
     const [recordToDelete, setRecordToDelete] = useState(null);
-    const recordCount = realRecords.length + practiceRecords.length;
-    const items = [
-        ...toSectionItems('Accidents', realRecords),
-        ...toSectionItems('Practice', practiceRecords),
-    ];
+    const [entryToDelete, setEntryToDelete] = useState(null);
+    const recordCount =
+        realRecords.length +
+        practiceRecords.length +
+        unrecoverableRecords.length;
 
-    function closeSheet() {
-        setRecordToDelete(null);
+    function renderSheet() {
+        if (entryToDelete) {
+            return (
+                <DeleteUnrecoverableSheet
+                    entry={entryToDelete}
+                    onClose={() => setEntryToDelete(null)}
+                />
+            );
+        }
+
+        return (
+            recordToDelete && (
+                <DeleteRecordSheet
+                    record={recordToDelete}
+                    onDeleted={() => setRecordToDelete(null)}
+                    onCancel={() => setRecordToDelete(null)}
+                />
+            )
+        );
+    }
+
+    function renderContent() {
+        const notice = (
+            <View style={styles.notice}>
+                <UnreadableRecordsNotice />
+            </View>
+        );
+
+        if (loadStatus === 'loading') {
+            return <LoadingIndicator label="Loading records" />;
+        }
+
+        if (recordCount === 0) {
+            return loadStatus === 'failed' ? (
+                notice
+            ) : (
+                <EmptyRecords navigation={navigation} />
+            );
+        }
+
+        return (
+            <RecordList
+                header={notice}
+                realRecords={realRecords}
+                practiceRecords={practiceRecords}
+                unrecoverableRecords={unrecoverableRecords}
+                onDelete={setRecordToDelete}
+                onDeleteUnrecoverable={setEntryToDelete}
+            />
+        );
     }
 
     return (
-        <Screen
-            sheet={
-                recordToDelete && (
-                    <DeleteRecordSheet
-                        record={recordToDelete}
-                        onDeleted={closeSheet}
-                        onCancel={closeSheet}
-                    />
-                )
-            }
-        >
+        <Screen sheet={renderSheet()}>
             <ScreenHeader
                 title="Records"
                 subtitle={
+                    loadStatus === 'loaded' &&
                     recordCount > 0 &&
                     `${formatCount(recordCount, 'record')} · on this phone`
                 }
             />
-            <View style={styles.notice}>
-                <UnreadableRecordsNotice />
-            </View>
-            {recordCount > 0 ? (
-                <RecordList items={items} onDelete={setRecordToDelete} />
-            ) : (
-                <EmptyRecords
-                    onPractice={() =>
-                        openGuide(navigation, startRecord({ isPractice: true }))
-                    }
-                />
-            )}
+            {renderContent()}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    notice: { paddingTop: SPACING.sm, paddingHorizontal: GUTTER },
-    sectionTitle: { paddingHorizontal: GUTTER },
+    notice: {
+        gap: SPACING.sm,
+        paddingTop: SPACING.sm,
+        paddingHorizontal: GUTTER,
+    },
 });

@@ -1,52 +1,102 @@
+import { StorageWriteError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
 import { useAppStore } from '../../lib/store/store-context';
 import { Notice } from '../design-system/notice';
-
-const UNREADABLE_MESSAGE =
-    'Nothing was deleted. Restart or update Scenekeep to try again.';
+import {
+    READ_FAILURE_MESSAGES,
+    RetryReadsButton,
+} from '../forms/read-failures';
 
 export function UnsavedProgressNotice() {
-    const hasUnsavedProgress = useAppStore((state) => state.hasUnsavedProgress);
+    const errors = Object.values(
+        useAppStore((state) => state.recordSaveErrors),
+    );
+    const isDiskFull = errors.some(
+        (error) => error instanceof StorageWriteError,
+    );
 
     return (
-        hasUnsavedProgress && (
+        errors.length > 0 && (
             <Notice
                 title="Your latest answers are not saved yet"
-                message="Free some space without closing Scenekeep. They are saved when you come back."
+                message={
+                    isDiskFull
+                        ? 'Free some space without closing Scenekeep. They are saved when you come back.'
+                        : 'Keep Scenekeep open. It will try to save them again.'
+                }
             />
+        )
+    );
+}
+
+function ReadFailureNotice({
+    subject,
+    readStatus,
+    message = READ_FAILURE_MESSAGES[readStatus],
+}) {
+    return (
+        Boolean(message) && (
+            <>
+                <Notice
+                    tone="accent"
+                    title={`${subject} could not be opened`}
+                    message={message}
+                />
+                {readStatus === 'read_failed' && (
+                    <RetryReadsButton variant="secondary" size="small" />
+                )}
+            </>
         )
     );
 }
 
 export function UnreadableRecordsNotice() {
     const hasFailed = useAppStore((state) => state.loadStatus === 'failed');
-    const count = useAppStore((state) => state.unreadableRecordCount);
+    const entries = useAppStore((state) => state.unrecoverableRecords);
 
-    if (!hasFailed && count === 0) {
+    if (hasFailed) {
+        return (
+            <ReadFailureNotice
+                subject="Your records"
+                readStatus="read_failed"
+            />
+        );
+    }
+
+    if (entries.length === 0) {
         return null;
     }
 
-    const subject = hasFailed ? 'Your records' : formatCount(count, 'record');
+    const { reason } =
+        entries.find((entry) => entry.reason === 'read_failed') ?? entries[0];
 
     return (
-        <Notice
-            tone="accent"
-            title={`${subject} could not be opened`}
-            message={UNREADABLE_MESSAGE}
+        <ReadFailureNotice
+            subject={formatCount(entries.length, 'record')}
+            readStatus={reason}
+            message={
+                reason === 'damaged'
+                    ? 'Nothing was deleted. Other records are not affected.'
+                    : undefined
+            }
         />
     );
 }
 
-export function UnreadablePreferencesNotice() {
-    const isUnreadable = useAppStore((state) => state.hasUnreadablePreferences);
+export function UnreadablePreferencesNotices() {
+    const profileStatus = useAppStore((state) => state.profileStatus);
+    const settingsStatus = useAppStore((state) => state.settingsStatus);
 
     return (
-        isUnreadable && (
-            <Notice
-                tone="accent"
-                title="Your saved details or settings could not be opened"
-                message={UNREADABLE_MESSAGE}
+        <>
+            <ReadFailureNotice
+                subject="Your emergency number"
+                readStatus={settingsStatus}
             />
-        )
+            <ReadFailureNotice
+                subject="Your vehicle and policy"
+                readStatus={profileStatus}
+            />
+        </>
     );
 }

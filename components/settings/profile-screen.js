@@ -29,6 +29,7 @@ function ShowDetailsButton() {
 
 export function ProfileScreen() {
     const profile = useAppStore((state) => state.profile);
+    const profileStatus = useAppStore((state) => state.profileStatus);
     const { saveProfile } = useActions();
 
     return (
@@ -36,6 +37,7 @@ export function ProfileScreen() {
             title={PROFILE_TITLE}
             schema={profileFormSchema}
             defaultValues={profile ?? EMPTY_PROFILE}
+            readStatus={profileStatus}
             onSave={saveProfile}
         >
             <Text tone="muted">

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { driverFormSchema, driverSchema, getDriverFacts } from './driver';
-import { createFacts } from './facts';
+import { createFacts, findFact } from './facts';
 import { dateSchema } from './field-schemas';
 import { formatDate } from './local-time';
 import { storedDateSchema, timestampSchema } from './stored-fields';
@@ -80,5 +80,15 @@ export function getProfileFacts(profile) {
 export function areProfilesEqual(firstProfile, secondProfile) {
     return Object.keys(EMPTY_PROFILE).every(
         (fieldName) => firstProfile[fieldName] === secondProfile[fieldName],
+    );
+}
+
+/** The facts of `profile` that `newProfile` changes or clears. */
+export function listReplacedFacts(profile, newProfile) {
+    const newFacts = getProfileFacts(newProfile);
+
+    return getProfileFacts(profile).filter(
+        ({ name, value }) =>
+            value !== '' && value !== findFact(newFacts, name).value,
     );
 }

@@ -1,9 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { partySchema } from '../../../lib/domain/party';
 import { launchStore } from '../../../test/launch-store';
 import {
+    createPhone,
     getStoredRecord,
     getTexts,
     pressButtons,
+    renderApp,
     renderRecordDetail,
     saveForm,
 } from '../../../test/render-app';
@@ -95,6 +98,15 @@ describe.each([
 
         expect(getStoredRecord(phone)[listName]).toEqual([]);
     });
+
+    test('is removed when every field is cleared', async () => {
+        const phone = await renderRecordDetail();
+        await saveForm(addButtonName, { Name: 'Priya' });
+
+        await saveForm('Priya', { Name: '' });
+
+        expect(getStoredRecord(phone)[listName]).toEqual([]);
+    });
 });
 
 test('a person has a position and an injury answer', async () => {
@@ -149,4 +161,31 @@ test.each([
     await pressButtons(...buttonNames);
 
     expect(screen.getByLabelText(`Photo: ${stepLabel}`)).toBeOnTheScreen();
+});
+
+test('a full list shows its limit instead of a form', async () => {
+    const { actions, addRecord, phone } = await launchStore(createPhone());
+    const record = await addRecord();
+    for (let index = 0; index < 20; index++) {
+        await actions.saveListItem(
+            'additionalParties',
+            { recordId: record.id, id: phone.crypto.createId() },
+            partySchema.parse({ vehicle: { plate: `AB ${index}` } }),
+        );
+    }
+    await renderApp(phone);
+
+    await pressButtons('8 Jan 2027', 'Add a vehicle');
+
+    expect(screen.getByText(/up to 20 vehicles/)).toBeVisible();
+    expect(screen.queryByLabelText('Plate')).toBeNull();
+});
+
+test('a zero-width space as the name does not complete a record', async () => {
+    const phone = await renderRecordDetail();
+    await saveForm('Add the other vehicle', { Plate: 'AB 1' });
+
+    await saveForm('Add the other driver', { Name: '\u200b' });
+
+    expect(getStoredRecord(phone).status).toBe('needs_details');
 });

@@ -44,7 +44,7 @@ test('the profile banner disappears once a profile is saved', async () => {
 
 test.each([
     ['record:damaged', /1 record could not be opened/],
-    ['settings', /settings could not be opened/],
+    ['settings', /emergency number could not be opened/],
 ])(
     'tells the user when the key %j is unreadable',
     async (key, expectedMessage) => {

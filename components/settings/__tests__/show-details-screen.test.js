@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_PROFILE } from '../../../lib/domain/profile';
+import { applyTextDirection } from '../../../lib/domain/text-direction';
 import { launchStore } from '../../../test/launch-store';
 import {
     createPhone,
@@ -79,3 +80,16 @@ test('the first details are saved in the record and as the profile', async () =>
     expect(getStoredRecord(phone).myDetails.plate).toBe('KX-481');
     expect((await readProfile(phone)).plate).toBe('KX-481');
 });
+
+test.each(['Show my details', 'Add details now'])(
+    '%j keeps the groups of an Arabic-Indic phone number in order',
+    async (buttonName) => {
+        const phoneNumber = '٠٢٠٢ ٥٥٥ ٠١٤٣';
+        await renderApp();
+        await saveForm('My vehicle and policy', { Phone: phoneNumber });
+
+        await pressButtons(...FINISH_GUIDE, buttonName);
+
+        expect(getTexts(/٥٥٥/)).toEqual([applyTextDirection(phoneNumber)]);
+    },
+);

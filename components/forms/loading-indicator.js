@@ -2,12 +2,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACING } from '../design-system/theme';
 import { useColors } from '../design-system/use-theme';
 
-export function RecordsLoading() {
+export function LoadingIndicator({ label }) {
     const colors = useColors();
 
     return (
         <ActivityIndicator
-            aria-label="Loading records"
+            aria-label={label}
             color={colors.muted}
             style={styles.indicator}
         />

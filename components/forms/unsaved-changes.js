@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import { LinkButton } from '../design-system/button';
+import { ConfirmationSheet } from '../design-system/confirmation-sheet';
+import { Notice } from '../design-system/notice';
+import { RADIUS, SPACING } from '../design-system/theme';
+import { createStylesHook } from '../design-system/use-theme';
+import { useRequestConfirmation } from './confirmation-context';
+
+const DISCARD_CONFIRMATION = {
+    icon: 'draft',
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep editing',
+};
+
+export function KeepDraftButton({ onPress }) {
+    return <LinkButton label="Go back and finish later" onPress={onPress} />;
+}
+
+export function LeaveSheet({ onDiscard, onKeepDraft, onCancel }) {
+    return (
+        <ConfirmationSheet
+            {...DISCARD_CONFIRMATION}
+            onConfirm={onDiscard}
+            onCancel={onCancel}
+        >
+            <KeepDraftButton onPress={onKeepDraft} />
+        </ConfirmationSheet>
+    );
+}
+
+export function RestoredDraftNotice({ onDiscard }) {
+    const styles = useStyles();
+    const requestConfirmation = useRequestConfirmation();
+
+    return (
+        <View style={styles.container}>
+            <View style={styles.notice}>
+                <Notice
+                    tone="accent"
+                    icon="draft"
+                    title="Unsaved changes"
+                    message="Kept from last time."
+                />
+            </View>
+            <LinkButton
+                label="Discard"
+                style={styles.button}
+                onPress={() =>
+                    requestConfirmation({
+                        ...DISCARD_CONFIRMATION,
+                        onConfirm: onDiscard,
+                    })
+                }
+            />
+        </View>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    container: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        borderRadius: RADIUS.row,
+        backgroundColor: colors.accentTint,
+    },
+    notice: { flexGrow: 1, flexBasis: 220 },
+    button: { paddingHorizontal: SPACING.lg },
+}));
