@@ -2,16 +2,13 @@ import {
     ACCIDENT_TIME_LABELS,
     ACCIDENT_TIME_TITLE,
     createAccidentTimeFormSchema,
-    isAccidentTimeChanged,
+    getAccidentTimeValues,
     MAX_REASON_LENGTH,
+    resolveAccidentTime,
 } from '../../lib/domain/accident-time';
-import {
-    formatIsoDate,
-    formatTime,
-    formatUtcOffset,
-    getAccidentLocalTime,
-    toTimestamp,
-} from '../../lib/domain/local-time';
+import { formatWeekdayDate } from '../../lib/domain/local-time';
+import { formatTimeShift, getOffsetSeconds } from '../../lib/domain/offsets';
+import { formatCount, joinNonEmpty } from '../../lib/domain/text-format';
 import { useServices } from '../../lib/store/services-context';
 import { useActions } from '../../lib/store/store-context';
 import { Text } from '../design-system/text';
@@ -19,63 +16,74 @@ import { DateTimeField } from '../forms/date-time-field';
 import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
 import { useRecord } from '../navigation/record-scope';
+import { useTimeFormat } from '../navigation/region-scope';
 
-const CONFIRMATION = {
-    icon: 'clock',
-    tone: 'accent',
-    title: 'Change the accident time?',
-    message:
-        'You cannot change it again. The timeline is recalculated from the new time.',
-    confirmLabel: 'Change time',
-};
+function describeEarlierPhotos(photos, accidentAt) {
+    const photoCount = photos.filter(
+        ({ capturedAt }) => getOffsetSeconds(accidentAt, capturedAt) < 0,
+    ).length;
+
+    return (
+        photoCount > 0 &&
+        `The timeline will show ${formatCount(photoCount, 'photo')} as taken before the accident.`
+    );
+}
 
 export function AccidentTimeScreen() {
     const { clock } = useServices();
     const record = useRecord();
     const { editAccidentTime } = useActions();
-    const localTime = getAccidentLocalTime(record);
+    const { formatClockTime } = useTimeFormat();
 
-    // A reason with an unchanged minute does not use up the single edit.
-    async function handleSave(values) {
-        if (isAccidentTimeChanged(record, values)) {
-            await editAccidentTime(record.id, {
-                accidentAt: toTimestamp(
-                    `${values.date}T${values.time}:00`,
-                    record,
-                ),
-                reason: values.reason,
-            });
-        }
+    function getConfirmation(values) {
+        const { accidentAt } = resolveAccidentTime(record, values, clock);
+
+        return {
+            icon: 'clock',
+            tone: 'accent',
+            title: `Change to ${formatWeekdayDate(values.date)}, ${formatClockTime(values.time)}?`,
+            message: joinNonEmpty(
+                [
+                    `That is ${formatTimeShift(record.accidentAt, accidentAt)}.`,
+                    describeEarlierPhotos(record.photos, accidentAt),
+                    'You cannot change it again.',
+                ],
+                ' ',
+            ),
+            confirmLabel: 'Change time',
+        };
+    }
+
+    function handleSave(values) {
+        return editAccidentTime(record.id, {
+            ...resolveAccidentTime(record, values, clock),
+            reason: values.reason,
+        });
     }
 
     return (
         <FormScreen
             title={ACCIDENT_TIME_TITLE}
             schema={createAccidentTimeFormSchema(record, clock)}
-            defaultValues={{
-                date: formatIsoDate(localTime),
-                time: formatTime(localTime),
-                reason: '',
-            }}
-            getConfirmation={(values) =>
-                isAccidentTimeChanged(record, values) && CONFIRMATION
-            }
+            defaultValues={getAccidentTimeValues(record)}
+            getConfirmation={getConfirmation}
             onSave={handleSave}
         >
             <Text tone="muted">
-                You can change the time once. The report also prints the
-                original time and your reason. Times are in{' '}
-                {formatUtcOffset(record.utcOffsetMinutes)}.
+                You can change the time once. Use the local time at the scene.
+                The report also prints the original time and your reason.
             </Text>
             <DateTimeField
                 name="date"
                 label={ACCIDENT_TIME_LABELS.date}
                 mode="date"
+                dependentFieldNames={['time', 'reason']}
             />
             <DateTimeField
                 name="time"
                 label={ACCIDENT_TIME_LABELS.time}
                 mode="time"
+                dependentFieldNames={['date', 'reason']}
             />
             <TextField
                 name="reason"

@@ -1,6 +1,9 @@
 import { padToTwoDigits } from './local-time';
+import { formatCount } from './text-format';
 
 const SECONDS_PER_HOUR = 3600;
+const MINUTES_PER_DAY = 24 * 60;
+const MINUTES_PER_YEAR = 365 * MINUTES_PER_DAY;
 const ADDED_LATER_AFTER_SECONDS = 2 * SECONDS_PER_HOUR;
 
 export function getElapsedSeconds(startTimestamp, endTimestamp) {
@@ -43,4 +46,28 @@ export function formatOffset(offsetSeconds) {
 
 export function isAddedLater({ offsetSeconds }) {
     return offsetSeconds > ADDED_LATER_AFTER_SECONDS;
+}
+
+function formatMinutes(totalMinutes) {
+    if (totalMinutes >= MINUTES_PER_YEAR) {
+        return `about ${formatCount(Math.round(totalMinutes / MINUTES_PER_YEAR), 'year')}`;
+    }
+
+    return [
+        [Math.floor(totalMinutes / MINUTES_PER_DAY), 'day'],
+        [Math.floor(totalMinutes / 60) % 24, 'hour'],
+        [totalMinutes % 60, 'minute'],
+    ]
+        .filter(([count]) => count > 0)
+        .map(([count, unit]) => formatCount(count, unit))
+        .join(' ');
+}
+
+/** 1 hour 20 minutes earlier. Ignores seconds, which no screen shows. */
+export function formatTimeShift(oldTimestamp, newTimestamp) {
+    const minutes =
+        Math.floor(Date.parse(newTimestamp) / 60_000) -
+        Math.floor(Date.parse(oldTimestamp) / 60_000);
+
+    return `${formatMinutes(Math.abs(minutes))} ${minutes < 0 ? 'earlier' : 'later'}`;
 }

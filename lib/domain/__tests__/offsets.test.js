@@ -1,4 +1,9 @@
-import { formatOffset, getOffsetSeconds, isAddedLater } from '../offsets';
+import {
+    formatOffset,
+    formatTimeShift,
+    getOffsetSeconds,
+    isAddedLater,
+} from '../offsets';
 
 test.each([
     [0, '+00:00 after accident'],
@@ -24,4 +29,15 @@ test('an offset equals the difference between the two printed times', () => {
             '2027-01-08T10:00:05.100Z',
         ),
     ).toBe(5);
+});
+
+test.each([
+    ['2027-01-08T22:43:00Z', '1 minute later'],
+    ['2027-01-08T21:22:00Z', '1 hour 20 minutes earlier'],
+    ['2027-01-06T22:42:00Z', '2 days earlier'],
+    ['1927-01-08T22:42:00Z', 'about 100 years earlier'],
+])('describes a shift to %s as %j', (timestamp, expectedText) => {
+    expect(formatTimeShift('2027-01-08T22:42:50Z', timestamp)).toBe(
+        expectedText,
+    );
 });
