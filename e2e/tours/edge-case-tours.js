@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { LIST_LIMITS } from '../../lib/domain/list-limits';
 import {
     failNextCameraRender,
     pauseService,
@@ -40,19 +42,55 @@ async function visitDamagedData(app, inspectScreen) {
     const [{ photos }] = await readStoredRecords(app);
 
     await removeStoredFile(app, photos[0].filePath);
-    await app.page.evaluate(() => localStorage.setItem('record:damaged', '{'));
     await app.page.reload();
-    await inspectScreen('home', '1 record could not be opened');
     await app.pressButtons(/2 photos/, 'View photo: Wide view');
     await inspectScreen('viewer', 'missing or damaged');
     await app.pressButtons('Close', 'Preview report');
     await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
     await inspectScreen('report');
-    await app.pressButtons('Share full-size photos');
-    await app.phone
-        .getByRole('switch', { name: 'Include extra photos' })
-        .click();
-    await inspectScreen('archive');
+}
+
+async function visitUnreadableValues(app, inspectScreen) {
+    await app.page.evaluate(() => {
+        localStorage.setItem(
+            'record:3f9a21c4-0000-4000-8000-000000000000',
+            '{',
+        );
+        localStorage.setItem('profile', '{"schemaVersion":999}');
+    });
+    await app.page.reload();
+    await inspectScreen('home', '1 record could not be opened');
+    await app.pressButtons('My vehicle and policy');
+    await inspectScreen('profile');
+    await app.pressButtons('Back', 'All records');
+    await inspectScreen('list');
+    await app.pressButtons('Delete record 3F9A21C4');
+    await inspectScreen('delete');
+}
+
+async function visitFullList(app, inspectScreen) {
+    await app.pressButtons(
+        'I had an accident',
+        'Close',
+        'Finish now',
+        'Add details now',
+    );
+
+    const [record] = await readStoredRecords(app);
+    const witnesses = Array.from({ length: LIST_LIMITS.witnesses }, () => ({
+        id: randomUUID(),
+        recordId: record.id,
+        name: 'Priya Nair',
+    }));
+
+    await app.page.evaluate(
+        (value) =>
+            localStorage.setItem(`record:${value.id}`, JSON.stringify(value)),
+        { ...record, revision: record.revision + 1, witnesses },
+    );
+    await app.page.reload();
+    await app.pressButtons(/0 photos/, 'Add a witness');
+    await inspectScreen('witnesses', 'This list is full');
 }
 
 async function visitAppFailures(app, inspectScreen) {
@@ -76,5 +114,7 @@ export const EDGE_CASE_TOURS = {
     'longest-text': visitLongestText,
     'largest-record': visitLargestRecord,
     'damaged-data': visitDamagedData,
+    unreadable: visitUnreadableValues,
+    'full-list': visitFullList,
     'app-failure': visitAppFailures,
 };

@@ -41,6 +41,34 @@ async function visitEditors(app, inspectScreen) {
     await inspectScreen('accident-time');
     await app.pressButtons('Save');
     await inspectScreen('accident-time-confirmation');
+    await app.setFault('Disk full', false);
+    await app.pressButtons('Change time');
+    await inspectScreen('accident-time-edited', 'Originally');
 }
 
-export const EDITOR_TOURS = { editors: visitEditors };
+async function visitDrafts(app, inspectScreen) {
+    await app.pressControl('Load sample records');
+    await app.pressButtons(/Complete/, 'Add a witness');
+    await app.fillFields({
+        Name: 'Alex Moreau',
+        Statement: 'I was at the bus stop and saw',
+    });
+    await app.pressButtons('Back', 'Go back and finish later');
+    await app.scrollToSection('Accident time');
+    await inspectScreen('detail', 'Unsaved changes');
+    await app.page.reload();
+    await inspectScreen('home', 'Unsaved changes');
+    await app.pressButtons(/Unsaved changes/);
+    await inspectScreen('restored');
+    await app.pressButtons(
+        'Back',
+        'Discard changes',
+        /Complete/,
+        'Edit my vehicle',
+    );
+    await app.fillFields({ Insurer: 'Example Rentals', Plate: 'RNT 204' });
+    await app.pressButtons('Use my saved details');
+    await inspectScreen('replace-details');
+}
+
+export const EDITOR_TOURS = { editors: visitEditors, drafts: visitDrafts };

@@ -1,7 +1,9 @@
 async function visitSettings(app, inspectScreen) {
     await app.pressButtons('Settings');
     await inspectScreen('empty');
-    await app.pressButtons(/My vehicle and policy/);
+    await app.pressButtons(/^Privacy/);
+    await inspectScreen('privacy');
+    await app.pressButtons('Back', /My vehicle and policy/);
     await inspectScreen('profile-empty');
     await app.pressControl('Load sample records');
     await app.pressButtons('Settings');
@@ -17,4 +19,35 @@ async function visitSettings(app, inspectScreen) {
     await inspectScreen('my-details');
 }
 
-export const SETTINGS_TOURS = { settings: visitSettings };
+async function visitRegionalNumber(app, inspectScreen) {
+    await app.pressButtons('Dismiss');
+    await inspectScreen('home', 'Use 911');
+    await app.pressButtons(/Use 911/);
+    await inspectScreen('editor');
+}
+
+async function visitMyDetails(app, inspectScreen) {
+    await app.pressButtons(
+        'I had an accident',
+        'Close',
+        'Finish now',
+        /Show my details/,
+    );
+    await inspectScreen('empty');
+    await app.saveForm('Add my details', {
+        Name: 'Sam Okafor',
+        Phone: '٠٢٠٢ ٥٥٥ ٠١٤٣',
+        Address: '4 Birch Lane, Fairview',
+        'License number': 'K 2291 0054',
+        'Policy number': 'وثيقة 11-22-33',
+    });
+    await inspectScreen('filled');
+    await app.pressButtons('Show address and license number');
+    await inspectScreen('expanded');
+}
+
+export const SETTINGS_TOURS = {
+    settings: visitSettings,
+    region: visitRegionalNumber,
+    'my-details': visitMyDetails,
+};
