@@ -1,45 +1,64 @@
-// Nearly all of a ZIP's JavaScript time is its CRC-32. zip.js calls a DataView
-// method for every four bytes, which is slow without a JIT compiler. This is
-// the standard slicing-by-4 algorithm, with no call in its loop.
+// Nearly all of a ZIP's JavaScript time is its CRC-32, and without a JIT
+// compiler that time follows the number of table lookups. zip.js makes one for
+// each byte. This makes one for every two bytes, in 16-bit tables.
 
 const POLYNOMIAL = 0xedb88320;
 const WORD_BYTES = 4;
 
-/** Maps each byte value to its remainder after bitCount division steps. */
-function createTable(bitCount) {
-    return Array.from({ length: 256 }, (_, byte) => {
-        let remainder = byte;
-
-        for (let step = 0; step < bitCount; step++) {
-            remainder = (remainder >>> 1) ^ (remainder & 1 ? POLYNOMIAL : 0);
-        }
-
-        return remainder;
-    });
+function createTable(indexBitCount, getValue) {
+    return new Int32Array(2 ** indexBitCount).map((_, index) =>
+        getValue(index),
+    );
 }
 
-const TABLES = [8, 16, 24, 32].map(createTable);
+const BYTE_TABLE = createTable(8, (byte) => {
+    let remainder = byte;
+
+    for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
+        remainder = (remainder >>> 1) ^ (remainder & 1 ? POLYNOMIAL : 0);
+    }
+
+    return remainder;
+});
+
+/** Continues the polynomial division over byteCount zero bytes. */
+function advanceCrc(crc, byteCount) {
+    let remainder = crc;
+
+    for (let index = 0; index < byteCount; index++) {
+        remainder = BYTE_TABLE[remainder & 0xff] ^ (remainder >>> 8);
+    }
+
+    return remainder;
+}
+
+const LOW_HALF_TABLE = createTable(16, (half) => advanceCrc(half, WORD_BYTES));
+const HIGH_HALF_TABLE = createTable(16, (half) =>
+    advanceCrc(half << 16, WORD_BYTES),
+);
+
+// Every iOS and Android processor is little-endian, as the algorithm requires.
+function getWholeWords(bytes) {
+    const isAligned = bytes.byteOffset % WORD_BYTES === 0;
+    const { buffer, byteOffset } = isAligned ? bytes : new Uint8Array(bytes);
+    const wordCount = Math.floor(bytes.length / WORD_BYTES);
+
+    return new Int32Array(buffer, byteOffset, wordCount);
+}
 
 /** `previousCrc` is the result for the bytes that precede `bytes`. */
 export function computeCrc32(bytes, previousCrc = 0) {
-    const [table8, table16, table24, table32] = TABLES;
-    const wordCount = Math.floor(bytes.length / WORD_BYTES);
-    // The copy is aligned. Every iOS and Android processor is little-endian.
-    const words = new Int32Array(new Uint8Array(bytes).buffer, 0, wordCount);
+    const words = getWholeWords(bytes);
+    const wordCount = words.length;
     let crc = ~previousCrc;
 
     for (let index = 0; index < wordCount; index++) {
-        const word = crc ^ words[index];
-
-        crc =
-            table32[word & 0xff] ^
-            table24[(word >>> 8) & 0xff] ^
-            table16[(word >>> 16) & 0xff] ^
-            table8[word >>> 24];
+        crc ^= words[index];
+        crc = LOW_HALF_TABLE[crc & 0xffff] ^ HIGH_HALF_TABLE[crc >>> 16];
     }
 
     for (const byte of bytes.subarray(wordCount * WORD_BYTES)) {
-        crc = table8[(crc ^ byte) & 0xff] ^ (crc >>> 8);
+        crc = advanceCrc(crc ^ byte, 1);
     }
 
     return ~crc >>> 0;

@@ -9,7 +9,10 @@ import { throwIfAborted, yieldAndCheckSignal } from './cancellation';
 import { computeCrc32 } from './zip-crc32';
 
 // The CRC-32 of one chunk is the longest that the JavaScript thread is blocked.
-const CHUNK_BYTES = 512 * 1024;
+const CRC_CHUNK_BYTES = 512 * 1024;
+
+// Each output chunk reopens the file, and most photos fit in one of this size.
+const OUTPUT_CHUNK_BYTES = 2 * 1024 * 1024;
 
 const ZIP_OPTIONS = {
     // JPEGs and PDFs do not compress further.
@@ -23,7 +26,7 @@ const ZIP_OPTIONS = {
     extendedTimestamp: false,
 };
 
-configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false });
+configure({ chunkSize: OUTPUT_CHUNK_BYTES, useWebWorkers: false });
 
 /**
  * zip.js reads a date through its local getters. The phone's zone must not
@@ -44,9 +47,9 @@ function createEntryDate(localTime) {
 async function computeCrc32InChunks(bytes, signal) {
     let crc = 0;
 
-    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    for (let start = 0; start < bytes.length; start += CRC_CHUNK_BYTES) {
         await yieldAndCheckSignal(signal);
-        crc = computeCrc32(bytes.subarray(start, start + CHUNK_BYTES), crc);
+        crc = computeCrc32(bytes.subarray(start, start + CRC_CHUNK_BYTES), crc);
     }
 
     return crc;

@@ -64,7 +64,7 @@ describe('structure', () => {
         );
     });
 
-    test.each([0, 9, 1024 * 1024, 1_200_001])(
+    test.each([0, 9, 2 * 1024 * 1024, 2_200_001])(
         'an entry of %d bytes is stored unchanged',
         async (byteCount) => {
             const bytes = randomBytes(byteCount);
