@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useActions } from '../../lib/store/store-context';
 import { DarkThemeContext } from '../design-system/use-theme';
 import { useRecord } from '../navigation/record-scope';
@@ -28,7 +29,13 @@ export function CameraScreen({
 }) {
     const navigation = useNavigation();
     const record = useRecord();
-    const { addPhoto } = useActions();
+    const { addPhoto, pauseReportCopies } = useActions();
+
+    // Resizing for the report would delay the next photo.
+    useEffect(
+        () => pauseReportCopies(record.id),
+        [pauseReportCopies, record.id],
+    );
 
     function returnToStep() {
         navigation.setParams({ retakePhotoId: undefined });

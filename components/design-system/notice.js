@@ -7,7 +7,13 @@ import { useAnnouncement } from './use-announcement';
 import { useColors } from './use-theme';
 
 /** An announced error or warning. `isSolid` is for use over a photo. */
-export function Notice({ title, message, tone = 'danger', isSolid }) {
+export function Notice({
+    title,
+    message,
+    icon = 'warning',
+    tone = 'danger',
+    isSolid,
+}) {
     const colors = useColors();
     const color = isSolid ? WHITE : colors[tone];
     const backgroundColor = isSolid ? RED : colors[`${tone}Tint`];
@@ -20,7 +26,7 @@ export function Notice({ title, message, tone = 'danger', isSolid }) {
             role="alert"
             style={[styles.notice, { backgroundColor }]}
         >
-            <Icon name="warning" color={color} />
+            <Icon name={icon} color={color} />
             <View style={styles.text}>
                 <Text variant="bodyStrong" style={{ color }}>
                     {title}

@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { IDLE_DELAY_MS } from '../../../lib/store/report-copy-scheduler';
 import { deferNextCall } from '../../../test/deferred-call';
+import { listFilePaths } from '../../../test/fakes/disk';
 import { repeatStep } from '../../../test/launch-store';
 import {
     advanceTimers,
@@ -128,3 +130,22 @@ test('at a limit, the shutter is disabled and the screen says why', async () => 
     expect(getButton('Add another')).toBeDisabled();
     expect(screen.getByRole('alert')).toHaveTextContent(/limit of 20 photos/);
 });
+
+test.each([
+    ['open', 0, []],
+    ['closed', 1, ['Finish now', 'Finish now']],
+])(
+    'with the camera %s, idle time creates %d report copies',
+    async (_, expectedCount, buttonNames) => {
+        const phone = await renderFirstCaptureStep();
+
+        await pressButtons('Take photo', ...buttonNames);
+        await advanceTimers(IDLE_DELAY_MS);
+
+        expect(
+            listFilePaths(phone.disk).filter((path) =>
+                path.includes('reduced-'),
+            ),
+        ).toHaveLength(expectedCount);
+    },
+);
