@@ -48,7 +48,7 @@ export function FormLayout({ reference, onSubmit, onKeepDraft, children }) {
         });
     }
 
-    // The fields take no input during a save, which would omit that input.
+    // Text typed during a save would be missing from `values`.
     function submitValues(values) {
         Keyboard.dismiss();
 
@@ -85,7 +85,10 @@ export function FormLayout({ reference, onSubmit, onKeepDraft, children }) {
                     }
                 >
                     {submission.error && (
-                        <SaveErrorNotice error={submission.error} />
+                        <SaveErrorNotice
+                            error={submission.error}
+                            message="Your changes are kept while Scenekeep stays open."
+                        />
                     )}
                     <Button
                         label="Save"

@@ -16,6 +16,6 @@ function getTitle(error) {
     return 'Not saved — try again';
 }
 
-export function SaveErrorNotice({ error }) {
-    return <Notice title={getTitle(error)} />;
+export function SaveErrorNotice({ error, message }) {
+    return <Notice title={getTitle(error)} message={message} />;
 }

@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { ACCIDENT_TIME_TITLE } from '../../lib/domain/accident-time';
+import { StyleSheet, View } from 'react-native';
+import {
+    ACCIDENT_TIME_LABELS,
+    ACCIDENT_TIME_TITLE,
+} from '../../lib/domain/accident-time';
 import { formatWeekdayDate, toLocalTime } from '../../lib/domain/local-time';
 import { Card } from '../design-system/card';
 import { Section } from '../design-system/section';
@@ -7,6 +10,27 @@ import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { useTimeFormat } from '../navigation/region-scope';
+
+// The reason is a Text of its own, so that it has its own direction.
+function EditSummary({ originalTime, reason }) {
+    return (
+        <>
+            <Text
+                variant="small"
+                tone="muted"
+            >{`Edited. Originally ${originalTime}.`}</Text>
+            <View style={styles.reason}>
+                <Text
+                    variant="small"
+                    tone="muted"
+                >{`${ACCIDENT_TIME_LABELS.reason}:`}</Text>
+                <Text variant="small" tone="muted">
+                    {reason}
+                </Text>
+            </View>
+        </>
+    );
+}
 
 export function AccidentTimeCard() {
     const record = useRecord();
@@ -35,10 +59,10 @@ export function AccidentTimeCard() {
                     {formatAccidentTime(record.accidentAt)}
                 </Text>
                 {edit && (
-                    // The reason has its own line, and so its own direction.
-                    <Text variant="small" tone="muted">
-                        {`Edited. Originally ${formatAccidentTime(edit.original)}. Reason:\n${edit.reason}`}
-                    </Text>
+                    <EditSummary
+                        originalTime={formatAccidentTime(edit.original)}
+                        reason={edit.reason}
+                    />
                 )}
             </Section>
         </Card>
@@ -47,5 +71,6 @@ export function AccidentTimeCard() {
 
 const styles = StyleSheet.create({
     card: { paddingTop: 0 },
+    reason: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
     time: { marginTop: -SPACING.sm, pointerEvents: 'none' },
 });

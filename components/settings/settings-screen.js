@@ -32,6 +32,28 @@ function countRecordsAndPhotos(records) {
     ];
 }
 
+function DeletePracticeRow({ onPress }) {
+    const isLoading = useAppStore((state) => state.loadStatus === 'loading');
+    const records = useRecords({ isPractice: true });
+    const counts = countRecordsAndPhotos(records);
+    const canDelete = !isLoading && records.length > 0;
+    const lockedSubtitle = isLoading
+        ? 'Loading records'
+        : 'No practice records';
+
+    return (
+        <ListRow
+            icon="delete"
+            tone={canDelete ? 'danger' : 'muted'}
+            title="Delete all practice records"
+            subtitle={canDelete ? joinNonEmpty(counts) : lockedSubtitle}
+            hasChevron={false}
+            isLocked={!canDelete}
+            onPress={() => onPress(counts)}
+        />
+    );
+}
+
 function DeletePracticeSheet({ counts, onClose }) {
     const { deletePracticeRecords } = useActions();
 
@@ -54,10 +76,7 @@ function DeletePracticeSheet({ counts, onClose }) {
 export function SettingsScreen({ navigation }) {
     const profile = useAppStore((state) => state.profile);
     const { emergencyNumber } = useAppStore((state) => state.settings);
-    const practiceRecords = useRecords({ isPractice: true });
     const [countsToDelete, setCountsToDelete] = useState(null);
-    const practiceCounts = countRecordsAndPhotos(practiceRecords);
-    const hasPracticeRecords = practiceRecords.length > 0;
 
     return (
         <Screen
@@ -93,19 +112,7 @@ export function SettingsScreen({ navigation }) {
                 </Section>
                 <Section title="Practice">
                     <ListCard>
-                        <ListRow
-                            icon="delete"
-                            tone={hasPracticeRecords ? 'danger' : 'muted'}
-                            title="Delete all practice records"
-                            subtitle={
-                                hasPracticeRecords
-                                    ? joinNonEmpty(practiceCounts)
-                                    : 'No practice records'
-                            }
-                            hasChevron={false}
-                            isLocked={!hasPracticeRecords}
-                            onPress={() => setCountsToDelete(practiceCounts)}
-                        />
+                        <DeletePracticeRow onPress={setCountsToDelete} />
                     </ListCard>
                 </Section>
                 <Section title="About">
