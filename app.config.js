@@ -65,6 +65,7 @@ module.exports = {
     },
     plugins: [
         ...(IS_DEVELOPMENT ? [] : ['./plugins/without-dev-client-keys']),
+        './plugins/with-larger-database',
         './plugins/without-android-backup',
         './plugins/without-ml-kit-download',
         [

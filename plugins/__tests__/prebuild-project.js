@@ -67,12 +67,14 @@ export function createProject() {
     };
 }
 
+export function readModuleFile(relativePath) {
+    return fs.readFileSync(path.join(MODULES_DIRECTORY, relativePath), 'utf8');
+}
+
 /** Reads the manifests that Gradle would merge into a release's manifest. */
 export function readLibraryManifests() {
     return fs
         .readdirSync(MODULES_DIRECTORY, { recursive: true })
         .filter((relativePath) => RELEASE_MANIFEST_PATTERN.test(relativePath))
-        .map((relativePath) =>
-            fs.readFileSync(path.join(MODULES_DIRECTORY, relativePath), 'utf8'),
-        );
+        .map(readModuleFile);
 }

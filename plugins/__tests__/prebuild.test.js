@@ -3,7 +3,11 @@ import { XML } from 'expo/config-plugins';
 import { Platform } from 'react-native';
 import shortcutAction from '../../lib/device/shortcut-action.json';
 import packageJson from '../../package.json';
-import { createProject, readLibraryManifests } from './prebuild-project';
+import {
+    createProject,
+    readLibraryManifests,
+    readModuleFile,
+} from './prebuild-project';
 
 // Each Jest project checks its own platform. The release is generated last,
 // over the development variant, as it is in a developer's checkout.
@@ -142,6 +146,18 @@ if (Platform.OS === 'android') {
         expect(project.readText('android/gradle.properties')).toContain(
             'expo.camera.barcode-scanner-enabled=false',
         );
+    });
+
+    test('the release raises the database size that AsyncStorage reads', () => {
+        const [, propertyName] = readModuleFile(
+            '@react-native-async-storage/async-storage/android/config.gradle',
+        ).match(/newDbSize = getPropertyOfDefault\('(\w+)'/);
+
+        const lines = project.readText('android/gradle.properties').split('\n');
+
+        expect(lines.filter((line) => line.startsWith(propertyName))).toEqual([
+            `${propertyName}=1024`,
+        ]);
     });
 
     test('the release contains the shortcut icon', () => {
