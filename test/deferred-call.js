@@ -1,4 +1,4 @@
-/** Holds the next call of object[methodName], until the result is called. */
+/** Defers the next call of object[methodName] until the result is called. */
 export function deferNextCall(object, methodName) {
     const method = object[methodName];
     let resumeCall;

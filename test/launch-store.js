@@ -52,6 +52,15 @@ export async function launchStore(phone = createFakePhone()) {
         return getRecord(recordId);
     }
 
+    /** Resolves with the new item of record[listName]. */
+    async function addListItem(listName, recordId, fields) {
+        const id = phone.crypto.createId();
+
+        await actions.saveListItem(listName, { recordId, id }, fields);
+
+        return getRecord(recordId)[listName].find((item) => item.id === id);
+    }
+
     /** Resolves with the record, once its PDF is current. */
     async function buildReport(recordId, options) {
         await actions.prepareReport(recordId, createExportOptions(options));
@@ -65,12 +74,14 @@ export async function launchStore(phone = createFakePhone()) {
 
     return {
         actions,
+        addListItem,
         addRecord,
         buildReport,
         createShot,
         getRecord,
         getState: store.getState,
         phone,
+        relaunch: () => launchStore(phone),
         takePhoto,
     };
 }

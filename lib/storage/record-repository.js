@@ -10,7 +10,7 @@ import {
     RECORDS_DIRECTORY,
 } from './paths';
 import { createReplicatedValue } from './replicated-value';
-import { rewriteSidecars } from './sidecars';
+import { migrateSidecars } from './sidecars';
 
 const RECORD_KEY_PREFIX = 'record:';
 
@@ -28,7 +28,7 @@ export function createRecordRepository(services) {
             directory: getRecordPath(recordId),
             baseName: 'record',
             format: RECORD_FORMAT,
-            migrateFiles: (record) => rewriteSidecars(services, record),
+            migrateFiles: (record) => migrateSidecars(services, record),
         });
     }
 
@@ -68,8 +68,12 @@ export function createRecordRepository(services) {
     async function removeKeys(recordId) {
         const keys = await keyValueStorage.getAllKeys();
 
-        for (const key of keys.filter((name) => name.includes(recordId))) {
-            await keyValueStorage.removeItem(key);
+        for (const key of keys) {
+            const [, ...segments] = key.split(':');
+
+            if (segments.includes(recordId)) {
+                await keyValueStorage.removeItem(key);
+            }
         }
     }
 

@@ -22,14 +22,26 @@ export function writeSidecar({ fileStorage }, directory, { photo, record }) {
     );
 }
 
-/** Replaces sidecars of format 1, which can hold a caption. */
-export async function rewriteSidecars(services, record) {
-    for (const [index, photo] of record.photos.entries()) {
-        // A sidecar's revision only orders its photo among the others.
-        await writeSidecar(services, getPhotoPath(photo), {
-            photo,
-            record: { ...record, revision: index },
-        });
+function readSidecar(services, photo) {
+    return readFileValue(
+        services,
+        getPhotoPath(photo, SIDECAR_FILE_NAME),
+        SIDECAR_FORMAT,
+    );
+}
+
+/** Replaces each sidecar that is unreadable, or has a caption from format 1. */
+export async function migrateSidecars(services, record) {
+    for (const photo of record.photos) {
+        const { json, value } = await readSidecar(services, photo);
+
+        if (value === null || JSON.parse(json).photo.caption) {
+            await writeSidecar(
+                services,
+                getPhotoPath(photo),
+                value ?? { photo, record },
+            );
+        }
     }
 }
 
@@ -46,9 +58,7 @@ function compareCaptureOrder(first, second) {
  */
 export async function readSidecars(services, recordId, photoIds) {
     const results = await Promise.all(
-        photoIds
-            .map((id) => getPhotoPath({ recordId, id }, SIDECAR_FILE_NAME))
-            .map((path) => readFileValue(services, path, SIDECAR_FORMAT)),
+        photoIds.map((id) => readSidecar(services, { recordId, id })),
     );
 
     return {

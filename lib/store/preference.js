@@ -39,6 +39,15 @@ export function createPreference(
         }
     }
 
+    async function repairUnlessSaved(replicas) {
+        if (storedValue === replicas.value) {
+            await awaitBestEffort(
+                services,
+                replicatedValue.repairReplicas(storedValue, replicas),
+            );
+        }
+    }
+
     /** Never rejects. Reads outside the queue, so that no write can delay it. */
     async function loadValue() {
         store.setState({ [statusKey]: 'loading' });
@@ -46,16 +55,11 @@ export function createPreference(
         const replicas = await replicatedValue.readReplicas();
         const { status, value } = replicas;
 
-        if (status === 'loaded' && value !== null) {
-            awaitBestEffort(
-                services,
-                queue.enqueueTask(() =>
-                    replicatedValue.repairReplicas(value, replicas),
-                ),
-            );
-        }
-
         publishValue(value, status);
+
+        if (status === 'loaded' && value !== null) {
+            queue.enqueueTask(() => repairUnlessSaved(replicas));
+        }
     }
 
     async function writeReplicas() {

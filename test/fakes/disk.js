@@ -4,6 +4,8 @@ export function createDisk() {
         /** Bytes by path; null marks a directory. */
         entries: new Map(),
         keyValues: new Map(),
+        /** What each key held before its last write, for simulating a rollback. */
+        previousKeyValues: new Map(),
         isFull: false,
         rootUri: 'file:///container-a',
     };
@@ -13,6 +15,25 @@ export function listFilePaths(disk) {
     return [...disk.entries.keys()].filter(
         (path) => disk.entries.get(path) !== null,
     );
+}
+
+export function readFileText(disk, path) {
+    return Buffer.from(disk.entries.get(path)).toString();
+}
+
+/** The text of every key and file, by key or path. */
+export function readDiskContents(disk) {
+    return Object.fromEntries([
+        ...disk.keyValues,
+        ...listFilePaths(disk).map((path) => [path, readFileText(disk, path)]),
+    ]);
+}
+
+/** The keys and file paths that have `text` in their name or contents. */
+export function searchDisk(disk, text) {
+    return Object.entries(readDiskContents(disk))
+        .filter((entry) => entry.some((part) => part.includes(text)))
+        .map(([name]) => name);
 }
 
 export function readStoredRecords(disk) {

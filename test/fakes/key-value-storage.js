@@ -7,6 +7,7 @@ export function createFakeKeyValueStorage(disk) {
 
         async setItem(key, value) {
             throwIfFull(disk);
+            disk.previousKeyValues.set(key, disk.keyValues.get(key));
             disk.keyValues.set(key, value);
         },
 

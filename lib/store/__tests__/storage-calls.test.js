@@ -1,63 +1,97 @@
 // Unlike desktop timings, these counts carry over to a phone.
-import { interceptStorageCalls } from '../../../test/fakes/phone';
+import {
+    createFakePhone,
+    interceptStorageCalls,
+} from '../../../test/fakes/phone';
 import { launchStore, repeatStep } from '../../../test/launch-store';
 import { createAppStore } from '../create-app-store';
+import { selectRecentRecords } from '../selectors';
 
-async function countStorageCalls(phone, action) {
-    const interceptor = jest.fn((_, args, method) => method(...args));
+/** Resolves with each storage call's methodName, and the state at that time. */
+async function traceStorageCalls({ getState, phone }, runAction) {
+    const calls = [];
 
-    interceptStorageCalls(phone, interceptor);
-    await action();
+    interceptStorageCalls(phone, (methodName, args, method) => {
+        calls.push({ methodName, state: getState() });
 
-    return interceptor.mock.calls.length;
-}
+        return method(...args);
+    });
+    await runAction();
 
-async function createStoreWithRecords(recordCount) {
-    const { addRecord, phone } = await launchStore();
-
-    for (let index = 0; index < recordCount; index++) {
-        await addRecord({ steps: ['damage'] });
-    }
-
-    return { phone, actions: createAppStore(phone).getState().actions };
+    return [...calls];
 }
 
 test.each([1, 200])(
-    'the thumbnail of photo %d waits for 5 storage calls',
+    'the thumbnail of photo %d waits for 4 storage calls',
     async (photoNumber) => {
         const app = await launchStore();
         const { id } = await app.addRecord({
             steps: repeatStep('extra', photoNumber - 1),
         });
-        const photoCountsAtCalls = [];
 
-        interceptStorageCalls(app.phone, (_, args, method) => {
-            photoCountsAtCalls.push(app.getRecord(id).photos.length);
-
-            return method(...args);
-        });
-        await app.takePhoto(id);
+        const calls = await traceStorageCalls(app, () => app.takePhoto(id));
 
         expect(
-            photoCountsAtCalls.filter((count) => count < photoNumber),
-        ).toHaveLength(5);
+            calls.filter(
+                ({ state }) => state.records[id].photos.length < photoNumber,
+            ),
+        ).toHaveLength(4);
     },
 );
 
-describe.each([1, 100])('with %d records', (recordCount) => {
-    test('the first screen waits for 6 storage calls', async () => {
-        const { phone, actions } = await createStoreWithRecords(recordCount);
+describe.each([3, 100])('with %d records', (recordCount) => {
+    let expectedRecentRecords;
+    let launchCalls;
+    let remainingCalls;
 
-        expect(await countStorageCalls(phone, actions.loadLaunchState)).toBe(6);
+    beforeAll(async () => {
+        const app = await launchStore();
+
+        for (let index = 0; index < recordCount; index++) {
+            await app.addRecord({ steps: ['damage'] });
+        }
+
+        const phone = createFakePhone(app.phone.disk);
+        const { getState } = createAppStore(phone);
+        const { actions } = getState();
+
+        expectedRecentRecords = Object.values(app.getState().records)
+            .slice(-3)
+            .reverse();
+        launchCalls = await traceStorageCalls(
+            { getState, phone },
+            actions.loadLaunchState,
+        );
+        remainingCalls = await traceStorageCalls({ getState, phone }, () =>
+            actions.loadRemainingState().then(actions.flushWrites),
+        );
     });
 
-    test('each record costs 2 calls after the first screen', async () => {
-        const { phone, actions } = await createStoreWithRecords(recordCount);
+    test('the first screen waits for 8 storage calls', () => {
+        expect(launchCalls).toHaveLength(8);
+    });
 
-        await actions.loadLaunchState();
-
-        expect(await countStorageCalls(phone, actions.loadRemainingState)).toBe(
-            6 + 2 * recordCount,
+    test('the recent records wait for 10 more', () => {
+        const callIndex = remainingCalls.findIndex(
+            ({ state }) => state.hasLoadedRecentRecords,
         );
+
+        expect(callIndex).toBe(10);
+        expect(selectRecentRecords(remainingCalls[callIndex].state)).toEqual(
+            expectedRecentRecords,
+        );
+    });
+
+    test('each record costs 3 calls after the first screen', () => {
+        expect(remainingCalls).toHaveLength(8 + 3 * recordCount);
+    });
+
+    test('a launch writes no value', () => {
+        const methodNames = [...launchCalls, ...remainingCalls].map(
+            ({ methodName }) => methodName,
+        );
+
+        expect(methodNames).not.toContain('setItem');
+        expect(methodNames).not.toContain('writeBytes');
     });
 });
