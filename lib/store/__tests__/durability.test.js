@@ -48,11 +48,14 @@ function expectTypedValuesKept({ model, state }) {
     }
 }
 
-function expectNoDraftOfSavedText({ state }) {
+function expectNoObsoleteDraft({ state }) {
     const savedText = JSON.stringify(state.records);
 
-    for (const { values } of Object.values(state.drafts)) {
+    for (const { target, values } of Object.values(state.drafts)) {
         expect(savedText).not.toContain(values);
+        expect(savedText).toContain(
+            target.editorName === 'Witness' ? target.itemId : target.recordId,
+        );
     }
 }
 
@@ -95,7 +98,7 @@ test('storage matches what the user saw after random actions, faults and damage'
 
         expectShownPhotosIntact(outcome);
         expectTypedValuesKept(outcome);
-        expectNoDraftOfSavedText(outcome);
+        expectNoObsoleteDraft(outcome);
         expectDeletionsComplete(outcome);
         expectNoHiddenText(outcome);
         expectNoStalePdf(outcome);

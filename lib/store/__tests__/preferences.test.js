@@ -1,3 +1,4 @@
+import { deferAllCalls } from '../../../test/deferred-call';
 import { readDiskContents, searchDisk } from '../../../test/fakes/disk';
 import {
     raiseKeyVersion,
@@ -6,7 +7,6 @@ import {
     truncateCopy,
     truncateKey,
 } from '../../../test/fakes/disk-damage';
-import { interceptStorageCalls } from '../../../test/fakes/phone';
 import { failReads } from '../../../test/fakes/storage-faults';
 import { launchStore } from '../../../test/launch-store';
 import { UnreadableValueError } from '../../domain/errors';
@@ -112,18 +112,11 @@ describe('while getItem is pending at launch', () => {
         const phone = await createPhoneWithPreferences();
         const { getState } = createAppStore(phone);
         const { actions } = getState();
-        const { promise, resolve } = Promise.withResolvers();
-
-        interceptStorageCalls(phone, (methodName, args, method) =>
-            methodName === 'getItem'
-                ? promise.then(() => method(...args))
-                : method(...args),
-        );
-
+        const resumeReads = deferAllCalls(phone.keyValueStorage, 'getItem');
         const launch = actions.loadLaunchState();
 
         async function finishLaunch() {
-            resolve();
+            resumeReads();
             await launch;
             await actions.flushWrites();
         }
