@@ -42,8 +42,9 @@ function buildReport({ app, record }) {
 
 async function deleteRecord({ app, model, record }) {
     record.photos.forEach(({ id }) => model.shownPhotos.delete(id));
-    model.untrackFields(record.id);
-    await app.actions.deleteRecord(record.id);
+    await model.trackRemoval(record.id, () =>
+        app.actions.deleteRecord(record.id),
+    );
     model.deletedIds.push(record.id);
 }
 

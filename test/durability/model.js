@@ -13,26 +13,39 @@ export function createModel() {
         return `typed-${textCount};`;
     }
 
-    /** Until `saveValue` resolves, either the old or the new value is valid. */
-    async function trackSave({ name, selectValue, value }, saveValue) {
-        const field = fields.get(name) ?? {
-            selectValue,
-            expectedValues: [undefined],
-            recentValues: [undefined],
-        };
+    /** Until `runAction` resolves, either the old or the new value is valid. */
+    async function trackChange(changedFields, value, runAction) {
+        for (const field of changedFields) {
+            field.expectedValues.push(value);
+            field.recentValues.push(value);
+        }
 
-        fields.set(name, field);
-        field.expectedValues.push(value);
-        field.recentValues.push(value);
-        await saveValue();
-        field.expectedValues = [value];
+        await runAction();
+
+        for (const field of changedFields) {
+            field.expectedValues = [value];
+        }
     }
 
-    /** Stops tracking each field whose name contains `namePart`. */
-    function untrackFields(namePart) {
-        [...fields.keys()]
+    function trackSave({ name, selectValue, value }, runAction) {
+        if (!fields.has(name)) {
+            fields.set(name, {
+                selectValue,
+                expectedValues: [undefined],
+                recentValues: [undefined],
+            });
+        }
+
+        return trackChange([fields.get(name)], value, runAction);
+    }
+
+    /** `runAction` removes each field whose name contains `namePart`. */
+    function trackRemoval(namePart, runAction) {
+        const removedFields = [...fields.keys()]
             .filter((name) => name.includes(namePart))
-            .forEach((name) => fields.delete(name));
+            .map((name) => fields.get(name));
+
+        return trackChange(removedFields, undefined, runAction);
     }
 
     /** Call it when every key and its copy are known to be equal. */
@@ -58,7 +71,7 @@ export function createModel() {
         allowRecentValues,
         createText,
         markReplicated,
+        trackRemoval,
         trackSave,
-        untrackFields,
     };
 }

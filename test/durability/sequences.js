@@ -76,15 +76,16 @@ async function runLaunch(
 }
 
 /** Damages every value in the same way. Only a reset reaches the drafts. */
-function damageDisk(damageName, { disk, model }) {
-    [...disk.keyValues.keys()]
-        .filter((key) => !key.startsWith('draft:'))
-        .forEach((key) => DAMAGE_FUNCTIONS[damageName](disk, key));
+async function damageDisk(damageName, { disk, model }) {
     model.allowRecentValues();
 
     if (damageName === 'resetKeys') {
-        model.untrackFields('draft ');
+        await model.trackRemoval('draft ', () => resetKeys(disk));
     }
+
+    [...disk.keyValues.keys()]
+        .filter((key) => !key.startsWith('draft:'))
+        .forEach((key) => DAMAGE_FUNCTIONS[damageName](disk, key));
 }
 
 /** Resolves with the disk, the model, and the state after one more launch. */

@@ -61,11 +61,7 @@ export async function addWitness({ app, model, record }) {
 }
 
 export function deleteWitness({ app, model, witness }) {
-    model.untrackFields(
-        getDraftKey(createDraftTarget(witness.recordId, witness)),
-    );
-
-    return model.trackSave(describeStatement(witness, undefined), () =>
+    return model.trackRemoval(witness.id, () =>
         app.actions.deleteListItem('witnesses', witness),
     );
 }

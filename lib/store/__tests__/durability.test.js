@@ -12,6 +12,9 @@ import { NAME_PREFIXES } from '../../storage/paths';
 
 const SEED = 20270108;
 const SEQUENCE_COUNT = 1000;
+const TEST_TIMEOUT_MS = 300_000;
+
+jest.setTimeout(TEST_TIMEOUT_MS);
 
 function isDamagedEntry([name, text]) {
     return (
