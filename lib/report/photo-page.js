@@ -21,8 +21,8 @@ const LANDSCAPE_SLOT = {
 };
 const PORTRAIT_SLOT = {
     className: 'portrait',
-    frame: { left: 0, top: 0, width: 246, height: 328 },
-    caption: { left: 262, top: 0, width: 251, height: 328 },
+    frame: { left: 0, top: 0, width: 240, height: 320 },
+    caption: { left: 255, top: 0, width: 258, height: 320 },
 };
 
 function renderCaption(record, photo, className) {

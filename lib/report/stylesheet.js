@@ -46,7 +46,7 @@ section + section { page-break-before: always; }
 .portrait strong { display: block; padding-bottom: 4pt; font-size: 12pt; }
 .portrait span { display: block; }
 .portrait .checksum { position: absolute; bottom: 0; }
-.portrait .digest { width: 32.5ch; }
+.portrait .digest { font-size: 6pt; }
 .checksum { padding-top: 1pt; font-size: 6.5pt; line-height: 9pt; }
 
 .brand { display: flex; align-items: center; font-size: 13pt; font-weight: 700; }
