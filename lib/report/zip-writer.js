@@ -61,14 +61,20 @@ async function computeCrc32InChunks(bytes, signal) {
  * and each call rejects with CancellationError.
  */
 export function createZipWriter({ writeChunk, signal }) {
-    const output = new WritableStream({
-        write(chunk) {
-            throwIfAborted(signal);
+    const pendingChunks = [];
+    const zipWriter = new ZipWriter(
+        new WritableStream({ write: (chunk) => pendingChunks.push(chunk) }),
+        ZIP_OPTIONS,
+    );
 
-            return writeChunk(chunk);
-        },
-    });
-    const zipWriter = new ZipWriter(output, ZIP_OPTIONS);
+    // Outside the stream, where zipWriter.add would resolve although the write
+    // of the entry's last chunk had failed.
+    async function flushChunks() {
+        for (const chunk of pendingChunks.splice(0)) {
+            throwIfAborted(signal);
+            await writeChunk(chunk);
+        }
+    }
 
     /** The format rounds localTime down to 2 s, and limits it to 1980–2107. */
     async function addEntry({ name, bytes, localTime }) {
@@ -77,10 +83,12 @@ export function createZipWriter({ writeChunk, signal }) {
             signature: await computeCrc32InChunks(bytes, signal),
             uncompressedSize: bytes.length,
         });
+        await flushChunks();
     }
 
     async function closeArchive() {
         await zipWriter.close();
+        await flushChunks();
     }
 
     return { addEntry, closeArchive };
