@@ -74,32 +74,6 @@ export function createAppStore(services) {
     const dependencies = createDependencies(services, { queue, store });
     const { drafts, pendingWrites } = dependencies;
 
-    // BEGIN former names
-    Object.assign(dependencies.writer, {
-        enqueueTask: queue.enqueueTask,
-        publishRecord: dependencies.writer.publishOptimistically,
-        writeUnsavedRecords: pendingWrites.flushWrites,
-    });
-    dependencies.storage.recordRepository.writeRecord = (record) =>
-        dependencies.storage.recordRepository
-            .getReplicatedValue(record.id)
-            .writeKey(record);
-    store.subscribe((state) => {
-        const derived = {
-            unreadableRecordCount: state.unrecoverableRecords.length,
-            hasUnsavedProgress: Object.keys(state.recordSaveErrors).length > 0,
-            hasUnreadablePreferences: [
-                state.profileStatus,
-                state.settingsStatus,
-            ].some((status) => !status.startsWith('load')),
-        };
-
-        if (Object.keys(derived).some((key) => derived[key] !== state[key])) {
-            store.setState(derived);
-        }
-    });
-    // END former names
-
     maintainRecordIndexes(dependencies);
     store.setState({
         actions: {

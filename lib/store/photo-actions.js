@@ -21,7 +21,7 @@ export function createPhotoActions({
     async function publishPhoto(photo, captureNumber) {
         const record = writer.findRecord(photo.recordId);
 
-        // The record was deleted while this photo's write was overdue.
+        // The record was deleted after this photo's write timed out.
         if (!record) {
             await recordRepository.removeDirectory(photo.recordId);
 
@@ -95,6 +95,8 @@ export function createPhotoActions({
      */
     async function retakePhoto(oldPhoto, { image, capturedAt, signal }) {
         const { recordId } = oldPhoto;
+
+        // writePhoto replaces the id and the fields that describe the file.
         const newPhoto = await savePhoto(recordId, image, {
             ...oldPhoto,
             capturedAt,

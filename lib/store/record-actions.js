@@ -71,18 +71,11 @@ export function createRecordActions({
     }
 
     return {
-        addListItem: (listName, recordId, fields) =>
-            saveListItem(
-                listName,
-                { recordId, id: services.crypto.createId() },
-                fields,
-            ),
         deleteListItem,
         deletePracticeRecords,
         deleteRecord,
         editAccidentTime,
         saveListItem,
-        updateListItem: saveListItem,
         updateRecord: commitChanges,
     };
 }

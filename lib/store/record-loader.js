@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { yieldToEventLoop } from '../domain/event-loop';
 import { isCapturing, sortNewestFirst } from '../domain/record';
 import { selectOpenRecord } from './selectors';
@@ -7,6 +8,9 @@ const RECORDS_PER_BATCH = 5;
 
 export function createRecordLoader({ queue, storage, store, writer }) {
     const { recordRecovery } = storage;
+
+    // Overlapping loads could publish a record again after its deletion.
+    const runExclusively = pLimit(1);
 
     /** One guide stays unfinished: `openRecord`, or else the newest. */
     function finishOtherGuides(openRecord) {
@@ -40,8 +44,7 @@ export function createRecordLoader({ queue, storage, store, writer }) {
         finishOtherGuides(selectOpenRecord(state));
     }
 
-    /** Skips the records that are published already. Never rejects. */
-    async function loadRecords(recordIds) {
+    async function readAndPublishRecords(recordIds) {
         const unloadedIds = recordIds.filter((id) => !writer.findRecord(id));
         const resultsById = new Map();
 
@@ -60,6 +63,11 @@ export function createRecordLoader({ queue, storage, store, writer }) {
         }
 
         publishResults(resultsById);
+    }
+
+    /** Skips the records that are published already. Never rejects. */
+    function loadRecords(recordIds) {
+        return runExclusively(() => readAndPublishRecords(recordIds));
     }
 
     return { loadRecords };

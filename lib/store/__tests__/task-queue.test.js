@@ -1,6 +1,6 @@
 import { createTaskQueue } from '../task-queue';
 
-test('a task overtakes the background tasks that are waiting', async () => {
+test('a task runs before the background tasks that are waiting', async () => {
     const { enqueueBackgroundTask, enqueueTask } = createTaskQueue();
     const taskNames = [];
 

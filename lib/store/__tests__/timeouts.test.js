@@ -40,15 +40,15 @@ describe.each([
     'imageResizer.saveJpeg',
     'fileStorage.readBytes',
     'fileStorage.move',
-])('when %s of a photo is overdue', (callName) => {
-    function takeOverduePhoto() {
+])('when %s of a photo times out', (callName) => {
+    function takePhotoUntilTimeout() {
         return runUntilTimeout(callName, () =>
             app.takePhoto(record.id, 'plate'),
         );
     }
 
     test('the next photo is saved', async () => {
-        await takeOverduePhoto();
+        await takePhotoUntilTimeout();
 
         await app.takePhoto(record.id, 'damage');
 
@@ -56,7 +56,7 @@ describe.each([
     });
 
     test('its late completion lists the photo in capture order', async () => {
-        const completeCall = await takeOverduePhoto();
+        const completeCall = await takePhotoUntilTimeout();
 
         app.phone.clock.advanceSeconds(-3600);
         await app.takePhoto(record.id, 'damage');
@@ -66,7 +66,7 @@ describe.each([
     });
 
     test('its late completion does not restore a deleted record', async () => {
-        const completeCall = await takeOverduePhoto();
+        const completeCall = await takePhotoUntilTimeout();
 
         await app.actions.deleteRecord(record.id);
         await completeCall();
@@ -108,14 +108,14 @@ test.each([
 );
 
 describe('a save whose setItem completes late', () => {
-    function saveOverdueNotes() {
+    function saveNotesUntilTimeout() {
         return runUntilTimeout('keyValueStorage.setItem', () =>
             app.actions.updateRecord(record.id, { notes: 'Older' }),
         );
     }
 
     test('does not replace a later save', async () => {
-        const completeCall = await saveOverdueNotes();
+        const completeCall = await saveNotesUntilTimeout();
 
         await app.actions.updateRecord(record.id, { notes: 'Newer' });
         await completeCall();
@@ -126,7 +126,7 @@ describe('a save whose setItem completes late', () => {
     });
 
     test('does not restore a deleted record', async () => {
-        const completeCall = await saveOverdueNotes();
+        const completeCall = await saveNotesUntilTimeout();
 
         await app.actions.deleteRecord(record.id);
         await completeCall();
