@@ -56,6 +56,21 @@ test('a statement taller than a page starts under its heading', async ({
     );
 });
 
+test("each statement starts on the page of its witness's name", async ({
+    app,
+}) => {
+    const { id } = await app.addRecord();
+    const witness = { ...SAMPLE_WITNESS, statement: createParagraphs(15) };
+
+    await app.addListItems('witnesses', id, Array(3).fill(witness));
+
+    const pageTexts = await readPageTexts(app, id);
+
+    expect(
+        pageTexts.join('\n').match(/555-0178 Statement Paragraph 1\./g),
+    ).toHaveLength(3);
+});
+
 test('notes taller than a page start under their heading', async ({ app }) => {
     const { id } = await app.addRecord({ notes: createParagraphs(60) });
 

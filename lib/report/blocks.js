@@ -31,6 +31,17 @@ function renderRow(cells, widths, className) {
     return html`<div class="row ${className}">${renderedCells}</div>`;
 }
 
+/**
+ * The label takes no height. WebKit would move a flex row whole to the next
+ * page, and a float would be out of order in the extracted text.
+ */
+function renderTextRow({ label, value }, labelWidth) {
+    return html`<div class="row text-row">
+        <div style="width: ${labelWidth}%">${label}</div>
+        <div style="margin-left: ${labelWidth}%">${renderValue(value)}</div>
+    </div>`;
+}
+
 /** For rows that need their header. The whole table stays on one page. */
 export function renderTable({ heading, widths, headerCells, rows }) {
     return renderBlock(
@@ -60,18 +71,14 @@ export function renderFactTable(facts, heading) {
 export function renderList({ heading, widths, headerCells, items }) {
     const header = [heading, renderRow(headerCells, widths, 'header')];
 
-    function renderTextRow({ label, value }) {
-        return renderRow(
-            [label, renderValue(value)],
-            [widths[0], 100 - widths[0]],
-        );
-    }
-
     function renderItem({ cells, textFacts }, index) {
         const firstRows = [index === 0 && header, renderRow(cells, widths)];
 
         return textFacts
-            ? [keepWithNext(firstRows), textFacts.map(renderTextRow)]
+            ? [
+                  keepWithNext(firstRows),
+                  textFacts.map((fact) => renderTextRow(fact, widths[0])),
+              ]
             : keepTogether(firstRows);
     }
 

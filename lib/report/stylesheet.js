@@ -32,6 +32,8 @@ section + section { page-break-before: always; }
 
 .row { display: flex; align-items: baseline; border-bottom: 0.6pt solid #D5DAE1; }
 .row > div { flex: none; padding: 4.5pt 6pt; }
+.text-row { display: block; }
+.text-row > :first-child { height: 0; margin-bottom: -9pt; }
 .header { background: #ECEFF3; font-weight: 700; }
 
 .fixed-page { position: relative; overflow: hidden; padding-top: ${toPercent(FIXED_PAGE_HEIGHT)}; }
