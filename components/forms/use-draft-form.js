@@ -1,47 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRoute } from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
-import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { getDraftKey } from '../../lib/domain/draft';
 import { applyChanges, listChanges } from '../../lib/domain/field-changes';
-import { StoreContext, useActions } from '../../lib/store/store-context';
+import { useRouteDraft } from './use-route-draft';
 
-/** Reads the store without a subscription, so a keystroke causes no render. */
-function useRouteDraft(title, itemId) {
-    const store = use(StoreContext);
-    const { discardDraft, saveDraft } = useActions();
-    const { name, params } = useRoute();
-    const target = {
-        editorName: name,
-        recordId: params?.recordId ?? null,
-        itemId: itemId ?? params?.itemId ?? null,
-    };
-
-    function readChanges() {
-        const draft = store.getState().drafts[getDraftKey(target)];
-
-        return draft?.values.changes ?? [];
-    }
-
-    function writeChanges(changes) {
-        if (isEqual(changes, readChanges())) {
-            return;
-        }
-
-        if (changes.length > 0) {
-            saveDraft(target, { title, changes });
-        } else {
-            discardDraft(target);
-        }
-    }
-
-    return { readChanges, writeChanges };
-}
-
-/** A form that starts from its route's draft, and updates it on each change. */
+/** A form that starts from its route's draft, and stores its changes there. */
 export function useDraftForm({ title, itemId, schema, defaultValues }) {
-    const { readChanges, writeChanges } = useRouteDraft(title, itemId);
+    const { readChanges, scheduleChanges, writeChanges } = useRouteDraft(
+        title,
+        itemId,
+    );
     const [savedValues] = useState(defaultValues);
     const [initialValues] = useState(() =>
         applyChanges(savedValues, readChanges()),
@@ -65,7 +33,7 @@ export function useDraftForm({ title, itemId, schema, defaultValues }) {
 
         const changes = listChanges(savedValues, values);
 
-        writeChanges(changes);
+        scheduleChanges(changes);
         setHasChanges(changes.length > 0);
 
         if (changes.length === 0) {

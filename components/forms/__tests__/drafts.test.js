@@ -17,6 +17,11 @@ import {
 const DRAFT_BUTTON = /Unsaved changes/;
 const STATEMENT = 'The light was red.';
 
+async function restartApp(phone) {
+    await sendAppToBackground();
+    await relaunchApp(phone);
+}
+
 async function typeStatement() {
     const phone = await renderRecordDetail();
 
@@ -29,8 +34,7 @@ async function typeStatement() {
 async function reopenStatement() {
     const phone = await typeStatement();
 
-    await sendAppToBackground();
-    await relaunchApp(phone);
+    await restartApp(phone);
     await pressButtons(DRAFT_BUTTON);
 
     return phone;
@@ -39,7 +43,7 @@ async function reopenStatement() {
 test('Home names the editor and the record of a draft', async () => {
     const phone = await typeStatement();
 
-    await relaunchApp(phone);
+    await restartApp(phone);
 
     expect(getButton(DRAFT_BUTTON)).toHaveTextContent(
         /Witness · 8 Jan 2027, 5:42 PM/,
@@ -54,7 +58,7 @@ test('the editor restores a draft and marks it as unsaved', async () => {
 });
 
 test('"Add a witness" restores the draft of a new witness', async () => {
-    await relaunchApp(await typeStatement());
+    await restartApp(await typeStatement());
 
     await pressButtons('8 Jan 2027', 'Add a witness');
 
@@ -79,7 +83,7 @@ test.each([
     const phone = await reopenStatement();
 
     await pressButtons(...buttonNames);
-    await relaunchApp(phone);
+    await restartApp(phone);
 
     expect(screen.queryByText(DRAFT_BUTTON)).toBeNull();
 });
@@ -94,10 +98,10 @@ test('discarding a restored draft shows the saved values', async () => {
 });
 
 test('reverting every change removes the draft', async () => {
-    const phone = await typeStatement();
+    const phone = await reopenStatement();
 
     await fillFields({ Statement: '' });
-    await relaunchApp(phone);
+    await restartApp(phone);
 
     expect(screen.queryByText(DRAFT_BUTTON)).toBeNull();
 });
@@ -137,7 +141,7 @@ test('a draft does not revert a field that was saved later', async () => {
     await actions.updateRecord(id, {
         otherDriver: { ...otherDriver, name: 'Lee' },
     });
-    await relaunchApp(phone);
+    await restartApp(phone);
 
     await pressButtons(DRAFT_BUTTON, 'Save');
 
@@ -163,7 +167,7 @@ test('the profile, which has no record, keeps a draft', async () => {
     await pressButtons('My vehicle and policy');
     await fillFields({ Plate: 'KX-4' });
 
-    await relaunchApp(phone);
+    await restartApp(phone);
     await pressButtons(DRAFT_BUTTON);
 
     expect(screen.getByLabelText('Plate')).toHaveDisplayValue('KX-4');
