@@ -12,8 +12,17 @@ import {
 
 const OPEN_LABEL = 'Share full-size photos';
 
-async function renderSheet(recordOptions = { steps: ['damage'] }) {
+// The preview's own check of the photos would otherwise take an injected fault.
+async function renderIdlePreview(recordOptions) {
     const phone = await renderReportPreview(recordOptions);
+
+    await advanceTimers();
+
+    return phone;
+}
+
+async function renderSheet(recordOptions = { steps: ['damage'] }) {
+    const phone = await renderIdlePreview(recordOptions);
 
     await pressButtons(OPEN_LABEL);
 
@@ -41,7 +50,7 @@ describe('on opening', () => {
     });
 
     test('names a missing photo and does not count it', async () => {
-        const phone = await renderReportPreview({ steps: ['plate', 'damage'] });
+        const phone = await renderIdlePreview({ steps: ['plate', 'damage'] });
         await removeFirstPhotoFile(phone);
 
         await pressButtons(OPEN_LABEL);
@@ -57,7 +66,7 @@ describe('on opening', () => {
     });
 
     test('says so when no photo is intact', async () => {
-        const phone = await renderReportPreview({ steps: ['damage'] });
+        const phone = await renderIdlePreview({ steps: ['damage'] });
         await removeFirstPhotoFile(phone);
 
         await pressButtons(OPEN_LABEL);
@@ -66,7 +75,7 @@ describe('on opening', () => {
     });
 
     test('disables sharing until the photos are checked', async () => {
-        const phone = await renderReportPreview({ steps: ['damage'] });
+        const phone = await renderIdlePreview({ steps: ['damage'] });
         deferNextCall(phone.crypto, 'computeSha256');
 
         await pressButtons(OPEN_LABEL);
@@ -75,7 +84,7 @@ describe('on opening', () => {
     });
 
     test('says so when the check fails', async () => {
-        const phone = await renderReportPreview({ steps: ['damage'] });
+        const phone = await renderIdlePreview({ steps: ['damage'] });
         const error = new TypeError('digest is not a function');
         jest.spyOn(phone.crypto, 'computeSha256').mockRejectedValue(error);
 
