@@ -2,6 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { APP_NAME } from '../domain/brand';
 import { findCoverPhoto, getReportPhotos } from '../domain/photos';
 import { yieldAndCheckSignal } from './cancellation';
+import { embedJpeg } from './embed-jpeg';
 import { embedFonts, stampPages } from './pdf-drawing';
 import { selectPhotoFormat } from './photo-formats';
 import { groupPhotosByPage } from './photo-page';
@@ -32,7 +33,7 @@ async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
             const format = selectPhotoFormat(photo.step, photos.length);
             const jpegBytes = await loadPhoto(photo, format);
 
-            images.set(photo, jpegBytes && (await pdf.embedJpg(jpegBytes)));
+            images.set(photo, jpegBytes && (await embedJpeg(pdf, jpegBytes)));
         }
 
         onProgress({ completedCount: pageIndex + 1, totalCount });
