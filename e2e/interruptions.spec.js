@@ -74,6 +74,7 @@ for (const [faultName, buttonName] of [
     }) => {
         await app.setFault(faultName);
         await app.openCamera('Practice run');
+        await app.getButton(buttonName).waitFor();
 
         await app.page.reload();
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/button';
 import { IconButton } from '../design-system/icon-button';
+import { LimitedFontScale } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 
 /** `button` holds Button props. */
@@ -36,21 +37,25 @@ export function CameraHeader({
                 />
             )}
             <View style={styles.buttons}>
-                <Button
-                    label="Help"
-                    icon="help"
-                    variant="secondary"
-                    size="small"
-                    onPress={onHelpPress}
-                />
-                {button && (
+                <LimitedFontScale>
                     <Button
+                        label="Help"
+                        icon="help"
                         variant="secondary"
                         size="small"
-                        controlKey={stepKey}
-                        {...button}
+                        style={styles.button}
+                        onPress={onHelpPress}
                     />
-                )}
+                    {button && (
+                        <Button
+                            variant="secondary"
+                            size="small"
+                            style={styles.button}
+                            controlKey={stepKey}
+                            {...button}
+                        />
+                    )}
+                </LimitedFontScale>
             </View>
         </View>
     );
@@ -65,5 +70,14 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.md,
         paddingBottom: SPACING.sm,
     },
-    buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
+    // Narrow padding keeps the header on one row with large text.
+    button: { flexGrow: 1, maxWidth: 128, paddingHorizontal: SPACING.sm },
+    buttons: {
+        flexGrow: 1,
+        maxWidth: 224,
+        justifyContent: 'flex-end',
+        flexDirection: 'row',
+        gap: SPACING.sm,
+        marginLeft: 'auto',
+    },
 });

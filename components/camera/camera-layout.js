@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { countStepPhotos, getReachedLimit } from '../../lib/domain/photos';
 import { useServices } from '../../lib/store/services-context';
 import { Screen } from '../design-system/screen';
+import { LimitedFontScale } from '../design-system/text';
 import { BLACK, DARK_COLORS, SPACING } from '../design-system/theme';
 import { useAndroidBack } from '../design-system/use-android-back';
 import { HelpSheet } from '../help/help-sheet';
@@ -85,25 +86,27 @@ export function CameraLayout({
                     />
                 )}
                 <StepPrompt step={step} />
-                {status !== 'ready' && (
-                    <CameraStatusMessage
-                        status={status}
-                        onRetry={() => setRetryCount(retryCount + 1)}
-                    />
-                )}
-                <ScrollView
-                    style={styles.notices}
-                    contentContainerStyle={styles.noticeList}
-                >
-                    {resumeBanner.isVisible && (
-                        <ResumeBanner onDismiss={resumeBanner.dismiss} />
+                <LimitedFontScale>
+                    {status !== 'ready' && (
+                        <CameraStatusMessage
+                            status={status}
+                            onRetry={() => setRetryCount(retryCount + 1)}
+                        />
                     )}
-                    <CaptureNotice
-                        failure={capture.failure}
-                        currentStep={step}
-                    />
-                    {limit && <LimitNotice limit={limit} />}
-                </ScrollView>
+                    <ScrollView
+                        style={styles.notices}
+                        contentContainerStyle={styles.noticeList}
+                    >
+                        {resumeBanner.isVisible && (
+                            <ResumeBanner onDismiss={resumeBanner.dismiss} />
+                        )}
+                        <CaptureNotice
+                            failure={capture.failure}
+                            currentStep={step}
+                        />
+                        {limit && <LimitNotice limit={limit} />}
+                    </ScrollView>
+                </LimitedFontScale>
             </View>
             {replacedPhoto ? (
                 <RetakeHint photo={replacedPhoto} size={THUMBNAIL_SIZE} />

@@ -25,6 +25,7 @@ export function useRetake(capture, onEnd) {
     }, [isFocused, isReplaced]);
 
     function captureReplacement(viewfinder) {
+        // A repeated shutter press must not replace the pending controller.
         controllerRef.current ??= new AbortController();
 
         const { signal } = controllerRef.current;

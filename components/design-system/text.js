@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { applyTextDirection } from '../../lib/domain/text-direction';
 import { TYPOGRAPHY } from './theme';
@@ -17,6 +18,17 @@ const MAX_FONT_SCALES = {
     title: 1.6,
 };
 
+const FontScaleLimitContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the Text inside it to HEADER_FONT_SCALE, for an area of fixed size. */
+export function LimitedFontScale({ children }) {
+    return (
+        <FontScaleLimitContext value={HEADER_FONT_SCALE}>
+            {children}
+        </FontScaleLimitContext>
+    );
+}
+
 /**
  * `variant` names a TYPOGRAPHY style, and `tone` a theme color. Pass typed text
  * as a single string child, so that a right-to-left script keeps its order.
@@ -30,10 +42,14 @@ export function Text({
     ...props
 }) {
     const colors = useColors();
+    const maxFontScale = Math.min(
+        use(FontScaleLimitContext),
+        MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+    );
 
     return (
         <NativeText
-            maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={[
                 styles.base,
                 styles[variant],

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../lib/domain/text-format';
 import { useIsShortScreen } from '../design-system/screen';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { useRecord } from '../navigation/record-scope';
 import { PhotoStrip } from '../photos/photo-strip';
 import { CompactGuideHeading, GuideHeading } from './guide-heading';
@@ -40,4 +40,6 @@ export function FinishedSummary() {
     );
 }
 
-const styles = StyleSheet.create({ strip: { marginHorizontal: -GUTTER } });
+const styles = StyleSheet.create({
+    strip: { marginHorizontal: -GUTTER, marginBottom: SPACING.xs },
+});

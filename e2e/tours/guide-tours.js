@@ -86,7 +86,10 @@ async function visitHelp(app, inspectScreen) {
     await app.takePhoto();
     await app.pressButtons('Help');
     await inspectScreen('sheet');
-    await app.saveForm(/other driver's number/, { Phone: '555 0142' });
+    await app.pressButtons(/other driver's number/);
+    await app.fillFields({ Phone: '555 0142' });
+    await inspectScreen('driver-contact');
+    await app.pressButtons('Save');
     await rejectDialerCalls(app);
     await app.pressButtons('Help', 'Call emergency services');
     await inspectScreen('dialer-failed');

@@ -10,6 +10,7 @@ import {
     renderApp,
     renderFirstCaptureStep,
     renderRecordDetail,
+    saveForm,
 } from '../../../test/render-app';
 
 function callFromHelp() {
@@ -116,4 +117,15 @@ test('opening an editor does not lose a photo that is being taken', async () => 
     await advanceTimers();
 
     expect(getStoredRecord(phone).photos).toHaveLength(1);
+});
+
+test('an editor that cannot save still returns to the step', async () => {
+    const phone = await renderFirstCaptureStep();
+    phone.disk.isFull = true;
+
+    await pressButtons('Help');
+    await saveForm('Add a witness', { Name: 'Priya Nair' });
+    await pressButtons('Go back and finish later');
+
+    expect(screen.getByText('Photograph the whole scene')).toBeVisible();
 });
