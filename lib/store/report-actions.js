@@ -115,15 +115,16 @@ export function createReportActions({
     }
 
     /** Resolves once the record's pdfPath is current, building when needed. */
-    async function prepareReport(recordId, { onProgress, signal }) {
-        let hasPdf = await canReusePdf(writer.getRecord(recordId), signal);
+    async function prepareReport(recordId, options) {
+        const record = writer.getRecord(recordId);
 
-        while (!hasPdf || !isPdfCurrent(writer.getRecord(recordId))) {
-            await rebuildPdf(writer.getRecord(recordId), {
-                onProgress,
-                signal,
-            });
-            hasPdf = true;
+        if (!(await canReusePdf(record, options.signal))) {
+            await rebuildPdf(record, options);
+        }
+
+        // The record can have changed during the check or the build.
+        while (!isPdfCurrent(writer.getRecord(recordId))) {
+            await rebuildPdf(writer.getRecord(recordId), options);
         }
     }
 
