@@ -91,6 +91,8 @@ module.exports = {
                     'Scenekeep adds only the photos you choose to an accident record. They stay on this phone until you share them.',
             },
         ],
+        // The app is in English, and mirroring would swap a car's two sides.
+        ['expo-localization', { supportsRTL: false }],
         [
             'expo-quick-actions',
             {

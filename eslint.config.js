@@ -31,6 +31,7 @@ const LAYERS = [
     ['components'],
     ['lib/store'],
     ['lib/storage', 'lib/report'],
+    ['lib/drawing'],
     ['lib/domain'],
 ];
 
@@ -53,6 +54,8 @@ const FEATURES = [
     'record-detail',
     'report',
     'editors',
+    'damage',
+    'sketch',
     'guide',
     'camera',
     'help',

@@ -1,7 +1,10 @@
 import { ExtraPhotosScreen } from '../components/camera/extra-photos-screen';
 import { RetakeScreen } from '../components/camera/retake-screen';
+import { DamageScreen } from '../components/damage/damage-screen';
 import { AccidentTimeScreen } from '../components/editors/accident-time-screen';
 import { CaptionScreen } from '../components/editors/caption-screen';
+import { CircumstancesScreen } from '../components/editors/circumstances-screen';
+import { ClaimScreen } from '../components/editors/claim-screen';
 import { DriverContactScreen } from '../components/editors/driver-contact-screen';
 import {
     FirstDetailsScreen,
@@ -30,6 +33,7 @@ import { PrivacyScreen } from '../components/settings/privacy-screen';
 import { ProfileScreen } from '../components/settings/profile-screen';
 import { SettingsScreen } from '../components/settings/settings-screen';
 import { ShowDetailsScreen } from '../components/settings/show-details-screen';
+import { SketchScreen } from '../components/sketch/sketch-screen';
 
 /** Components by route name. A record's screens take a recordId param. */
 export const SCREENS = {
@@ -44,6 +48,9 @@ export const SCREENS = {
     Report: ReportScreen,
     AccidentTimeEditor: AccidentTimeScreen,
     CaptionEditor: CaptionScreen,
+    CircumstancesEditor: CircumstancesScreen,
+    ClaimEditor: ClaimScreen,
+    DamageEditor: DamageScreen,
     DriverContactEditor: DriverContactScreen,
     FirstDetailsEditor: FirstDetailsScreen,
     LocationEditor: LocationScreen,
@@ -55,6 +62,7 @@ export const SCREENS = {
     PersonEditor: PersonScreen,
     PoliceEditor: PoliceScreen,
     SafetyEditor: SafetyAnswersScreen,
+    SketchEditor: SketchScreen,
     WitnessEditor: WitnessScreen,
     Settings: SettingsScreen,
     EmergencyNumber: EmergencyNumberScreen,

@@ -4,7 +4,8 @@ import { MIN_TOUCH_SIZE } from '../components/design-system/theme';
 import { test } from './support/app-page';
 import { runTour, TOUR_NAMES } from './tours/run-tour';
 
-const CONTROL_SELECTOR = 'button, input, textarea, [role=switch], [role=radio]';
+const CONTROL_SELECTOR =
+    'button, input, textarea, [role=switch], [role=radio], [role=checkbox]';
 
 async function findSeriousViolations({ page }) {
     const { violations } = await new AxeBuilder({ page })

@@ -76,6 +76,12 @@ export async function pressRepeatedly(name) {
     await advanceTimers();
 }
 
+export async function chooseOptions(...names) {
+    for (const name of names) {
+        await userEvent.press(screen.getByRole('radio', { name }));
+    }
+}
+
 export async function fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel)) {
         await userEvent.paste(screen.getByLabelText(label), value);

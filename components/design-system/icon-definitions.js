@@ -9,8 +9,10 @@ import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faCarBurst } from '@fortawesome/free-solid-svg-icons/faCarBurst';
 import { faCarSide } from '@fortawesome/free-solid-svg-icons/faCarSide';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
@@ -38,6 +40,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faPrint } from '@fortawesome/free-solid-svg-icons/faPrint';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { faTrafficLight } from '@fortawesome/free-solid-svg-icons/faTrafficLight';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
@@ -86,9 +89,14 @@ export const ICONS = {
     report: faFileLines,
     retake: faRotateLeft,
     retry: faRotateRight,
+    rotateLeft: faRotateLeft,
+    rotateRight: faRotateRight,
+    route: faRoute,
     safety: faShieldHalved,
     settings: faGear,
     share: faArrowUpFromBracket,
+    showLess: faChevronUp,
+    showMore: faChevronDown,
     torch: faBolt,
     trafficLight: faTrafficLight,
     walk: faPersonWalking,

@@ -11,6 +11,7 @@ export function ListRow({
     title,
     subtitle,
     value,
+    maxLineCount,
     hasChevron = true,
     style,
     ...props
@@ -22,9 +23,15 @@ export function ListRow({
             <IconTile name={icon} tone={tone} />
             <View style={styles.content}>
                 <View style={styles.text}>
-                    <Text variant="bodyStrong">{title}</Text>
+                    <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+                        {title}
+                    </Text>
                     {Boolean(subtitle) && (
-                        <Text variant="small" tone="muted">
+                        <Text
+                            variant="small"
+                            tone="muted"
+                            numberOfLines={maxLineCount}
+                        >
                             {subtitle}
                         </Text>
                     )}

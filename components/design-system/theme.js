@@ -89,6 +89,7 @@ export const TYPOGRAPHY = {
     small: createTextStyle('HankenGrotesk_400Regular', 14, 19),
     smallStrong: createTextStyle('HankenGrotesk_600SemiBold', 14, 19),
     badge: createTextStyle('HankenGrotesk_600SemiBold', 13, 18),
+    caption: createTextStyle('HankenGrotesk_600SemiBold', 12, 16),
     label: {
         ...createTextStyle('HankenGrotesk_700Bold', 12, 16),
         letterSpacing: 0.7,

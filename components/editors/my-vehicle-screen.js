@@ -1,9 +1,10 @@
 import {
+    createProfileFormSchema,
     MY_DETAILS_TITLE,
     MY_VEHICLE_TITLE,
-    profileFormSchema,
 } from '../../lib/domain/profile';
 import { isEditableStatus } from '../../lib/domain/read-status';
+import { useServices } from '../../lib/store/services-context';
 import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Text } from '../design-system/text';
 import { ProfileFields } from '../forms/profile-fields';
@@ -11,6 +12,7 @@ import { RecordFieldEditor } from './record-field-editor';
 import { SavedDetailsButton } from './saved-details-button';
 
 function MyDetailsEditor({ title, createsProfile }) {
+    const { clock } = useServices();
     const { saveProfile } = useActions();
     // A record that starts before the profile has loaded receives it later.
     const isLoading = useAppStore((state) => state.profileStatus === 'loading');
@@ -19,7 +21,7 @@ function MyDetailsEditor({ title, createsProfile }) {
         <RecordFieldEditor
             title={title}
             fieldName="myDetails"
-            schema={profileFormSchema}
+            schema={createProfileFormSchema(clock)}
             readStatus={isLoading ? 'loading' : 'loaded'}
             onSaved={createsProfile ? saveProfile : undefined}
         >

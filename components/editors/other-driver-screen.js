@@ -1,21 +1,31 @@
 import { DOCUMENT_STEPS } from '../../lib/domain/capture-steps';
-import { driverFormSchema, OTHER_DRIVER_TITLE } from '../../lib/domain/driver';
+import {
+    createDriverFormSchema,
+    MORE_DRIVER_LABELS,
+    OTHER_DRIVER_TITLE,
+} from '../../lib/domain/driver';
 import { getStepPhotos } from '../../lib/domain/photos';
-import { DriverFields } from '../forms/driver-fields';
+import { useServices } from '../../lib/store/services-context';
+import { DriverFields, MoreDriverFields } from '../forms/driver-fields';
+import { MoreDetails } from '../forms/optional-fields';
 import { useRecord } from '../navigation/record-scope';
 import { RecordFieldEditor } from './record-field-editor';
 
 export function OtherDriverScreen() {
+    const { clock } = useServices();
     const record = useRecord();
 
     return (
         <RecordFieldEditor
             title={OTHER_DRIVER_TITLE}
             fieldName="otherDriver"
-            schema={driverFormSchema}
+            schema={createDriverFormSchema(clock)}
             referencePhotos={getStepPhotos(record, DOCUMENT_STEPS)}
         >
             <DriverFields />
+            <MoreDetails fieldNames={Object.keys(MORE_DRIVER_LABELS)}>
+                <MoreDriverFields />
+            </MoreDetails>
         </RecordFieldEditor>
     );
 }

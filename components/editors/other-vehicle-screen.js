@@ -1,9 +1,11 @@
 import { getStepPhotos } from '../../lib/domain/photos';
 import {
+    MORE_VEHICLE_LABELS,
     OTHER_VEHICLE_TITLE,
     vehicleFormSchema,
 } from '../../lib/domain/vehicle';
-import { VehicleFields } from '../forms/vehicle-fields';
+import { MoreDetails } from '../forms/optional-fields';
+import { MoreVehicleFields, VehicleFields } from '../forms/vehicle-fields';
 import { useRecord } from '../navigation/record-scope';
 import { RecordFieldEditor } from './record-field-editor';
 
@@ -18,6 +20,9 @@ export function OtherVehicleScreen() {
             referencePhotos={getStepPhotos(record, ['plate'])}
         >
             <VehicleFields />
+            <MoreDetails fieldNames={Object.keys(MORE_VEHICLE_LABELS)}>
+                <MoreVehicleFields />
+            </MoreDetails>
         </RecordFieldEditor>
     );
 }

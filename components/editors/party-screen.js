@@ -1,19 +1,22 @@
 import { EXTRA_STEP, TEXT_STEPS } from '../../lib/domain/capture-steps';
-import { DRIVER_TITLE } from '../../lib/domain/driver';
+import { DRIVER_TITLE, MORE_DRIVER_LABELS } from '../../lib/domain/driver';
 import {
+    createPartyFormSchema,
     EMPTY_PARTY,
     PARTY_TITLE,
-    partyFormSchema,
 } from '../../lib/domain/party';
 import { getStepPhotos } from '../../lib/domain/photos';
-import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
-import { DriverFields } from '../forms/driver-fields';
+import { MORE_VEHICLE_LABELS, VEHICLE_TITLE } from '../../lib/domain/vehicle';
+import { useServices } from '../../lib/store/services-context';
+import { DriverFields, MoreDriverFields } from '../forms/driver-fields';
 import { FieldGroupTitle } from '../forms/field-group-title';
-import { VehicleFields } from '../forms/vehicle-fields';
+import { MoreDetails } from '../forms/optional-fields';
+import { MoreVehicleFields, VehicleFields } from '../forms/vehicle-fields';
 import { useRecord } from '../navigation/record-scope';
 import { ListItemEditor } from './list-item-editor';
 
 export function PartyScreen() {
+    const { clock } = useServices();
     const record = useRecord();
 
     return (
@@ -22,7 +25,7 @@ export function PartyScreen() {
             listName="additionalParties"
             noun="vehicle"
             pluralNoun="vehicles"
-            schema={partyFormSchema}
+            schema={createPartyFormSchema(clock)}
             emptyItem={EMPTY_PARTY}
             toFormValues={({ driver, vehicle }) => ({ ...vehicle, ...driver })}
             referencePhotos={getStepPhotos(record, [...TEXT_STEPS, EXTRA_STEP])}
@@ -31,6 +34,15 @@ export function PartyScreen() {
             <VehicleFields nextFieldName="name" />
             <FieldGroupTitle>{DRIVER_TITLE}</FieldGroupTitle>
             <DriverFields />
+            <MoreDetails
+                fieldNames={Object.keys({
+                    ...MORE_VEHICLE_LABELS,
+                    ...MORE_DRIVER_LABELS,
+                })}
+            >
+                <MoreVehicleFields />
+                <MoreDriverFields />
+            </MoreDetails>
         </ListItemEditor>
     );
 }

@@ -1,5 +1,10 @@
 import {
+    getInvolvedVehicles,
+    getVehicleChoices,
+} from '../../lib/domain/involved-vehicles';
+import {
     EMPTY_PERSON,
+    MORE_PERSON_LABELS,
     PERSON_LABELS,
     PERSON_TITLE,
     personFormSchema,
@@ -8,9 +13,14 @@ import {
 import { INJURY_CHOICES } from '../../lib/domain/safety';
 import { ChoiceField } from '../forms/choice-field';
 import { ContactFields } from '../forms/contact-fields';
+import { ConditionalFields, MoreDetails } from '../forms/optional-fields';
+import { TextField } from '../forms/text-field';
+import { useRecord } from '../navigation/record-scope';
 import { ListItemEditor } from './list-item-editor';
 
 export function PersonScreen() {
+    const [, ...otherVehicles] = getInvolvedVehicles(useRecord());
+
     return (
         <ListItemEditor
             title={PERSON_TITLE}
@@ -24,13 +34,46 @@ export function PersonScreen() {
             <ChoiceField
                 name="position"
                 label={PERSON_LABELS.position}
-                labels={POSITION_CHOICES}
+                choices={POSITION_CHOICES}
             />
+            <ConditionalFields
+                fieldNames={['vehicleId']}
+                dependsOn="position"
+                isApplicable={(position) =>
+                    position === 'another_car' && otherVehicles.length > 1
+                }
+            >
+                <ChoiceField
+                    name="vehicleId"
+                    label={MORE_PERSON_LABELS.vehicleId}
+                    choices={getVehicleChoices(otherVehicles)}
+                />
+            </ConditionalFields>
             <ChoiceField
                 name="injured"
                 label={PERSON_LABELS.injured}
-                labels={INJURY_CHOICES}
+                choices={INJURY_CHOICES}
             />
+            <ConditionalFields
+                fieldNames={['injuries']}
+                dependsOn="injured"
+                isApplicable={(injured) =>
+                    injured === 'yes' || injured === 'unsure'
+                }
+            >
+                <TextField
+                    name="injuries"
+                    label={MORE_PERSON_LABELS.injuries}
+                    type="sentence"
+                />
+            </ConditionalFields>
+            <MoreDetails fieldNames={['address']}>
+                <TextField
+                    name="address"
+                    label={MORE_PERSON_LABELS.address}
+                    type="name"
+                />
+            </MoreDetails>
         </ListItemEditor>
     );
 }

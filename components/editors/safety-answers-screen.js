@@ -18,12 +18,12 @@ export function SafetyAnswersScreen() {
             <ChoiceField
                 name="injured"
                 label={SAFETY_LABELS.injured}
-                labels={INJURY_CHOICES}
+                choices={INJURY_CHOICES}
             />
             <ChoiceField
                 name="safePlace"
                 label={SAFETY_LABELS.safePlace}
-                labels={BOOLEAN_CHOICES}
+                choices={BOOLEAN_CHOICES}
             />
         </RecordFieldEditor>
     );

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import {
-    formatDate,
-    formatIsoDate,
-    toLocalTime,
-} from '../../lib/domain/local-time';
+import { formatDate, getToday } from '../../lib/domain/local-time';
 import { useServices } from '../../lib/store/services-context';
 import { LinkButton } from '../design-system/button';
 import { Icon } from '../design-system/icon';
@@ -17,14 +13,6 @@ import { FormField, useFieldStyles } from './form-field';
 import { useFormLayout } from './form-layout';
 
 const MODE_ICONS = { date: 'calendar', time: 'clock' };
-
-function getToday(clock) {
-    const utcOffsetMinutes = clock.getUtcOffsetMinutes();
-
-    return formatIsoDate(
-        toLocalTime(clock.getTimestamp(), { utcOffsetMinutes }),
-    );
-}
 
 /**
  * Opens the system picker. Only a date can be `isClearable`, to null. A change

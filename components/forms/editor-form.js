@@ -39,6 +39,8 @@ export function EditorForm({
     getConfirmation,
     deletion,
     savesUnchangedValues,
+    headerAction,
+    onInvalid,
     onSave,
     children,
 }) {
@@ -106,10 +108,11 @@ export function EditorForm({
         <FormProvider {...form}>
             <ConfirmationContext value={setSheetProps}>
                 <Screen sheet={sheet}>
-                    <ScreenHeader title={title} />
+                    <ScreenHeader title={title} accessory={headerAction} />
                     <FormLayout
                         reference={reference}
                         onSubmit={handleSubmit}
+                        onInvalid={onInvalid}
                         onKeepDraft={leaveForm}
                     >
                         {isRestored && (

@@ -1,5 +1,5 @@
 import { createContext, use, useRef, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { get, useFormContext } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
     KeyboardAwareScrollView,
@@ -23,8 +23,14 @@ export function useFormLayout() {
 }
 
 /** Keeps the focused field and Save above the keyboard. */
-export function FormLayout({ reference, onSubmit, onKeepDraft, children }) {
-    const { handleSubmit } = useFormContext();
+export function FormLayout({
+    reference,
+    onSubmit,
+    onInvalid,
+    onKeepDraft,
+    children,
+}) {
+    const { getValues, handleSubmit } = useFormContext();
     const insets = useSafeAreaInsets();
     const isShortScreen = useIsShortScreen();
     const scrollViewRef = useRef(null);
@@ -55,10 +61,20 @@ export function FormLayout({ reference, onSubmit, onKeepDraft, children }) {
         return onSubmit(values);
     }
 
+    function showErrors(errors) {
+        const invalidFieldNames = Object.keys(fieldOffsetsRef.current).filter(
+            (name) => get(errors, name),
+        );
+
+        onInvalid?.(errors, getValues());
+
+        if (invalidFieldNames.length > 0) {
+            scrollToField(...invalidFieldNames);
+        }
+    }
+
     const submission = useAsyncAction(() =>
-        handleSubmit(submitValues, (errors) =>
-            scrollToField(...Object.keys(errors)),
-        )(),
+        handleSubmit(submitValues, showErrors)(),
     );
 
     return (

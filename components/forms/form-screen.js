@@ -38,6 +38,10 @@ function ReadStatusMessage({ readStatus }) {
  * @param {Function} [props.getConfirmation] Returns ConfirmationSheet props
  *     for the changed values, which the user must then confirm.
  * @param {{ noun: string, onDelete: Function }} [props.deletion]
+ * @param {boolean} [props.savesUnchangedValues]
+ * @param {import('react').ReactNode} [props.headerAction]
+ * @param {Function} [props.onInvalid] Takes the errors and the values, and
+ *     shows an invalid field that is not mounted.
  */
 export function FormScreen({ title, readStatus = 'loaded', ...formProps }) {
     const status = useAppStore(({ draftsStatus }) =>

@@ -1,10 +1,19 @@
-import { DRIVER_TITLE } from '../../lib/domain/driver';
-import { PROFILE_LABELS, toProfileFieldName } from '../../lib/domain/profile';
-import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
-import { DateTimeField } from './date-time-field';
-import { DriverFields } from './driver-fields';
+import { DRIVER_TITLE, MORE_DRIVER_LABELS } from '../../lib/domain/driver';
+import { toProfileFieldName } from '../../lib/domain/profile';
+import { MORE_VEHICLE_LABELS, VEHICLE_TITLE } from '../../lib/domain/vehicle';
+import {
+    DriverFields,
+    MoreDriverFields,
+    PolicyExpiryField,
+} from './driver-fields';
 import { FieldGroupTitle } from './field-group-title';
-import { VehicleFields } from './vehicle-fields';
+import { MoreDetails } from './optional-fields';
+import { MoreVehicleFields, VehicleFields } from './vehicle-fields';
+
+const MORE_FIELD_NAMES = Object.keys({
+    ...MORE_DRIVER_LABELS,
+    ...MORE_VEHICLE_LABELS,
+}).filter((name) => name !== 'policyExpiry');
 
 export function ProfileFields() {
     return (
@@ -14,14 +23,13 @@ export function ProfileFields() {
                 nameField={toProfileFieldName('name')}
                 nextFieldName="plate"
             />
-            <DateTimeField
-                name="policyExpiry"
-                label={PROFILE_LABELS.policyExpiry}
-                mode="date"
-                isClearable
-            />
+            <PolicyExpiryField />
             <FieldGroupTitle>{VEHICLE_TITLE}</FieldGroupTitle>
             <VehicleFields toFieldName={toProfileFieldName} />
+            <MoreDetails fieldNames={MORE_FIELD_NAMES}>
+                <MoreDriverFields hasPolicyExpiry={false} />
+                <MoreVehicleFields />
+            </MoreDetails>
         </>
     );
 }

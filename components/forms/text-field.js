@@ -13,6 +13,7 @@ const KEYBOARD_PROPS = {
     name: { ...VERBATIM, autoCapitalize: 'words' },
     identifier: { ...VERBATIM, autoCapitalize: 'characters' },
     phone: { ...VERBATIM, inputMode: 'tel' },
+    email: { ...VERBATIM, autoCapitalize: 'none', inputMode: 'email' },
     digits: { ...VERBATIM, inputMode: 'numeric' },
     // A sentence wraps but has no line breaks, so Return closes the keyboard.
     sentence: { autoCapitalize: 'sentences', multiline: true },
@@ -38,21 +39,20 @@ function CharacterCounter({ text, maxLength }) {
  * `type` selects the keyboard. Return moves to the field `nextFieldName`.
  * `maxLength` only shows a counter, so that pasted text is never cut.
  */
-export function TextField({
+export function ControlledTextField({
     name,
     label,
     type,
     nextFieldName,
     maxLength,
+    value,
+    error,
+    onChange,
     ...inputProps
 }) {
     const fieldStyles = useFieldStyles();
     const colors = useColors();
     const { setFocus } = useFormContext();
-    const {
-        field: { ref, value, onChange },
-        fieldState: { error },
-    } = useController({ name });
     const [isFocused, setIsFocused] = useState(false);
 
     return (
@@ -67,7 +67,6 @@ export function TextField({
             }
         >
             <TextInput
-                ref={ref}
                 aria-label={label}
                 value={value}
                 // Autofill services must not store other people's details.
@@ -75,6 +74,7 @@ export function TextField({
                 importantForAutofill="no"
                 enterKeyHint={nextFieldName ? 'next' : 'done'}
                 submitBehavior={nextFieldName ? 'submit' : 'blurAndSubmit'}
+                placeholderTextColor={colors.muted}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[
                     fieldStyles.box,
@@ -97,8 +97,26 @@ export function TextField({
     );
 }
 
+/** A ControlledTextField whose value is the form's field `name`. */
+export function TextField(props) {
+    const {
+        field: { ref, value, onChange },
+        fieldState: { error },
+    } = useController({ name: props.name });
+
+    return (
+        <ControlledTextField
+            {...props}
+            ref={ref}
+            value={value}
+            error={error}
+            onChange={onChange}
+        />
+    );
+}
+
 const styles = StyleSheet.create({
     input: { fontFamily: TYPOGRAPHY.body.fontFamily, fontSize: 17 },
-    sentence: { minHeight: 96, textAlignVertical: 'top' },
-    paragraphs: { minHeight: 200, textAlignVertical: 'top' },
+    sentence: { minHeight: 80, textAlignVertical: 'top' },
+    paragraphs: { minHeight: 160, textAlignVertical: 'top' },
 });

@@ -1,4 +1,4 @@
-import { VEHICLE_LABELS } from '../../lib/domain/vehicle';
+import { MORE_VEHICLE_LABELS, VEHICLE_LABELS } from '../../lib/domain/vehicle';
 import { TextField } from './text-field';
 
 export function VehicleFields({ toFieldName = (name) => name, nextFieldName }) {
@@ -27,6 +27,36 @@ export function VehicleFields({ toFieldName = (name) => name, nextFieldName }) {
                 label={VEHICLE_LABELS.color}
                 type="name"
                 nextFieldName={nextFieldName}
+            />
+        </>
+    );
+}
+
+export function MoreVehicleFields() {
+    return (
+        <>
+            <TextField
+                name="year"
+                label={MORE_VEHICLE_LABELS.year}
+                type="digits"
+                nextFieldName="vin"
+            />
+            <TextField
+                name="vin"
+                label={MORE_VEHICLE_LABELS.vin}
+                type="identifier"
+                nextFieldName="plateRegion"
+            />
+            <TextField
+                name="plateRegion"
+                label={MORE_VEHICLE_LABELS.plateRegion}
+                type="name"
+                nextFieldName="owner"
+            />
+            <TextField
+                name="owner"
+                label={MORE_VEHICLE_LABELS.owner}
+                type="name"
             />
         </>
     );

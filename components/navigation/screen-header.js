@@ -8,7 +8,7 @@ import { PracticeBand } from './practice-marks';
 import { useRecord } from './record-scope';
 import { useGoBack } from './use-go-back';
 
-export function ScreenHeader({ title, subtitle, badge, isModal }) {
+export function ScreenHeader({ title, subtitle, accessory, isModal }) {
     const styles = useStyles();
     const goBack = useGoBack();
     const insets = useSafeAreaInsets();
@@ -43,7 +43,7 @@ export function ScreenHeader({ title, subtitle, badge, isModal }) {
                             </Text>
                         )}
                     </View>
-                    {badge}
+                    {accessory}
                 </View>
             </View>
             {record?.isPractice && <PracticeBand />}

@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { CLAIM_TITLE } from '../../lib/domain/claim';
+import { isSectionOmitted } from '../../lib/domain/display-status';
+import { OTHER_DRIVER_TITLE } from '../../lib/domain/driver';
 import { hasAnyValue } from '../../lib/domain/facts';
 import { PARTY_TITLE } from '../../lib/domain/party';
 import { PERSON_TITLE } from '../../lib/domain/person';
 import { POLICE_TITLE } from '../../lib/domain/police';
+import { OTHER_VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { Button } from '../design-system/button';
 import { Section } from '../design-system/section';
 import { SPACING } from '../design-system/theme';
@@ -10,9 +14,18 @@ import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 
 /** One compact group for the optional sections that are still unused. */
 export function AddMoreSection() {
-    const { additionalParties, people, police } = useRecord();
+    const record = useRecord();
+    const { additionalParties, claim, people, police } = record;
     const openScreen = useOpenRecordScreen();
     const unusedSections = [
+        isSectionOmitted(record, 'otherDriver') && {
+            label: OTHER_DRIVER_TITLE,
+            routeName: 'OtherDriverEditor',
+        },
+        isSectionOmitted(record, 'otherVehicle') && {
+            label: OTHER_VEHICLE_TITLE,
+            routeName: 'OtherVehicleEditor',
+        },
         additionalParties.length === 0 && {
             label: PARTY_TITLE,
             routeName: 'PartyEditor',
@@ -25,6 +38,7 @@ export function AddMoreSection() {
             label: PERSON_TITLE,
             routeName: 'PersonEditor',
         },
+        !hasAnyValue(claim) && { label: CLAIM_TITLE, routeName: 'ClaimEditor' },
     ].filter(Boolean);
 
     if (unusedSections.length === 0) {

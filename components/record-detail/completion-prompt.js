@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import { getDisplayStatus } from '../../lib/domain/display-status';
 import { joinNonEmpty } from '../../lib/domain/text-format';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
@@ -6,12 +8,27 @@ import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 
-export function CompletionPrompt() {
+function PromptRow({ icon, text, onPress }) {
     const styles = useStyles();
-    const { otherDriver, otherVehicle, status } = useRecord();
+
+    return (
+        <TouchTarget style={styles.row} onPress={onPress}>
+            <Icon name={icon} tone="accent" size={16} />
+            <Text variant="smallStrong" tone="accent" style={styles.text}>
+                {text}
+            </Text>
+            <Icon name="forward" tone="accent" size={13} />
+        </TouchTarget>
+    );
+}
+
+export function CompletionPrompt() {
+    const record = useRecord();
+    const { otherDriver, otherVehicle } = record;
+    const styles = useStyles();
     const openScreen = useOpenRecordScreen();
 
-    if (status !== 'needs_details') {
+    if (getDisplayStatus(record) !== 'needs_details') {
         return null;
     }
 
@@ -27,28 +44,36 @@ export function CompletionPrompt() {
     );
 
     return (
-        <TouchTarget
-            style={styles.prompt}
-            onPress={() => openScreen(routeName)}
-        >
-            <Icon name="edit" tone="accent" size={16} />
-            <Text variant="smallStrong" tone="accent" style={styles.text}>
-                {`Add ${missingDetails} to complete this record.`}
-            </Text>
-            <Icon name="forward" tone="accent" size={13} />
-        </TouchTarget>
+        <View style={styles.prompt}>
+            <PromptRow
+                icon="edit"
+                text={`Add ${missingDetails} to complete this record.`}
+                onPress={() => openScreen(routeName)}
+            />
+            {record.circumstances.otherPartyStatus === null && (
+                <PromptRow
+                    icon="carSide"
+                    text="Driver left, or no other vehicle?"
+                    onPress={() => openScreen('CircumstancesEditor')}
+                />
+            )}
+        </View>
     );
 }
 
 const useStyles = createStylesHook((colors) => ({
     prompt: {
+        marginTop: SPACING.sm,
+        paddingVertical: SPACING.xs,
+        borderRadius: RADIUS.row,
+        backgroundColor: colors.accentTint,
+    },
+    row: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.md,
-        marginTop: SPACING.sm,
-        padding: SPACING.lg,
-        borderRadius: RADIUS.row,
-        backgroundColor: colors.accentTint,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.sm,
     },
     text: { flex: 1 },
 }));

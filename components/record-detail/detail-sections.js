@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { CLAIM_TITLE, getClaimFacts } from '../../lib/domain/claim';
+import { isSectionOmitted } from '../../lib/domain/display-status';
 import { getDriverFacts, OTHER_DRIVER_TITLE } from '../../lib/domain/driver';
 import { hasAnyValue } from '../../lib/domain/facts';
 import { LOCATION_LABEL } from '../../lib/domain/location';
@@ -14,6 +16,8 @@ import { SPACING } from '../design-system/theme';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { EditableSection } from './editable-section';
 import { FactGrid } from './fact-grid';
+
+const MAX_TEXT_LINE_COUNT = 6;
 
 function FactSection({ facts, children, ...sectionProps }) {
     return (
@@ -31,7 +35,9 @@ function TextSection({ text, ...sectionProps }) {
     return (
         <EditableSection isEmpty={text === ''} {...sectionProps}>
             <Card>
-                <Text>{text}</Text>
+                <Text selectable numberOfLines={MAX_TEXT_LINE_COUNT}>
+                    {text}
+                </Text>
             </Card>
         </EditableSection>
     );
@@ -47,7 +53,7 @@ export function SafetySection({ safety }) {
     );
 }
 
-export function OtherDriverSection({ driver }) {
+function OtherDriverSection({ driver }) {
     return (
         <FactSection
             title={OTHER_DRIVER_TITLE}
@@ -62,7 +68,7 @@ export function OtherDriverSection({ driver }) {
     );
 }
 
-export function OtherVehicleSection({ vehicle }) {
+function OtherVehicleSection({ vehicle }) {
     return (
         <FactSection
             title={OTHER_VEHICLE_TITLE}
@@ -74,6 +80,31 @@ export function OtherVehicleSection({ vehicle }) {
                 subtitle: 'Plate, make, model and color',
             }}
         />
+    );
+}
+
+export function OtherPartySections({ record }) {
+    return (
+        <>
+            {!isSectionOmitted(record, 'otherDriver') && (
+                <OtherDriverSection driver={record.otherDriver} />
+            )}
+            {!isSectionOmitted(record, 'otherVehicle') && (
+                <OtherVehicleSection vehicle={record.otherVehicle} />
+            )}
+        </>
+    );
+}
+
+export function ClaimSection({ claim }) {
+    return (
+        hasAnyValue(claim) && (
+            <FactSection
+                title={CLAIM_TITLE}
+                routeName="ClaimEditor"
+                facts={getClaimFacts(claim)}
+            />
+        )
     );
 }
 

@@ -1,37 +1,67 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { NOT_RECORDED } from '../../lib/domain/facts';
+import {
+    MORE_DETAILS_TITLE,
+    NOT_RECORDED,
+    omitEmptyFacts,
+} from '../../lib/domain/facts';
+import { LinkButton } from '../design-system/button';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
 import { RADIUS, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-const MAX_TWO_COLUMN_VALUE_LENGTH = 40;
+const MAX_TWO_COLUMN_TEXT_LENGTH = 20;
 
+function FactTile({ label, value }) {
+    const styles = useStyles();
+    const isWide =
+        useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ||
+        Math.max(label.length, value.length) > MAX_TWO_COLUMN_TEXT_LENGTH;
+
+    return (
+        <View accessible style={[styles.fact, isWide && styles.fullWidth]}>
+            <Text variant="label" tone="muted">
+                {label}
+            </Text>
+            {value ? (
+                <Text variant="bodyStrong" selectable numberOfLines={2}>
+                    {value}
+                </Text>
+            ) : (
+                <Text tone="muted">{NOT_RECORDED}</Text>
+            )}
+        </View>
+    );
+}
+
+function renderFact({ name, label, value }) {
+    return <FactTile key={name} label={label} value={value} />;
+}
+
+/** Supplementary facts are collapsed, and listed only when they have a value. */
 export function FactGrid({ facts }) {
     const styles = useStyles();
-    const isSingleColumn =
-        useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ||
-        facts.some(({ value }) => value.length > MAX_TWO_COLUMN_VALUE_LENGTH);
+    const [isExpanded, setIsExpanded] = useState(false);
+    const mainFacts = facts.filter((fact) => !fact.isSupplementary);
+    const supplementaryFacts = omitEmptyFacts(
+        facts.filter((fact) => fact.isSupplementary),
+    );
 
     return (
         <Card style={styles.grid}>
-            {facts.map(({ name, label, value }) => (
-                <View
-                    key={name}
-                    accessible
-                    style={[styles.fact, isSingleColumn && styles.wideFact]}
-                >
-                    <Text variant="label" tone="muted">
-                        {label}
-                    </Text>
-                    {value ? (
-                        <Text variant="bodyStrong">{value}</Text>
-                    ) : (
-                        <Text tone="muted">{NOT_RECORDED}</Text>
-                    )}
-                </View>
-            ))}
+            {mainFacts.map(renderFact)}
+            {supplementaryFacts.length > 0 && (
+                <LinkButton
+                    label={MORE_DETAILS_TITLE}
+                    icon={isExpanded ? 'showLess' : 'showMore'}
+                    aria-expanded={isExpanded}
+                    style={styles.fullWidth}
+                    onPress={() => setIsExpanded(!isExpanded)}
+                />
+            )}
+            {isExpanded && supplementaryFacts.map(renderFact)}
         </Card>
     );
 }
@@ -52,5 +82,5 @@ const useStyles = createStylesHook((colors) => ({
         borderRadius: RADIUS.field,
         backgroundColor: colors.surfaceMuted,
     },
-    wideFact: { flexBasis: '100%' },
+    fullWidth: { flexBasis: '100%' },
 }));

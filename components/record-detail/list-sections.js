@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../lib/domain/normalization';
 import { getPartyTitle, PARTIES_TITLE } from '../../lib/domain/party';
 import { PEOPLE_TITLE, POSITION_CHOICES } from '../../lib/domain/person';
 import { joinNonEmpty } from '../../lib/domain/text-format';
@@ -7,6 +8,7 @@ import { ListRow } from '../design-system/list-row';
 import { Section } from '../design-system/section';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { EmptySection } from './editable-section';
+import { useShortenedList } from './use-shortened-list';
 
 const NO_NAME = 'Name not recorded';
 const INJURY_SUMMARIES = {
@@ -16,8 +18,9 @@ const INJURY_SUMMARIES = {
 };
 
 /** `rows` holds an id and ListRow props. With no rows, nothing shows. */
-function ListSection({ title, noun, icon, routeName, rows }) {
+function ListSection({ title, noun, pluralNoun, icon, routeName, rows }) {
     const openScreen = useOpenRecordScreen();
+    const { visibleItems, showAllButton } = useShortenedList(rows, pluralNoun);
 
     if (rows.length === 0) {
         return null;
@@ -33,14 +36,16 @@ function ListSection({ title, noun, icon, routeName, rows }) {
             }}
         >
             <ListCard>
-                {rows.map(({ id, ...rowProps }) => (
+                {visibleItems.map(({ id, ...rowProps }) => (
                     <ListRow
                         key={id}
                         icon={icon}
+                        maxLineCount={2}
                         {...rowProps}
                         onPress={() => openScreen(routeName, { itemId: id })}
                     />
                 ))}
+                {showAllButton}
             </ListCard>
         </Section>
     );
@@ -63,16 +68,17 @@ export function WitnessesSection({ witnesses }) {
         );
     }
 
-    const rows = witnesses.map(({ id, name, phone }) => ({
+    const rows = witnesses.map(({ id, name, phone, statement }) => ({
         id,
         title: name || NO_NAME,
-        subtitle: phone,
+        subtitle: joinNonEmpty([phone, collapseWhitespace(statement)], '\n'),
     }));
 
     return (
         <ListSection
             title={WITNESSES_TITLE}
             noun="witness"
+            pluralNoun="witnesses"
             icon="person"
             routeName="WitnessEditor"
             rows={rows}
@@ -91,6 +97,7 @@ export function PartiesSection({ parties }) {
         <ListSection
             title={PARTIES_TITLE}
             noun="vehicle"
+            pluralNoun="vehicles"
             icon="carSide"
             routeName="PartyEditor"
             rows={rows}
@@ -112,6 +119,7 @@ export function PeopleSection({ people }) {
         <ListSection
             title={PEOPLE_TITLE}
             noun="person"
+            pluralNoun="people"
             icon="person"
             routeName="PersonEditor"
             rows={rows}

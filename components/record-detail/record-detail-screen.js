@@ -15,11 +15,11 @@ import { AccidentTimeCard } from './accident-time-card';
 import { AddMoreSection } from './add-more-section';
 import { CompletionPrompt } from './completion-prompt';
 import {
+    ClaimSection,
     LocationSection,
     MyVehicleSection,
     NotesSection,
-    OtherDriverSection,
-    OtherVehicleSection,
+    OtherPartySections,
     PoliceSection,
     SafetySection,
 } from './detail-sections';
@@ -29,6 +29,7 @@ import {
     WitnessesSection,
 } from './list-sections';
 import { PhotosSection } from './photos-section';
+import { WhatHappenedSection } from './what-happened-section';
 
 export function RecordDetailScreen() {
     const record = useRecord();
@@ -52,7 +53,7 @@ export function RecordDetailScreen() {
             <ScreenHeader
                 title="Accident record"
                 subtitle={`${date} · ${formatCount(record.photos.length, 'photo')}`}
-                badge={<StatusBadge status={record.status} />}
+                accessory={<StatusBadge record={record} />}
             />
             <ScreenScrollView style={styles.content}>
                 <AccidentTimeCard />
@@ -60,12 +61,13 @@ export function RecordDetailScreen() {
                 <CompletionPrompt />
                 <SafetySection safety={record.safety} />
                 <PhotosSection />
-                <OtherDriverSection driver={record.otherDriver} />
-                <OtherVehicleSection vehicle={record.otherVehicle} />
+                <WhatHappenedSection />
+                <OtherPartySections record={record} />
                 <PartiesSection parties={record.additionalParties} />
                 <WitnessesSection witnesses={record.witnesses} />
                 <PeopleSection people={record.people} />
                 <PoliceSection police={record.police} />
+                <ClaimSection claim={record.claim} />
                 <LocationSection locationText={record.locationText} />
                 <NotesSection notes={record.notes} />
                 <MyVehicleSection myDetails={record.myDetails} />

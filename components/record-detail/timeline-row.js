@@ -36,7 +36,7 @@ export const TimelineRow = memo(function TimelineRow({ photo }) {
                             <Badge label="left out of report" icon="hidden" />
                         )}
                     </View>
-                    <Text variant="small" tone="muted">
+                    <Text variant="small" tone="muted" numberOfLines={2}>
                         {photo.caption || 'Add a caption'}
                     </Text>
                 </View>

@@ -38,7 +38,7 @@ export function RecordRow({ record, ...props }) {
             <View style={styles.content}>
                 <View style={styles.line}>
                     <Text variant="bodyStrong">{formatDate(localTime)}</Text>
-                    <StatusBadge status={record.status} />
+                    <StatusBadge record={record} />
                 </View>
                 <View style={styles.line}>
                     <Text variant="mono" tone="muted">

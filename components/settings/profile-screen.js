@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormContext } from 'react-hook-form';
 import {
+    createProfileFormSchema,
     EMPTY_PROFILE,
     PROFILE_TITLE,
-    profileFormSchema,
 } from '../../lib/domain/profile';
+import { useServices } from '../../lib/store/services-context';
 import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { Text } from '../design-system/text';
@@ -30,12 +31,13 @@ function ShowDetailsButton() {
 export function ProfileScreen() {
     const profile = useAppStore((state) => state.profile);
     const profileStatus = useAppStore((state) => state.profileStatus);
+    const { clock } = useServices();
     const { saveProfile } = useActions();
 
     return (
         <FormScreen
             title={PROFILE_TITLE}
-            schema={profileFormSchema}
+            schema={createProfileFormSchema(clock)}
             defaultValues={profile ?? EMPTY_PROFILE}
             readStatus={profileStatus}
             onSave={saveProfile}

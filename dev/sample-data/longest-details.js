@@ -1,8 +1,14 @@
 import { MAX_REASON_LENGTH } from '../../lib/domain/accident-time';
+import { MAX_ACCOUNT_LENGTH } from '../../lib/domain/circumstances';
+import {
+    MAX_DAMAGE_DESCRIPTION_LENGTH,
+    ZONE_CHOICES,
+} from '../../lib/domain/damage';
 import { MAX_LOCATION_LENGTH } from '../../lib/domain/location';
 import { MAX_NOTES_LENGTH } from '../../lib/domain/notes';
 import { MAX_CAPTION_LENGTH } from '../../lib/domain/photo';
 import { MAX_STATEMENT_LENGTH } from '../../lib/domain/witness';
+import { SAMPLE_CIRCUMSTANCES } from './sample-circumstances';
 
 // Every field at its maximum length, for checking layouts.
 
@@ -20,7 +26,37 @@ const PHONE = '+44 (0)20 7946 01234';
 const PLATE = 'WWWWWWWWWWWW';
 const SENTENCE = 'The car in front slowed for the crossing and then stopped. ';
 
+const LONG_TEXT = repeatToLength(SENTENCE, 200);
+
+const moreDriverFields = {
+    email: NAME.replaceAll(' ', '.'),
+    birthDate: '1984-09-30',
+    licenseRegion: NAME,
+    policyholder: NAME,
+    policyStart: '2026-09-30',
+    policyExpiry: '2027-09-30',
+    insurerCode: IDENTIFIER,
+};
+const moreVehicleFields = {
+    year: '2020',
+    vin: repeatToLength('W', 17),
+    plateRegion: NAME,
+    owner: ADDRESS,
+};
+
+const movement = {
+    maneuver: 'changing_lanes',
+    direction: 'north',
+    driverInjuries: LONG_TEXT,
+};
+const damage = {
+    zones: [...ZONE_CHOICES.keys()],
+    firstImpactZone: 'front_right',
+    description: repeatToLength(SENTENCE, MAX_DAMAGE_DESCRIPTION_LENGTH),
+};
+
 const driver = {
+    ...moreDriverFields,
     name: NAME,
     phone: PHONE,
     address: ADDRESS,
@@ -28,9 +64,17 @@ const driver = {
     insurer: NAME,
     policyNumber: IDENTIFIER,
 };
-const vehicle = { make: NAME, model: NAME, color: NAME, plate: PLATE };
+const vehicle = {
+    ...moreVehicleFields,
+    make: NAME,
+    model: NAME,
+    color: NAME,
+    plate: PLATE,
+};
 
 export const LONGEST_PROFILE = {
+    ...moreDriverFields,
+    ...moreVehicleFields,
     fullName: NAME,
     phone: PHONE,
     address: ADDRESS,
@@ -41,7 +85,6 @@ export const LONGEST_PROFILE = {
     plate: PLATE,
     insurer: NAME,
     policyNumber: IDENTIFIER,
-    policyExpiry: '2027-09-30',
 };
 
 export const LONGEST_DETAILS = {
@@ -53,6 +96,16 @@ export const LONGEST_DETAILS = {
         officerName: NAME,
         badgeNumber: IDENTIFIER,
     },
+    claim: { number: IDENTIFIER, contact: ADDRESS, vehicleLocation: ADDRESS },
+    circumstances: {
+        ...SAMPLE_CIRCUMSTANCES.circumstances,
+        account: repeatToLength(SENTENCE, MAX_ACCOUNT_LENGTH),
+        otherVehicleDescription: LONG_TEXT,
+        otherProperty: LONG_TEXT,
+    },
+    movements: { mine: movement, other: movement },
+    damage: { mine: damage, other: damage },
+    sketch: SAMPLE_CIRCUMSTANCES.sketch,
     locationText: repeatToLength(SENTENCE, MAX_LOCATION_LENGTH),
     notes: repeatToLength(SENTENCE, MAX_NOTES_LENGTH),
 };
@@ -64,10 +117,13 @@ export const LONGEST_LIST_ITEMS = {
         phone: PHONE,
         position: 'on_foot_or_cycling',
         injured: 'unsure',
+        injuries: LONG_TEXT,
+        address: ADDRESS,
     },
     witnesses: {
         name: NAME,
         phone: PHONE,
+        address: ADDRESS,
         statement: repeatToLength(SENTENCE, MAX_STATEMENT_LENGTH),
     },
 };

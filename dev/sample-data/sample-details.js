@@ -1,6 +1,11 @@
+import { EMPTY_DRIVER } from '../../lib/domain/driver';
+import { EMPTY_PROFILE } from '../../lib/domain/profile';
+import { EMPTY_VEHICLE } from '../../lib/domain/vehicle';
+
 // Every name and number here is invented.
 
 export const SAMPLE_PROFILE = {
+    ...EMPTY_PROFILE,
     fullName: 'Sam Okafor',
     phone: '(202) 555-0143',
     address: '4 Birch Lane, Fairview',
@@ -12,10 +17,14 @@ export const SAMPLE_PROFILE = {
     insurer: 'Example Mutual',
     policyNumber: 'EM-88-120455',
     policyExpiry: '2027-12-31',
+    email: 'sam@example.com',
+    year: '2021',
+    vin: 'EXAMPLE0000120455',
 };
 
 export const SAMPLE_DETAILS = {
     otherDriver: {
+        ...EMPTY_DRIVER,
         name: 'Jordan Reyes',
         phone: '(202) 555-0126',
         address: '18 Alder Street, Fairview',
@@ -24,10 +33,12 @@ export const SAMPLE_DETAILS = {
         policyNumber: 'HX-55-301877',
     },
     otherVehicle: {
+        ...EMPTY_VEHICLE,
         make: 'Norda',
         model: 'Vela',
         color: 'Blue',
         plate: '7TRW-204',
+        year: '2018',
     },
     locationText: 'Mill Road at Alder Street, Fairview',
     notes: 'Dry road, low sun. Both cars were moved to the curb after the photos.',

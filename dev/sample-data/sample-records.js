@@ -7,6 +7,7 @@ import {
     LONGEST_REASON,
 } from './longest-details';
 import { createRecordBuilder } from './record-builder';
+import { SAMPLE_CIRCUMSTANCES } from './sample-circumstances';
 import {
     SAMPLE_CAPTIONS,
     SAMPLE_DETAILS,
@@ -31,7 +32,10 @@ export async function loadSampleRecords() {
         captions: SAMPLE_CAPTIONS,
     });
 
-    await actions.updateRecord(id, SAMPLE_DETAILS);
+    await actions.updateRecord(id, {
+        ...SAMPLE_DETAILS,
+        ...SAMPLE_CIRCUMSTANCES,
+    });
     await actions.saveListItem('witnesses', createItemIds(id), SAMPLE_WITNESS);
 }
 

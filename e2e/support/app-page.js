@@ -91,6 +91,37 @@ export class AppPage {
         }
     }
 
+    getOption(name) {
+        return this.phone.getByRole('radio', { name, exact: true }).first();
+    }
+
+    async chooseOptions(...names) {
+        for (const name of names) {
+            await this.press(this.getOption(name));
+        }
+    }
+
+    async checkBoxes(...names) {
+        for (const name of names) {
+            await this.press(
+                this.phone.getByRole('checkbox', { name, exact: true }),
+            );
+        }
+    }
+
+    async dragSketchItem(name, { deltaX, deltaY }) {
+        const item = this.getOption(name);
+
+        await item.scrollIntoViewIfNeeded();
+
+        const { x, y } = await getCenter(item);
+
+        await this.page.mouse.move(x, y);
+        await this.page.mouse.down();
+        await this.page.mouse.move(x + deltaX, y + deltaY, { steps: 20 });
+        await this.page.mouse.up();
+    }
+
     scrollToSection(name) {
         return this.phone
             .getByRole('heading', { name, exact: true })

@@ -5,6 +5,7 @@ import { GUIDE_TOURS } from './guide-tours';
 import { RECORD_TOURS } from './record-tours';
 import { REPORT_TOURS } from './report-tours';
 import { SETTINGS_TOURS } from './settings-tours';
+import { WHAT_HAPPENED_TOURS } from './what-happened-tours';
 
 // Longer than any transition or image decode.
 const SETTLE_MS = 400;
@@ -14,6 +15,7 @@ const TOURS = {
     ...GUIDE_TOURS,
     ...RECORD_TOURS,
     ...EDITOR_TOURS,
+    ...WHAT_HAPPENED_TOURS,
     ...REPORT_TOURS,
     ...ARCHIVE_TOURS,
     ...SETTINGS_TOURS,

@@ -5,9 +5,11 @@
  * @property {string} name The field's name.
  * @property {string} label
  * @property {string} value Display text; '' when the field is empty.
+ * @property {boolean} [isSupplementary] Shown only when it has a value.
  */
 
 export const NOT_RECORDED = 'Not recorded';
+export const MORE_DETAILS_TITLE = 'More details';
 
 /**
  * Returns a fact for each entry of `labels`, in their order. `formatters`
@@ -25,6 +27,17 @@ export function createFacts(labels, values, formatters = {}) {
             value: values[name] === null ? '' : formatValue(values[name]),
         };
     });
+}
+
+export function createSupplementaryFacts(labels, values, formatters) {
+    return createFacts(labels, values, formatters).map((fact) => ({
+        ...fact,
+        isSupplementary: true,
+    }));
+}
+
+export function omitEmptyFacts(facts) {
+    return facts.filter(({ value }) => value !== '');
 }
 
 export function createChoiceFormatter(choices) {

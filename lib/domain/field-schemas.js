@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { getToday } from './local-time';
 import {
     clearInvisibleText,
     collapseWhitespace,
     countCharacters,
-    normalizeEmergencyNumber,
+    normalizeCode,
     normalizePhone,
     normalizePlate,
 } from './normalization';
@@ -37,6 +38,13 @@ export const shortTextSchema = createLineSchema(100);
 export const longTextSchema = createLineSchema(200);
 export const dateSchema = z.iso.date('Choose a valid date.');
 
+export function createPastDateSchema(clock) {
+    return dateSchema.refine(
+        (date) => date <= getToday(clock),
+        'This date is in the future.',
+    );
+}
+
 export const plateSchema = z
     .string()
     .overwrite(normalizePlate)
@@ -67,5 +75,15 @@ export const phoneSchema = z
 
 export const emergencyNumberSchema = z
     .string()
-    .overwrite(normalizeEmergencyNumber)
+    .overwrite(normalizeCode)
     .regex(/^[0-9]{2,6}$/, 'Enter one number of 2 to 6 digits.');
+
+export const yearSchema = z
+    .string()
+    .overwrite(normalizeCode)
+    .regex(/^([0-9]{4})?$/, 'Enter the year as four digits, such as 2019.');
+
+export const vinSchema = z
+    .string()
+    .overwrite(normalizeCode)
+    .check(createMaxLengthCheck(17, 'A VIN has at most 17 characters.'));

@@ -56,6 +56,15 @@ export function formatIsoDate(localTime) {
     return localTime.slice(0, 10);
 }
 
+/** The date in the phone's time zone. */
+export function getToday(clock) {
+    const utcOffsetMinutes = clock.getUtcOffsetMinutes();
+
+    return formatIsoDate(
+        toLocalTime(clock.getTimestamp(), { utcOffsetMinutes }),
+    );
+}
+
 function getDateParts(localTime) {
     const date = new Date(`${formatIsoDate(localTime)}T00:00:00Z`);
 

@@ -45,10 +45,12 @@ function toAsciiDigit(digit) {
     return String((codePoint - rangeStart) % 10);
 }
 
-export function normalizeEmergencyNumber(text) {
+/** For an emergency number, a year or a VIN. */
+export function normalizeCode(text) {
     return normalizeIdentifier(text)
         .replace(/[ -]/g, '')
-        .replace(/\p{Nd}/gu, toAsciiDigit);
+        .replace(/\p{Nd}/gu, toAsciiDigit)
+        .toUpperCase();
 }
 
 /** Counts code points, since String.length counts an emoji as two. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { driverFormSchema, driverSchema, getDriverFacts } from './driver';
+import { createDriverFormSchema, driverSchema, getDriverFacts } from './driver';
 import {
     getVehicleFacts,
     OTHER_VEHICLE_TITLE,
@@ -19,12 +19,16 @@ export const partySchema = z.strictObject({
 
 export const EMPTY_PARTY = partySchema.parse({});
 
-export const partyFormSchema = vehicleFormSchema
-    .extend(driverFormSchema.shape)
-    .transform((values) => ({
-        driver: driverFormSchema.parse(values),
-        vehicle: vehicleFormSchema.parse(values),
-    }));
+export function createPartyFormSchema(clock) {
+    const driverFormSchema = createDriverFormSchema(clock);
+
+    return vehicleFormSchema
+        .extend(driverFormSchema.shape)
+        .transform((values) => ({
+            driver: driverFormSchema.parse(values),
+            vehicle: vehicleFormSchema.parse(values),
+        }));
+}
 
 export function getPartyFacts({ driver, vehicle }) {
     return [...getDriverFacts(driver), ...getVehicleFacts(vehicle)];

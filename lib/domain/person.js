@@ -1,9 +1,14 @@
 import { z } from 'zod';
-import { CONTACT_LABELS } from './contact';
-import { createChoiceFormatter, createFacts } from './facts';
-import { phoneSchema, shortTextSchema } from './field-schemas';
+import { ADDRESS_LABEL, CONTACT_LABELS } from './contact';
+import {
+    createChoiceFormatter,
+    createFacts,
+    createSupplementaryFacts,
+} from './facts';
+import { longTextSchema, phoneSchema, shortTextSchema } from './field-schemas';
 import { INJURY_CHOICES } from './safety';
 import { createChoiceSchema, storedTextSchema } from './stored-fields';
+import { vehicleIdSchema } from './vehicle-ids';
 
 export const PERSON_TITLE = 'Passenger or other person';
 export const PEOPLE_TITLE = 'Passengers and others';
@@ -12,6 +17,12 @@ export const PERSON_LABELS = {
     ...CONTACT_LABELS,
     position: 'Where they were',
     injured: 'Hurt',
+};
+
+export const MORE_PERSON_LABELS = {
+    vehicleId: 'Which car',
+    injuries: 'Injuries',
+    address: ADDRESS_LABEL,
 };
 
 export const POSITION_CHOICES = new Map([
@@ -25,6 +36,9 @@ export const personSchema = z.strictObject({
     phone: storedTextSchema,
     position: createChoiceSchema(POSITION_CHOICES),
     injured: createChoiceSchema(INJURY_CHOICES),
+    vehicleId: vehicleIdSchema.nullable().default(null),
+    injuries: storedTextSchema,
+    address: storedTextSchema,
 });
 
 export const EMPTY_PERSON = personSchema.parse({});
@@ -34,11 +48,21 @@ export const personFormSchema = z.object({
     phone: phoneSchema,
     position: personSchema.shape.position,
     injured: personSchema.shape.injured,
+    vehicleId: personSchema.shape.vehicleId,
+    injuries: longTextSchema,
+    address: longTextSchema,
 });
 
-export function getPersonFacts(person) {
-    return createFacts(PERSON_LABELS, person, {
-        position: createChoiceFormatter(POSITION_CHOICES),
-        injured: createChoiceFormatter(INJURY_CHOICES),
-    });
+/** `vehicleChoices` comes from getVehicleChoices. */
+export function getPersonFacts(person, vehicleChoices) {
+    return [
+        ...createFacts(PERSON_LABELS, person, {
+            position: createChoiceFormatter(POSITION_CHOICES),
+            injured: createChoiceFormatter(INJURY_CHOICES),
+        }),
+        ...createSupplementaryFacts(MORE_PERSON_LABELS, person, {
+            // A draft can name a vehicle that was deleted before it was saved.
+            vehicleId: (id) => vehicleChoices.get(id) ?? '',
+        }),
+    ];
 }

@@ -1,18 +1,15 @@
 import { z } from 'zod';
-import { driverFormSchema, driverSchema, getDriverFacts } from './driver';
-import { createFacts, findFact } from './facts';
-import { dateSchema } from './field-schemas';
-import { formatDate } from './local-time';
-import { storedDateSchema, timestampSchema } from './stored-fields';
-import { getVehicleFacts, vehicleFormSchema, vehicleSchema } from './vehicle';
+import { createDriverFormSchema, driverSchema } from './driver';
+import { findFact } from './facts';
+import { getPartyFacts } from './party';
+import { timestampSchema } from './stored-fields';
+import { vehicleFormSchema, vehicleSchema } from './vehicle';
 
 // The profile holds a driver's and a vehicle's fields in one flat object.
 
 export const PROFILE_TITLE = 'My vehicle and policy';
 export const MY_DETAILS_TITLE = 'My details';
 export const MY_VEHICLE_TITLE = 'My vehicle';
-
-export const PROFILE_LABELS = { policyExpiry: 'Policy expiry' };
 
 const RENAMED_FIELDS = {
     name: 'fullName',
@@ -34,10 +31,9 @@ function toProfileShape(...schemas) {
     );
 }
 
-const profileFieldsSchema = z.strictObject({
-    ...toProfileShape(driverSchema, vehicleSchema),
-    policyExpiry: storedDateSchema,
-});
+const profileFieldsSchema = z.strictObject(
+    toProfileShape(driverSchema, vehicleSchema),
+);
 
 export const profileSchema = profileFieldsSchema.extend({
     updatedAt: timestampSchema,
@@ -45,10 +41,11 @@ export const profileSchema = profileFieldsSchema.extend({
 
 export const EMPTY_PROFILE = profileFieldsSchema.parse({});
 
-export const profileFormSchema = z.object({
-    ...toProfileShape(driverFormSchema, vehicleFormSchema),
-    policyExpiry: dateSchema.nullable(),
-});
+export function createProfileFormSchema(clock) {
+    return z.object(
+        toProfileShape(createDriverFormSchema(clock), vehicleFormSchema),
+    );
+}
 
 export function toParty(profile) {
     function pickFields({ shape }) {
@@ -66,14 +63,13 @@ export function toParty(profile) {
     };
 }
 
+/** Unlike another driver's policy expiry, my own is always shown. */
 export function getProfileFacts(profile) {
-    const { driver, vehicle } = toParty(profile);
-
-    return [
-        ...getDriverFacts(driver),
-        ...createFacts(PROFILE_LABELS, profile, { policyExpiry: formatDate }),
-        ...getVehicleFacts(vehicle),
-    ];
+    return getPartyFacts(toParty(profile)).map((fact) =>
+        fact.name === 'policyExpiry'
+            ? { ...fact, isSupplementary: false }
+            : fact,
+    );
 }
 
 /** Ignores updatedAt. */

@@ -1,5 +1,6 @@
 import { ListLimitError } from './errors';
 import { hasAnyValue } from './facts';
+import { pruneVehicleReferences } from './involved-vehicles';
 import { isListFull, LIST_LIMITS } from './list-limits';
 import { recomputeOffsets } from './offsets';
 import { recordSchema } from './record-schema';
@@ -24,7 +25,13 @@ export function getAccidentTimeChanges(
 }
 
 export function getItemRemovalChanges(record, listName, itemId) {
-    return { [listName]: record[listName].filter(({ id }) => id !== itemId) };
+    const changes = {
+        [listName]: record[listName].filter(({ id }) => id !== itemId),
+    };
+
+    return listName === 'additionalParties'
+        ? { ...changes, ...pruneVehicleReferences({ ...record, ...changes }) }
+        : changes;
 }
 
 /** Adds or updates the item with `fields.id`. An empty item is removed. */

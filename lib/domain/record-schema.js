@@ -1,19 +1,25 @@
 import { z } from 'zod';
 import { accidentTimeEditSchema } from './accident-time';
 import { GUIDE_STEPS } from './capture-steps';
+import { circumstancesSchema } from './circumstances';
+import { claimSchema } from './claim';
+import { damageSchema } from './damage';
 import { driverSchema } from './driver';
+import { movementSchema } from './movement';
 import { partySchema } from './party';
 import { personSchema } from './person';
 import { photoSchema } from './photo';
 import { policeSchema } from './police';
 import { profileSchema } from './profile';
 import { safetySchema } from './safety';
+import { sketchSchema } from './sketch';
 import {
     createListItemSchema,
     storedTextSchema,
     timestampSchema,
 } from './stored-fields';
 import { vehicleSchema } from './vehicle';
+import { vehicleIdSchema } from './vehicle-ids';
 import { witnessSchema } from './witness';
 
 function createListSchema(fieldsSchema) {
@@ -46,6 +52,11 @@ export const recordSchema = z.strictObject({
     witnesses: createListSchema(witnessSchema),
     people: createListSchema(personSchema),
     police: policeSchema.prefault({}),
+    claim: claimSchema.prefault({}),
+    circumstances: circumstancesSchema.prefault({}),
+    movements: z.record(vehicleIdSchema, movementSchema).default({}),
+    damage: z.record(vehicleIdSchema, damageSchema).default({}),
+    sketch: sketchSchema.nullable().default(null),
     locationText: storedTextSchema,
     notes: storedTextSchema,
     // Array order is capture order, also when the clock moved backwards.

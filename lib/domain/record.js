@@ -1,12 +1,6 @@
 import { SAFETY_STEP } from './capture-steps';
 import { recordSchema } from './record-schema';
 
-export const STATUS_LABELS = {
-    capturing: 'In progress',
-    needs_details: 'Needs details',
-    complete: 'Complete',
-};
-
 export const NO_PDF = { pdfPath: null, pdfBuiltAt: null, pdfSummary: null };
 
 export function createRecord({

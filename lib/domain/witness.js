@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { CONTACT_LABELS } from './contact';
-import { createFacts } from './facts';
+import { ADDRESS_LABEL, CONTACT_LABELS } from './contact';
+import { createFacts, createSupplementaryFacts } from './facts';
 import {
     createMultilineSchema,
+    longTextSchema,
     phoneSchema,
     shortTextSchema,
 } from './field-schemas';
@@ -15,10 +16,13 @@ export const MAX_STATEMENT_LENGTH = 2000;
 
 export const WITNESS_LABELS = { ...CONTACT_LABELS, statement: 'Statement' };
 
+export const MORE_WITNESS_LABELS = { address: ADDRESS_LABEL };
+
 export const witnessSchema = z.strictObject({
     name: storedTextSchema,
     phone: storedTextSchema,
     statement: storedTextSchema,
+    address: storedTextSchema,
 });
 
 export const EMPTY_WITNESS = witnessSchema.parse({});
@@ -27,8 +31,12 @@ export const witnessFormSchema = z.object({
     name: shortTextSchema,
     phone: phoneSchema,
     statement: createMultilineSchema(MAX_STATEMENT_LENGTH),
+    address: longTextSchema,
 });
 
 export function getWitnessFacts(witness) {
-    return createFacts(WITNESS_LABELS, witness);
+    return [
+        ...createFacts(WITNESS_LABELS, witness),
+        ...createSupplementaryFacts(MORE_WITNESS_LABELS, witness),
+    ];
 }

@@ -1,5 +1,6 @@
 import { ACCIDENT_TIME_TITLE } from '../domain/accident-time';
 import { APP_NAME, MARK } from '../domain/brand';
+import { getDisplayStatus, STATUS_LABELS } from '../domain/display-status';
 import {
     formatDateTime,
     formatLongDate,
@@ -9,7 +10,7 @@ import {
     toLocalTime,
 } from '../domain/local-time';
 import { LOCATION_LABEL } from '../domain/location';
-import { formatShortId, STATUS_LABELS } from '../domain/record';
+import { formatShortId } from '../domain/record';
 import { applyTextDirection } from '../domain/text-direction';
 import { renderFactTable } from './blocks';
 import { html } from './html';
@@ -102,7 +103,7 @@ function getMainFacts(record) {
 
 function getReportFacts({ record, builtAt, photoCount }) {
     return [
-        { label: 'Status', value: STATUS_LABELS[record.status] },
+        { label: 'Status', value: STATUS_LABELS[getDisplayStatus(record)] },
         { label: 'Photos', value: String(photoCount) },
         {
             label: 'Recording started',

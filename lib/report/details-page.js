@@ -92,7 +92,7 @@ function renderFactValues(facts) {
 
 function renderPeople(people) {
     const groups = splitIntoGroups(
-        people.map(getPersonFacts),
+        people.map((person) => getPersonFacts(person, new Map())),
         PEOPLE_PER_TABLE,
     );
 

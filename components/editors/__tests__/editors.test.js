@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { partySchema } from '../../../lib/domain/party';
 import { launchStore } from '../../../test/launch-store';
 import {
+    chooseOptions,
     createPhone,
     getStoredRecord,
     getTexts,
@@ -10,10 +11,6 @@ import {
     renderRecordDetail,
     saveForm,
 } from '../../../test/render-app';
-
-function chooseOption(name) {
-    return userEvent.press(screen.getByRole('radio', { name }));
-}
 
 test.each([
     [
@@ -113,8 +110,8 @@ test('a person has a position and an injury answer', async () => {
     const phone = await renderRecordDetail();
 
     await pressButtons('Passenger or other person');
-    await chooseOption('In my car');
-    await chooseOption('Yes');
+    await chooseOptions('In my car');
+    await chooseOptions('Yes');
     await pressButtons('Save');
 
     expect(getStoredRecord(phone).people).toMatchObject([
@@ -128,7 +125,7 @@ test('editing the safety answers keeps callTapped', async () => {
     });
 
     await pressButtons('Edit safety answers');
-    await chooseOption('Not sure');
+    await chooseOptions('Not sure');
     await pressButtons('Save');
 
     expect(getStoredRecord(phone).safety).toMatchObject({

@@ -1,0 +1,43 @@
+import { CANVAS_SIZE, ROTATION_STEP_DEGREES } from '../../lib/domain/sketch';
+
+const MOVE_DISTANCE = CANVAS_SIZE / 20;
+const DEGREES_PER_HOUR = 30;
+
+const ACTIONS = [
+    { name: 'moveUp', label: 'Move up' },
+    { name: 'moveDown', label: 'Move down' },
+    { name: 'moveLeft', label: 'Move left' },
+    { name: 'moveRight', label: 'Move right' },
+    { name: 'rotateLeft', label: 'Rotate left' },
+    { name: 'rotateRight', label: 'Rotate right' },
+];
+
+function toPercent(coordinate) {
+    return Math.round((100 * coordinate) / CANVAS_SIZE);
+}
+
+function describePose({ x, y, rotation }) {
+    const hour = Math.round(rotation / DEGREES_PER_HOUR) || 12;
+
+    return `${toPercent(x)}% from the left, ${toPercent(y)}% from the top, facing ${hour} o'clock`;
+}
+
+/** What a screen reader offers in place of dragging. */
+export function getItemAccessibilityProps(item, { moveItem, rotateItem }) {
+    const { id, x, y } = item;
+    const handlers = {
+        moveUp: () => moveItem(id, { x, y: y - MOVE_DISTANCE }),
+        moveDown: () => moveItem(id, { x, y: y + MOVE_DISTANCE }),
+        moveLeft: () => moveItem(id, { x: x - MOVE_DISTANCE, y }),
+        moveRight: () => moveItem(id, { x: x + MOVE_DISTANCE, y }),
+        rotateLeft: () => rotateItem(id, -ROTATION_STEP_DEGREES),
+        rotateRight: () => rotateItem(id, ROTATION_STEP_DEGREES),
+    };
+
+    return {
+        accessibilityValue: { text: describePose(item) },
+        accessibilityActions: ACTIONS,
+        onAccessibilityAction: ({ nativeEvent }) =>
+            handlers[nativeEvent.actionName](),
+    };
+}
