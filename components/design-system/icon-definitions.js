@@ -3,6 +3,8 @@ import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
+import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
+import { faBoxOpen } from '@fortawesome/free-solid-svg-icons/faBoxOpen';
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
@@ -28,6 +30,7 @@ import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
 import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
 import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
+import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
 import { faLifeRing } from '@fortawesome/free-solid-svg-icons/faLifeRing';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
@@ -38,6 +41,7 @@ import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalki
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faPrint } from '@fortawesome/free-solid-svg-icons/faPrint';
+import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
@@ -73,6 +77,7 @@ export const ICONS = {
     help: faLifeRing,
     hidden: faEyeSlash,
     image: faImage,
+    images: faImages,
     insurance: faFileShield,
     license: faIdCard,
     location: faLocationDot,
@@ -80,7 +85,9 @@ export const ICONS = {
     mobile: faMobileScreen,
     network: faGlobe,
     notes: faAlignLeft,
+    openCopy: faBoxOpen,
     panorama: faPanorama,
+    paperwork: faReceipt,
     person: faUser,
     phone: faPhone,
     plate: faHashtag,
@@ -93,6 +100,7 @@ export const ICONS = {
     rotateRight: faRotateRight,
     route: faRoute,
     safety: faShieldHalved,
+    savedCopy: faBoxArchive,
     settings: faGear,
     share: faArrowUpFromBracket,
     showLess: faChevronUp,
