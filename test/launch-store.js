@@ -33,6 +33,22 @@ export async function launchStore(phone = createFakePhone()) {
         return actions.addPhoto(recordId, { ...createShot(image), step });
     }
 
+    /** Resolves with the photo. `fields` are those of its editor. */
+    async function editPhoto(photo, fields) {
+        await actions.saveListItem('photos', photo, fields);
+
+        return getRecord(photo.recordId).photos.find(
+            ({ id }) => id === photo.id,
+        );
+    }
+
+    function importPhoto(
+        recordId,
+        { image = createFakeImage(), fileDate = null } = {},
+    ) {
+        return actions.importPhoto(recordId, { image, fileDate });
+    }
+
     /** Resolves with a finished record that has one photo for each of `steps`. */
     async function addRecord({
         isPractice = false,
@@ -78,8 +94,10 @@ export async function launchStore(phone = createFakePhone()) {
         addRecord,
         buildReport,
         createShot,
+        editPhoto,
         getRecord,
         getState: store.getState,
+        importPhoto,
         phone,
         relaunch: () => launchStore(phone),
         takePhoto,

@@ -4,7 +4,6 @@ import {
     StorageWriteError,
 } from '../../lib/domain/errors';
 import {
-    getStepPhotos,
     MAX_PHOTOS_PER_RECORD,
     MAX_PHOTOS_PER_STEP,
 } from '../../lib/domain/photos';
@@ -58,8 +57,8 @@ function getFailureHint({ error, step }, currentStep) {
 function isSavedAfterTimeout(record, { error, step, capturedAt }) {
     return (
         error instanceof StorageTimeoutError &&
-        getStepPhotos(record, [step]).some(
-            (photo) => photo.capturedAt === capturedAt,
+        record.photos.some(
+            (photo) => photo.step === step && photo.capturedAt === capturedAt,
         )
     );
 }

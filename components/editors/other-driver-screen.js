@@ -1,10 +1,10 @@
-import { DOCUMENT_STEPS } from '../../lib/domain/capture-steps';
 import {
     createDriverFormSchema,
     MORE_DRIVER_LABELS,
     OTHER_DRIVER_TITLE,
 } from '../../lib/domain/driver';
-import { getStepPhotos } from '../../lib/domain/photos';
+import { DOCUMENT_KINDS } from '../../lib/domain/photo-subjects';
+import { getPhotosOfKinds } from '../../lib/domain/photos';
 import { useServices } from '../../lib/store/services-context';
 import { DriverFields, MoreDriverFields } from '../forms/driver-fields';
 import { MoreDetails } from '../forms/optional-fields';
@@ -20,7 +20,7 @@ export function OtherDriverScreen() {
             title={OTHER_DRIVER_TITLE}
             fieldName="otherDriver"
             schema={createDriverFormSchema(clock)}
-            referencePhotos={getStepPhotos(record, DOCUMENT_STEPS)}
+            referencePhotos={getPhotosOfKinds(record, DOCUMENT_KINDS)}
         >
             <DriverFields />
             <MoreDetails fieldNames={Object.keys(MORE_DRIVER_LABELS)}>

@@ -1,4 +1,4 @@
-import { getStepPhotos } from '../../lib/domain/photos';
+import { getPhotosOfKinds } from '../../lib/domain/photos';
 import {
     MORE_VEHICLE_LABELS,
     OTHER_VEHICLE_TITLE,
@@ -17,7 +17,7 @@ export function OtherVehicleScreen() {
             title={OTHER_VEHICLE_TITLE}
             fieldName="otherVehicle"
             schema={vehicleFormSchema}
-            referencePhotos={getStepPhotos(record, ['plate'])}
+            referencePhotos={getPhotosOfKinds(record, ['plate'])}
         >
             <VehicleFields />
             <MoreDetails fieldNames={Object.keys(MORE_VEHICLE_LABELS)}>

@@ -1,11 +1,14 @@
-import { EXTRA_STEP, TEXT_STEPS } from '../../lib/domain/capture-steps';
 import { DRIVER_TITLE, MORE_DRIVER_LABELS } from '../../lib/domain/driver';
 import {
     createPartyFormSchema,
     EMPTY_PARTY,
     PARTY_TITLE,
 } from '../../lib/domain/party';
-import { getStepPhotos } from '../../lib/domain/photos';
+import {
+    SMALL_PRINT_KINDS,
+    UNSPECIFIED_KINDS,
+} from '../../lib/domain/photo-subjects';
+import { getPhotosOfKinds } from '../../lib/domain/photos';
 import { MORE_VEHICLE_LABELS, VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { useServices } from '../../lib/store/services-context';
 import { DriverFields, MoreDriverFields } from '../forms/driver-fields';
@@ -28,7 +31,10 @@ export function PartyScreen() {
             schema={createPartyFormSchema(clock)}
             emptyItem={EMPTY_PARTY}
             toFormValues={({ driver, vehicle }) => ({ ...vehicle, ...driver })}
-            referencePhotos={getStepPhotos(record, [...TEXT_STEPS, EXTRA_STEP])}
+            referencePhotos={getPhotosOfKinds(record, [
+                ...SMALL_PRINT_KINDS,
+                ...UNSPECIFIED_KINDS,
+            ])}
         >
             <FieldGroupTitle>{VEHICLE_TITLE}</FieldGroupTitle>
             <VehicleFields nextFieldName="name" />

@@ -21,10 +21,17 @@ export function getOffsetSeconds(accidentAt, capturedAt) {
     );
 }
 
+/** Null for an imported photo, which has no `capturedAt`. */
+export function getPhotoOffsetSeconds({ capturedAt }, accidentAt) {
+    return capturedAt === null
+        ? null
+        : getOffsetSeconds(accidentAt, capturedAt);
+}
+
 export function recomputeOffsets(photos, accidentAt) {
     return photos.map((photo) => ({
         ...photo,
-        offsetSeconds: getOffsetSeconds(accidentAt, photo.capturedAt),
+        offsetSeconds: getPhotoOffsetSeconds(photo, accidentAt),
     }));
 }
 

@@ -1,4 +1,4 @@
-import { getOffsetSeconds } from '../domain/offsets';
+import { getPhotoOffsetSeconds } from '../domain/offsets';
 import { photoSchema } from '../domain/photo';
 import { runWithTemporaryPath, saveVerifiedJpeg } from './file-operations';
 import {
@@ -20,7 +20,7 @@ import { writeSidecar } from './sidecars';
 export function createAtomicOperations(services) {
     const { crypto, fileStorage, keyValueStorage } = services;
 
-    /** Stores a camera image, and resolves with its Photo. */
+    /** Stores a camera or picked image, and resolves with its Photo. */
     function writePhoto(record, image, fields) {
         const ids = { id: crypto.createId(), recordId: record.id };
 
@@ -34,10 +34,7 @@ export function createAtomicOperations(services) {
                 ...fields,
                 ...ids,
                 filePath: getPhotoPath(ids, ORIGINAL_FILE_NAME),
-                offsetSeconds: getOffsetSeconds(
-                    record.accidentAt,
-                    fields.capturedAt,
-                ),
+                offsetSeconds: getPhotoOffsetSeconds(fields, record.accidentAt),
                 width,
                 height,
                 sha256: await crypto.computeSha256(bytes),

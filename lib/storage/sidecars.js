@@ -45,10 +45,14 @@ export async function migrateSidecars(services, record) {
     }
 }
 
+function getAdditionTime({ capturedAt, importedAt }) {
+    return Date.parse(capturedAt ?? importedAt);
+}
+
 function compareCaptureOrder(first, second) {
     return (
         first.record.revision - second.record.revision ||
-        Date.parse(first.photo.capturedAt) - Date.parse(second.photo.capturedAt)
+        getAdditionTime(first.photo) - getAdditionTime(second.photo)
     );
 }
 

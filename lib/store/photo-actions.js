@@ -1,4 +1,9 @@
-import { awaitBestEffort, CancellationError } from '../domain/errors';
+import { EXTRA_STEP } from '../domain/capture-steps';
+import {
+    awaitBestEffort,
+    CancellationError,
+    ListLimitError,
+} from '../domain/errors';
 import { recomputeOffsets } from '../domain/offsets';
 import { getReachedLimit } from '../domain/photos';
 import { NO_PDF } from '../domain/record';
@@ -81,6 +86,21 @@ export function createPhotoActions({
         return savePhoto(recordId, image, { step, capturedAt });
     }
 
+    function importPhoto(recordId, { image, fileDate }) {
+        if (getReachedLimit(writer.getRecord(recordId), EXTRA_STEP) !== null) {
+            throw new ListLimitError(
+                `Record ${recordId} is at its photo limit`,
+            );
+        }
+
+        return savePhoto(recordId, image, {
+            step: EXTRA_STEP,
+            capturedAt: null,
+            importedAt: services.clock.getTimestamp(),
+            fileDate,
+        });
+    }
+
     function deletePhoto(photo) {
         return runAtomically(
             ({ markPhotoDeleted }) => markPhotoDeleted(photo),
@@ -117,5 +137,5 @@ export function createPhotoActions({
         return newPhoto;
     }
 
-    return { addPhoto, deletePhoto, retakePhoto };
+    return { addPhoto, deletePhoto, importPhoto, retakePhoto };
 }
