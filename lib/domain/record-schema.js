@@ -44,6 +44,10 @@ export const recordSchema = z.strictObject({
     utcOffsetMinutes: z.int(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
+    // When the record was last added to a phone from a saved copy.
+    restoredAt: timestampSchema.nullable().default(null),
+    // Photos of the original record that its saved copy did not hold.
+    uncopiedPhotoCount: z.int().default(0),
     safety: safetySchema.prefault({}),
     myDetails: profileSchema,
     otherDriver: driverSchema.prefault({}),
