@@ -15,12 +15,18 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     'yocto-queue',
 ];
 
+const IGNORED_TEST_PATTERNS = {
+    // These layers import nothing from React Native, so one preset covers them.
+    android: ['<rootDir>/lib/(?!device/)'],
+    ios: ['\\.android\\.test'],
+};
+
 function createProject(platform) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/**/__tests__/**/*.test.js'],
-        testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
+        testPathIgnorePatterns: IGNORED_TEST_PATTERNS[platform],
         setupFiles: ['<rootDir>/test/setup.js'],
         setupFilesAfterEnv: ['<rootDir>/test/fail-on-reported-errors.js'],
         modulePathIgnorePatterns: ['<rootDir>/(dist|output)/'],
