@@ -1,5 +1,6 @@
 import { useAsyncAction } from '../../components/design-system/use-async-action';
 import { relaunchApp, useControls, useFaults } from '../controls';
+import { loadListLimits } from '../sample-data/list-limits-record';
 import {
     loadLargestRecord,
     loadLongestText,
@@ -112,6 +113,10 @@ export function ControlPanel() {
                 <LoadButton
                     label="Load longest text"
                     loadRecords={loadLongestText}
+                />
+                <LoadButton
+                    label="Load list limits"
+                    loadRecords={loadListLimits}
                 />
                 <LoadButton
                     label="Load 200 photos"

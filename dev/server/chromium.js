@@ -21,14 +21,14 @@ function findChromium() {
         .find(Boolean);
 }
 
-async function launchChromium() {
+async function launchChromium(options) {
     const executablePath = findChromium();
 
     if (!executablePath) {
         throw new Error(MISSING_CHROMIUM_MESSAGE);
     }
 
-    return chromium.launch({ executablePath });
+    return chromium.launch({ executablePath, ...options });
 }
 
 /** Resolves with PDF bytes. The HTML can run no script and reach no network. */
