@@ -11,6 +11,8 @@ import { useGoBack } from '../navigation/use-go-back';
 import { DeleteRecordSheet } from '../records/delete-record-sheet';
 import { DraftList } from '../records/draft-list';
 import { StatusBadge } from '../records/status-badge';
+import { SaveCopySection } from '../saved-copy/save-copy-section';
+import { SaveCopySheet } from '../saved-copy/save-copy-sheet';
 import { AccidentTimeCard } from './accident-time-card';
 import { AddMoreSection } from './add-more-section';
 import { CompletionPrompt } from './completion-prompt';
@@ -36,20 +38,32 @@ export function RecordDetailScreen() {
     const openScreen = useOpenRecordScreen();
     const goBack = useGoBack();
     const [isDeleting, setIsDeleting] = useState(false);
+    const [isSavingCopy, setIsSavingCopy] = useState(false);
     const date = formatDate(getAccidentLocalTime(record));
 
+    function renderSheet() {
+        if (isSavingCopy) {
+            return (
+                <SaveCopySheet
+                    key={record.revision}
+                    onClose={() => setIsSavingCopy(false)}
+                />
+            );
+        }
+
+        return (
+            isDeleting && (
+                <DeleteRecordSheet
+                    record={record}
+                    onDeleted={goBack}
+                    onCancel={() => setIsDeleting(false)}
+                />
+            )
+        );
+    }
+
     return (
-        <Screen
-            sheet={
-                isDeleting && (
-                    <DeleteRecordSheet
-                        record={record}
-                        onDeleted={goBack}
-                        onCancel={() => setIsDeleting(false)}
-                    />
-                )
-            }
-        >
+        <Screen sheet={renderSheet()}>
             <ScreenHeader
                 title="Accident record"
                 subtitle={`${date} · ${formatCount(record.photos.length, 'photo')}`}
@@ -72,6 +86,7 @@ export function RecordDetailScreen() {
                 <NotesSection notes={record.notes} />
                 <MyVehicleSection myDetails={record.myDetails} />
                 <AddMoreSection />
+                <SaveCopySection onSaveCopy={() => setIsSavingCopy(true)} />
                 <LinkButton
                     label="Delete record"
                     icon="delete"

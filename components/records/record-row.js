@@ -4,6 +4,7 @@ import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
 import { findCoverPhoto } from '../../lib/domain/photos';
 import { isCapturing } from '../../lib/domain/record';
 import { formatCount } from '../../lib/domain/text-format';
+import { Badge } from '../design-system/badge';
 import { getRowCardStyle } from '../design-system/card';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
@@ -14,12 +15,51 @@ import { useTimeFormat } from '../navigation/region-scope';
 import { Thumbnail } from '../photos/thumbnail';
 import { StatusBadge } from './status-badge';
 
-export function RecordRow({ record, ...props }) {
+function RecordSummary({ record, coverPhoto }) {
     const styles = useStyles();
-    const navigation = useNavigation();
     const { formatLocalTime } = useTimeFormat();
     const localTime = getAccidentLocalTime(record);
     const photoCount = formatCount(record.photos.length, 'photo');
+
+    return (
+        <>
+            <Thumbnail photo={coverPhoto} size={52} />
+            <View style={styles.content}>
+                <View style={styles.line}>
+                    <Text variant="bodyStrong">{formatDate(localTime)}</Text>
+                    <StatusBadge record={record} />
+                </View>
+                {record.locationText !== '' && (
+                    <Text variant="small" numberOfLines={1}>
+                        {record.locationText}
+                    </Text>
+                )}
+                <View style={styles.line}>
+                    <Text variant="mono" tone="muted">
+                        {`${formatLocalTime(localTime)} · ${photoCount}`}
+                    </Text>
+                    {record.isPractice && <PracticeBadge />}
+                    {record.restoredAt !== null && <Badge label="Restored" />}
+                </View>
+            </View>
+        </>
+    );
+}
+
+/** A record that cannot be opened, since it is not on the phone yet. */
+export function RecordCard({ record, coverPhoto }) {
+    const styles = useStyles();
+
+    return (
+        <View accessible style={styles.row}>
+            <RecordSummary record={record} coverPhoto={coverPhoto} />
+        </View>
+    );
+}
+
+export function RecordRow({ record, ...props }) {
+    const styles = useStyles();
+    const navigation = useNavigation();
 
     function openRecord() {
         if (isCapturing(record)) {
@@ -34,19 +74,10 @@ export function RecordRow({ record, ...props }) {
 
     return (
         <TouchTarget style={styles.row} onPress={openRecord} {...props}>
-            <Thumbnail photo={findCoverPhoto(record.photos)} size={52} />
-            <View style={styles.content}>
-                <View style={styles.line}>
-                    <Text variant="bodyStrong">{formatDate(localTime)}</Text>
-                    <StatusBadge record={record} />
-                </View>
-                <View style={styles.line}>
-                    <Text variant="mono" tone="muted">
-                        {`${formatLocalTime(localTime)} · ${photoCount}`}
-                    </Text>
-                    {record.isPractice && <PracticeBadge />}
-                </View>
-            </View>
+            <RecordSummary
+                record={record}
+                coverPhoto={findCoverPhoto(record.photos)}
+            />
         </TouchTarget>
     );
 }

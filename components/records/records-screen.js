@@ -6,7 +6,7 @@ import {
     useAppStore,
     useRecords,
 } from '../../lib/store/store-context';
-import { Button } from '../design-system/button';
+import { Button, LinkButton } from '../design-system/button';
 import { Screen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { GUTTER, SPACING } from '../design-system/theme';
@@ -14,11 +14,13 @@ import { LoadingIndicator } from '../forms/loading-indicator';
 import { openGuide } from '../navigation/open-guide';
 import { ScreenHeader } from '../navigation/screen-header';
 import { DeleteRecordSheet } from './delete-record-sheet';
+import { OpenCopySheet } from './open-copy-sheet';
 import { RecordList } from './record-list';
 import { UnreadableRecordsNotice } from './storage-notices';
 import { DeleteUnrecoverableSheet } from './unrecoverable-record';
+import { useOpenCopy } from './use-open-copy';
 
-function EmptyRecords({ navigation }) {
+function EmptyRecords({ navigation, onOpenCopy }) {
     const { startRecord } = useActions();
 
     return (
@@ -35,6 +37,12 @@ function EmptyRecords({ navigation }) {
                     openGuide(navigation, startRecord({ isPractice: true }))
                 }
             />
+            <LinkButton
+                label="Open a saved copy"
+                icon="openCopy"
+                style={styles.openCopyButton}
+                onPress={onOpenCopy}
+            />
         </StateMessage>
     );
 }
@@ -48,12 +56,17 @@ export function RecordsScreen({ navigation }) {
     );
     const [recordToDelete, setRecordToDelete] = useState(null);
     const [entryToDelete, setEntryToDelete] = useState(null);
+    const copyOpening = useOpenCopy();
     const recordCount =
         realRecords.length +
         practiceRecords.length +
         unrecoverableRecords.length;
 
     function renderSheet() {
+        if (copyOpening.state) {
+            return <OpenCopySheet {...copyOpening} />;
+        }
+
         if (entryToDelete) {
             return (
                 <DeleteUnrecoverableSheet
@@ -89,7 +102,10 @@ export function RecordsScreen({ navigation }) {
             return loadStatus === 'failed' ? (
                 notice
             ) : (
-                <EmptyRecords navigation={navigation} />
+                <EmptyRecords
+                    navigation={navigation}
+                    onOpenCopy={copyOpening.openCopy}
+                />
             );
         }
 
@@ -126,4 +142,5 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.sm,
         paddingHorizontal: GUTTER,
     },
+    openCopyButton: { marginTop: SPACING.md },
 });

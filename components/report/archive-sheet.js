@@ -1,18 +1,25 @@
 import { useState } from 'react';
-import { StorageWriteError, SystemDialogError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
-import { countOmittedPhotos } from '../../lib/report/archive-contents';
-import { useServices } from '../../lib/store/services-context';
+import {
+    countOmittedPhotos,
+    getArchiveContents,
+} from '../../lib/report/archive-contents';
+import { useActions } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
+import { FailureSheet } from '../design-system/failure-sheet';
 import { Notice } from '../design-system/notice';
-import { ProgressBar } from '../design-system/progress-bar';
 import { Sheet } from '../design-system/sheet';
 import { Text } from '../design-system/text';
 import { ToggleRow } from '../design-system/toggle-row';
 import { useRecord } from '../navigation/record-scope';
 import { ArchiveContentsCard } from './archive-contents-card';
-import { describeMissingPhotos, formatFileSize } from './report-labels';
-import { useArchiveContents } from './use-archive-contents';
+import {
+    ArchiveErrorNotice,
+    ArchiveProgress,
+    describeZipFile,
+} from './archive-status';
+import { describeMissingPhotos } from './report-labels';
+import { useArchiveCheck } from './use-archive-check';
 import { useArchiveSharing } from './use-archive-sharing';
 
 function describeFile(contents) {
@@ -21,65 +28,30 @@ function describeFile(contents) {
     }
 
     return contents.photoCount === 0
-        ? 'Nothing to share'
-        : `ZIP file · about ${formatFileSize(contents.byteCount)}`;
-}
-
-function describeSharingError(error) {
-    if (error instanceof StorageWriteError) {
-        return 'Photos not shared — free some space';
-    }
-
-    return error instanceof SystemDialogError
-        ? 'Sharing did not start. Try again.'
-        : 'Photos not shared. Try again.';
-}
-
-function BuildProgress({ progress }) {
-    const { KeepAwake } = useServices();
-
-    return (
-        <>
-            <KeepAwake />
-            <ProgressBar
-                label={`${progress.completedCount} of ${formatCount(progress.totalCount, 'photo')} added`}
-                {...progress}
-            />
-        </>
-    );
-}
-
-function UnavailableSheet({ title, message, onClose }) {
-    return (
-        <Sheet
-            icon="warning"
-            tone="danger"
-            title={title}
-            message={message}
-            onClose={onClose}
-        >
-            <Button label="Close" variant="secondary" onPress={onClose} />
-        </Sheet>
-    );
+        ? 'Turn on extra photos to share them'
+        : describeZipFile(contents);
 }
 
 export function ArchiveSheet({ onClose }) {
     const record = useRecord();
-    const [extraPhotosChoice, setExtraPhotosChoice] = useState(null);
-    const { contents, error, repeatCheck } = useArchiveContents(
-        record,
-        extraPhotosChoice,
-    );
+    const { prepareArchive } = useActions();
+    // An extra photo may show a document, so only the user turns this on.
+    const [includesExtraPhotos, setIncludesExtraPhotos] = useState(false);
+    const { byteCounts, error, repeatCheck } = useArchiveCheck(record.id);
+    const contents = byteCounts
+        ? getArchiveContents(record, byteCounts, includesExtraPhotos)
+        : null;
     const sharing = useArchiveSharing({
-        recordId: record.id,
-        contents,
+        prepareZip: (options) =>
+            prepareArchive(record.id, { ...options, includesExtraPhotos }),
+        expectedPhotoCount: contents?.photoCount,
         onContentsChange: repeatCheck,
         onShared: onClose,
     });
 
     if (error) {
         return (
-            <UnavailableSheet
+            <FailureSheet
                 title="Photos could not be checked"
                 message="Nothing was shared. Close this and try again."
                 onClose={onClose}
@@ -89,7 +61,7 @@ export function ArchiveSheet({ onClose }) {
 
     if (contents && !contents.hasIntactPhotos) {
         return (
-            <UnavailableSheet
+            <FailureSheet
                 title="No photos to share"
                 message={`${describeMissingPhotos(contents.missingPhotoNumbers)}. You can still share the report.`}
                 onClose={onClose}
@@ -113,9 +85,9 @@ export function ArchiveSheet({ onClose }) {
                 <ToggleRow
                     label="Include extra photos"
                     description={`${formatCount(contents.extraPhotoCount, 'extra photo')}, which may show a document.`}
-                    value={contents.includesExtraPhotos}
+                    value={includesExtraPhotos}
                     isDisabled={sharing.isRunning}
-                    onChange={setExtraPhotosChoice}
+                    onChange={setIncludesExtraPhotos}
                 />
             )}
             {contents?.missingPhotoNumbers.length > 0 && (
@@ -125,10 +97,13 @@ export function ArchiveSheet({ onClose }) {
                 />
             )}
             {sharing.error && (
-                <Notice title={describeSharingError(sharing.error)} />
+                <ArchiveErrorNotice
+                    error={sharing.error}
+                    outcome="Photos not shared"
+                />
             )}
             {sharing.progress ? (
-                <BuildProgress progress={sharing.progress} />
+                <ArchiveProgress {...sharing.progress} />
             ) : (
                 <Text variant="mono" tone="muted" isCentered>
                     {describeFile(contents)}

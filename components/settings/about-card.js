@@ -26,9 +26,7 @@ export function AboutCard() {
                 assigns no fault and estimates no claims.
             </Text>
             <Text variant="small" tone="muted">
-                Records stay on this phone. They are left out of its backups and
-                do not move to a new phone. Share a report to keep a copy
-                elsewhere.
+                Records stay on this phone until you share them or save a copy.
             </Text>
             <Text variant="small" tone="muted">
                 Icons by Font Awesome (CC BY 4.0). Set in Geist, Hanken Grotesk

@@ -30,7 +30,7 @@ export function PrivacyScreen() {
             <ScreenScrollView style={styles.content}>
                 <Text variant="lead">
                     Scenekeep collects no data. What you record stays on this
-                    phone until you share or print it.
+                    phone until you share it, print it or save a copy.
                 </Text>
                 <ListCard>
                     <Topic icon="network" title="No account or network">
@@ -42,25 +42,35 @@ export function PrivacyScreen() {
                         changes, are kept in Scenekeep&apos;s private storage.
                         Anyone who can unlock this phone can open them.
                     </Topic>
-                    <Topic icon="camera" title="Camera">
+                    <Topic icon="camera" title="Camera and photos">
                         Photos are not added to your photo library and carry no
                         location. Scenekeep does not use your location,
-                        microphone or contacts.
+                        microphone or contacts. From your photo library it
+                        receives only the photos you choose, and removes their
+                        location.
                     </Topic>
                     <Topic icon="share" title="Sharing">
                         You choose who gets a report or photos. License and
-                        insurance photos leave only in the report, and you can
+                        insurance photos leave only with the report, and you can
                         leave any photo out. The app or printer you choose then
                         has its own copy.
                     </Topic>
                     <Topic icon="mobile" title="Backups">
                         Records are left out of this phone&apos;s backups and do
-                        not move to a new phone.
+                        not move to a new phone by themselves. Save a copy of
+                        each record before you change phones.
+                    </Topic>
+                    <Topic icon="savedCopy" title="Saved copies">
+                        A copy holds the report, your typed details and the
+                        full-size photos. It has no password, so anyone who has
+                        the file can read it. A photo that may show a document
+                        stays behind if you left it out of the report.
                     </Topic>
                     <Topic icon="delete" title="Deleting">
                         A record stays until you delete it. That also removes
                         its photos, report and unsaved changes. Removing the app
-                        deletes everything.
+                        deletes everything. Copies that you saved elsewhere
+                        stay.
                     </Topic>
                 </ListCard>
             </ScreenScrollView>

@@ -13,8 +13,11 @@ import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { ListRow } from '../design-system/list-row';
 import { Screen, ScreenScrollView } from '../design-system/screen';
 import { Section } from '../design-system/section';
+import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { ScreenHeader } from '../navigation/screen-header';
+import { OpenCopySheet } from '../records/open-copy-sheet';
+import { useOpenCopy } from '../records/use-open-copy';
 import { AboutCard } from './about-card';
 
 function describeProfile({ vehicleMake, vehicleModel, plate }) {
@@ -77,18 +80,25 @@ export function SettingsScreen({ navigation }) {
     const profile = useAppStore((state) => state.profile);
     const { emergencyNumber } = useAppStore((state) => state.settings);
     const [countsToDelete, setCountsToDelete] = useState(null);
+    const copyOpening = useOpenCopy();
+
+    function renderSheet() {
+        if (copyOpening.state) {
+            return <OpenCopySheet {...copyOpening} />;
+        }
+
+        return (
+            countsToDelete && (
+                <DeletePracticeSheet
+                    counts={countsToDelete}
+                    onClose={() => setCountsToDelete(null)}
+                />
+            )
+        );
+    }
 
     return (
-        <Screen
-            sheet={
-                countsToDelete && (
-                    <DeletePracticeSheet
-                        counts={countsToDelete}
-                        onClose={() => setCountsToDelete(null)}
-                    />
-                )
-            }
-        >
+        <Screen sheet={renderSheet()}>
             <ScreenHeader title="Settings" />
             <ScreenScrollView style={styles.content}>
                 <Section title="Be ready">
@@ -107,6 +117,21 @@ export function SettingsScreen({ navigation }) {
                             onPress={() =>
                                 navigation.navigate('EmergencyNumber')
                             }
+                        />
+                    </ListCard>
+                </Section>
+                <Section title="Changing phones">
+                    <ListCard>
+                        <Text variant="small" tone="muted" style={styles.note}>
+                            Records are left out of this phone&apos;s backups.
+                            Before you change phones, open each record and tap
+                            Save a copy.
+                        </Text>
+                        <ListRow
+                            icon="openCopy"
+                            title="Open a saved copy"
+                            subtitle="Add a record from a file"
+                            onPress={copyOpening.openCopy}
                         />
                     </ListCard>
                 </Section>
@@ -136,4 +161,5 @@ export function SettingsScreen({ navigation }) {
 const styles = StyleSheet.create({
     cards: { gap: SPACING.sm },
     content: { gap: SPACING.xs, paddingTop: SPACING.sm },
+    note: { paddingVertical: SPACING.md },
 });

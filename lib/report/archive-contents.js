@@ -15,10 +15,9 @@ function summarizePhotos(photos, byteCounts) {
 
 /**
  * What the ZIP of full-size photos will hold. `byteCounts` is the result of
- * measureArchivePhotos. While `extraPhotosChoice` is null, extra photos are
- * included only if the ZIP would be empty without them.
+ * measurePhotos.
  */
-export function getArchiveContents(record, byteCounts, extraPhotosChoice) {
+export function getArchiveContents(record, byteCounts, includesExtraPhotos) {
     const withExtraPhotos = summarizePhotos(
         getArchivePhotos(record, { includesExtraPhotos: true }),
         byteCounts,
@@ -27,12 +26,9 @@ export function getArchiveContents(record, byteCounts, extraPhotosChoice) {
         getArchivePhotos(record, { includesExtraPhotos: false }),
         byteCounts,
     );
-    const includesExtraPhotos =
-        extraPhotosChoice ?? withoutExtraPhotos.photoCount === 0;
 
     return {
         ...(includesExtraPhotos ? withExtraPhotos : withoutExtraPhotos),
-        includesExtraPhotos,
         hasIntactPhotos: withExtraPhotos.photoCount > 0,
         extraPhotoCount:
             withExtraPhotos.photoCount - withoutExtraPhotos.photoCount,

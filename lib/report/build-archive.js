@@ -1,43 +1,16 @@
 import { toLocalTime } from '../domain/local-time';
 import { getArchivePhotos } from '../domain/photos';
-import { getPhotoFileName } from './file-names';
-import { createZipWriter } from './zip-writer';
+import { createArchiveWriter } from './archive-writer';
 
-/**
- * Streams a ZIP of the full-size photos to writeChunk, one photo at a time.
- * `loadPhoto` resolves with null for a missing or damaged photo, which is skipped.
- */
-export async function buildArchive({
-    record,
-    includesExtraPhotos,
-    loadPhoto,
-    writeChunk,
-    onProgress,
-    signal,
-}) {
-    const photos = getArchivePhotos(record, { includesExtraPhotos });
-    const zipWriter = createZipWriter({ writeChunk, signal });
-    const checksumLines = [];
+/** Streams a ZIP of the full-size photos. See createArchiveWriter's options. */
+export async function buildArchive({ includesExtraPhotos, ...options }) {
+    const { record } = options;
+    const archiveWriter = createArchiveWriter(options);
+    const addedPhotos = await archiveWriter.addPhotos(
+        getArchivePhotos(record, { includesExtraPhotos }),
+    );
 
-    for (const photo of photos) {
-        const bytes = await loadPhoto(photo);
+    await archiveWriter.closeArchive(toLocalTime(record.createdAt, record));
 
-        if (bytes !== null) {
-            const name = getPhotoFileName(photo);
-            const localTime = toLocalTime(photo.capturedAt, record);
-
-            await zipWriter.addEntry({ name, bytes, localTime });
-            checksumLines.push(`${photo.sha256}  ${name}\n`);
-            onProgress({ completedCount: checksumLines.length });
-        }
-    }
-
-    await zipWriter.addEntry({
-        name: 'SHA256SUMS',
-        bytes: new TextEncoder().encode(checksumLines.join('')),
-        localTime: toLocalTime(record.createdAt, record),
-    });
-    await zipWriter.closeArchive();
-
-    return { photoCount: checksumLines.length };
+    return { photoCount: addedPhotos.length };
 }

@@ -1,9 +1,9 @@
-import { CAPTURE_STEPS } from '../domain/capture-steps';
 import {
     formatIsoDate,
     formatTime,
     getAccidentLocalTime,
 } from '../domain/local-time';
+import { getPhotoLabel } from '../domain/photo-subjects';
 
 // No file name contains text that a user typed.
 
@@ -25,9 +25,18 @@ export function getArchiveFileName(record) {
     return getExportFileName(record, 'photos', 'zip');
 }
 
-/** photo-003-license-plate.jpg */
-export function getPhotoFileName({ number, step }) {
-    const label = CAPTURE_STEPS[step].label.toLowerCase().replace(/ /g, '-');
+export function getSavedCopyFileName(record) {
+    return getExportFileName(record, 'record', 'zip');
+}
 
-    return `photo-${String(number).padStart(3, '0')}-${label}.jpg`;
+/** photo-003-license-plate.jpg, or left-out-001-damage.jpg in a saved copy. */
+export function getPhotoFileName(photo) {
+    const prefix = photo.isExcluded ? 'left-out' : 'photo';
+    const number = String(photo.number).padStart(3, '0');
+    const label = getPhotoLabel(photo)
+        .toLowerCase()
+        .replace(/'/g, '')
+        .replace(/[^a-z]+/g, '-');
+
+    return `${prefix}-${number}-${label}.jpg`;
 }

@@ -141,6 +141,15 @@ export function createReplicatedValue(
         );
     }
 
+    /** Writes the copy into a directory that will be renamed to `directory`. */
+    function stageCopy(value, stagingDirectory) {
+        return writeText(
+            fileStorage,
+            joinPath(stagingDirectory, getCopyName(value)),
+            serializeValue(value, format),
+        );
+    }
+
     /** Rewrites each replica that readReplicas did not find equal to `value`. */
     async function repairReplicas(value, { keyResult, copyResults }) {
         const isCopyCurrent =
@@ -163,5 +172,12 @@ export function createReplicatedValue(
         }
     }
 
-    return { readCopyValue, readReplicas, repairReplicas, writeCopy, writeKey };
+    return {
+        readCopyValue,
+        readReplicas,
+        repairReplicas,
+        stageCopy,
+        writeCopy,
+        writeKey,
+    };
 }

@@ -15,6 +15,7 @@ import { createRecordActions } from './record-actions';
 import { maintainRecordIndexes } from './record-indexes';
 import { createRecordWriter } from './record-writer';
 import { createReportActions } from './report-actions';
+import { createRestoreActions } from './restore-actions';
 import { createTaskQueue } from './task-queue';
 
 function createDependencies(platformServices, { queue, store }) {
@@ -73,6 +74,8 @@ export function createAppStore(services) {
     const queue = createTaskQueue();
     const dependencies = createDependencies(services, { queue, store });
     const { drafts, pendingWrites } = dependencies;
+    const reportActions = createReportActions({ ...dependencies, queue });
+    const { prepareReport } = reportActions;
 
     maintainRecordIndexes(dependencies);
     store.setState({
@@ -80,9 +83,10 @@ export function createAppStore(services) {
             ...createGuideActions(dependencies),
             ...createQueuedActions(dependencies, queue),
             // Each of these runs as many short tasks.
-            ...createArchiveActions({ ...dependencies, queue }),
+            ...createArchiveActions({ ...dependencies, prepareReport, queue }),
             ...createLaunchActions({ ...dependencies, queue }),
-            ...createReportActions({ ...dependencies, queue }),
+            ...createRestoreActions({ ...dependencies, queue }),
+            ...reportActions,
             discardDraft: drafts.discardDraft,
             saveDraft: drafts.saveDraft,
             /** Resolves once queued and previously failed writes have run. */

@@ -59,10 +59,17 @@ describe('on opening', () => {
         expect(screen.getByText('Photo 1 is missing or damaged')).toBeVisible();
     });
 
-    test('includes extra photos when there are no others', async () => {
+    test('leaves extra photos off when there are no others', async () => {
         await renderSheet({ steps: ['extra'] });
 
-        expect(getExtraPhotosSwitch()).toBeChecked();
+        expect(getExtraPhotosSwitch()).not.toBeChecked();
+    });
+
+    test('says that no photos are selected while only extra ones exist', async () => {
+        await renderSheet({ steps: ['extra'] });
+
+        expect(screen.getByText('No photos selected')).toBeVisible();
+        expect(getButton('Share photos')).toBeDisabled();
     });
 
     test('says so when no photo is intact', async () => {

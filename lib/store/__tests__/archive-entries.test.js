@@ -118,7 +118,7 @@ describe.each([
         const { actions, phone, record } = await launchWithFault();
         const [faultyPhoto, intactPhoto] = record.photos;
 
-        const byteCounts = await actions.measureArchivePhotos(
+        const byteCounts = await actions.measurePhotos(
             record.id,
             createExportOptions(),
         );

@@ -1,16 +1,15 @@
 import { useEffect, useState } from 'react';
 import { reportUnexpectedError } from '../../lib/domain/errors';
-import { getArchiveContents } from '../../lib/report/archive-contents';
 import { useServices } from '../../lib/store/services-context';
 import { useActions } from '../../lib/store/store-context';
 
 /**
- * Checks the record's photos. `contents` is null until the first check ends,
- * and `error` is set when one rejects.
+ * Checks a record's photos. `byteCounts`, from measurePhotos, is undefined until
+ * the first check ends, and `error` is set when one rejects.
  */
-export function useArchiveContents(record, extraPhotosChoice) {
+export function useArchiveCheck(recordId) {
     const services = useServices();
-    const { measureArchivePhotos } = useActions();
+    const { measurePhotos } = useActions();
     const [checkCount, setCheckCount] = useState(1);
     const [{ byteCounts, error }, setOutcome] = useState({});
 
@@ -18,7 +17,7 @@ export function useArchiveContents(record, extraPhotosChoice) {
         const controller = new AbortController();
         const { signal } = controller;
 
-        measureArchivePhotos(record.id, { signal }).then(
+        measurePhotos(recordId, { signal }).then(
             (result) => setOutcome({ byteCounts: result }),
             (checkError) => {
                 reportUnexpectedError(services, checkError);
@@ -30,12 +29,10 @@ export function useArchiveContents(record, extraPhotosChoice) {
         );
 
         return () => controller.abort();
-    }, [checkCount, measureArchivePhotos, record.id, services]);
+    }, [checkCount, measurePhotos, recordId, services]);
 
     return {
-        contents: byteCounts
-            ? getArchiveContents(record, byteCounts, extraPhotosChoice)
-            : null,
+        byteCounts,
         error,
         repeatCheck: () => setCheckCount((count) => count + 1),
     };

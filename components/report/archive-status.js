@@ -1,0 +1,37 @@
+import { StorageWriteError, SystemDialogError } from '../../lib/domain/errors';
+import { formatCount } from '../../lib/domain/text-format';
+import { Notice } from '../design-system/notice';
+import { TaskProgress } from '../design-system/task-progress';
+import { formatFileSize } from './report-labels';
+
+export function describeZipFile({ byteCount }) {
+    return `ZIP file · about ${formatFileSize(byteCount)}`;
+}
+
+/** `outcome` is a sentence without its period, such as "Photos not shared". */
+export function ArchiveErrorNotice({ error, outcome }) {
+    if (error instanceof StorageWriteError) {
+        return <Notice title={`${outcome} — free some space`} />;
+    }
+
+    return error instanceof SystemDialogError ? (
+        <Notice title="Sharing did not start. Try again." />
+    ) : (
+        <Notice title={`${outcome}. Try again.`} />
+    );
+}
+
+export function ArchiveProgress({ completedCount, totalCount }) {
+    const label =
+        totalCount === 0
+            ? 'Making the file'
+            : `${completedCount} of ${formatCount(totalCount, 'photo')} added`;
+
+    return (
+        <TaskProgress
+            label={label}
+            completedCount={completedCount}
+            totalCount={totalCount}
+        />
+    );
+}
