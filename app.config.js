@@ -67,7 +67,7 @@ module.exports = {
         ...(IS_DEVELOPMENT ? [] : ['./plugins/without-dev-client-keys']),
         './plugins/with-larger-database',
         './plugins/without-android-backup',
-        './plugins/without-ml-kit-download',
+        './plugins/without-play-services-downloads',
         [
             'expo-camera',
             {

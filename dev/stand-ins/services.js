@@ -9,6 +9,7 @@ import { DatePicker } from './date-picker';
 import { fileStorage, getBlob } from './file-storage';
 import { imageResizer } from './image-resizer';
 import { PdfViewer } from './pdf-viewer';
+import { photoPicker } from './photo-picker';
 import { printer } from './printer';
 import { region } from './region';
 import { shortcut } from './shortcut';
@@ -50,6 +51,7 @@ export const services = {
     keyValueStorage,
     linking,
     PdfViewer,
+    photoPicker,
     printer,
     region,
     reportError,

@@ -14,11 +14,16 @@ export function clearPrintCache() {
     return removeCacheDirectory('Print');
 }
 
-/** Fails a concurrent saveJpeg or renderPdf by deleting its output file. */
+export function clearPhotoPickerCache() {
+    return removeCacheDirectory('ImagePicker');
+}
+
+/** Fails a concurrent import, saveJpeg or renderPdf by deleting its files. */
 export async function clearCaches() {
     await Promise.all([
         removeCacheDirectory('Camera'),
         removeCacheDirectory('ImageManipulator'),
+        clearPhotoPickerCache(),
         clearPrintCache(),
         Image.clearDiskCache(),
         Image.clearMemoryCache(),

@@ -10,6 +10,7 @@ import { haptics } from './haptics';
 import { imageResizer } from './image-resizer';
 import { KeepAwake } from './keep-awake';
 import { PdfViewer } from './pdf-viewer';
+import { photoPicker } from './photo-picker';
 import { printer } from './printer';
 import { region } from './region';
 import { reportError } from './report-error';
@@ -39,6 +40,7 @@ export function createDeviceServices() {
         keyValueStorage: AsyncStorage,
         linking: Linking,
         PdfViewer,
+        photoPicker,
         printer,
         region,
         reportError,

@@ -30,16 +30,21 @@ async function moveFromCache(cacheUri, outputPath) {
     }
 }
 
+/** Returns a file's URI, or the camera's native image. */
+function toManipulatorSource(source) {
+    return typeof source === 'string'
+        ? getUri(source)
+        : (source.fileUri ?? source);
+}
+
 async function saveJpeg({ maxLongEdge, outputPath, quality, source }) {
-    const isStoredFile = typeof source === 'string';
+    const manipulatorSource = toManipulatorSource(source);
     let context;
     let decodedImage;
     let resizedImage;
 
     try {
-        context = ImageManipulator.manipulate(
-            isStoredFile ? getUri(source) : source,
-        );
+        context = ImageManipulator.manipulate(manipulatorSource);
         decodedImage = await context.renderAsync().catch((cause) => {
             throw new ImageDecodeError(
                 `Cannot decode the source for outputPath "${outputPath}"`,
@@ -67,8 +72,8 @@ async function saveJpeg({ maxLongEdge, outputPath, quality, source }) {
         decodedImage?.release();
         context?.release();
 
-        if (!isStoredFile) {
-            source.release();
+        if (typeof manipulatorSource !== 'string') {
+            manipulatorSource.release();
         }
     }
 }

@@ -9,6 +9,9 @@ import {
     timestampSchema,
 } from './stored-fields';
 
+export const PHOTOS_TITLE = 'Photos';
+export const IMPORTED_PHOTOS_TITLE = 'Imported photos';
+
 export const MAX_CAPTION_LENGTH = 200;
 
 export const PHOTO_LABELS = {

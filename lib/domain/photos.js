@@ -83,6 +83,10 @@ export function getListedPhotos(record) {
     }));
 }
 
+export function formatPhotoNumber({ number }) {
+    return `Photo ${number}`;
+}
+
 /** The rows of the report's evidence timeline, in capture order. */
 export function getTimelinePhotos(record) {
     return getCameraPhotos(getListedPhotos(record)).filter(

@@ -65,5 +65,15 @@ export function createAtomicOperations(services) {
         }
     }
 
-    return { markPhotoDeleted, markRecordDeleted, writePhoto };
+    /** `directory` holds a whole record, as restored from a saved copy. */
+    function commitStagedRecord(directory, recordId) {
+        return fileStorage.move(directory, getRecordPath(recordId));
+    }
+
+    return {
+        commitStagedRecord,
+        markPhotoDeleted,
+        markRecordDeleted,
+        writePhoto,
+    };
 }

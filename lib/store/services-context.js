@@ -19,6 +19,7 @@ import { createContext, use } from 'react';
  * @property {KeyValueStorage} keyValueStorage
  * @property {Linking} linking
  * @property {import('react').ComponentType<PdfViewerProps>} PdfViewer
+ * @property {PhotoPicker} photoPicker
  * @property {Printer} printer
  * @property {Region} region
  * @property {(error: Error) => void} reportError Receives each unexpected
@@ -106,10 +107,26 @@ import { createContext, use } from 'react';
  *
  * @typedef {object} ResizeRequest
  * @property {object | string} source A camera image, which the call releases,
- *     or the path of a stored file.
+ *     a picked photo's image, or the path of a stored file.
  * @property {string} outputPath
  * @property {number} maxLongEdge In pixels.
  * @property {number} quality From 0 to 1.
+ */
+
+/**
+ * @typedef {object} PhotoPicker The system's picker, which needs no permission.
+ * @property {(maxCount: number) => Promise<PickedPhoto[]>} pickPhotos Resolves
+ *     with none when the user cancels. One unreadable file can reject it, and
+ *     it may never settle when Android destroys the activity.
+ * @property {() => Promise<PickedPhoto[]>} recoverSelection Resolves, once, with
+ *     a selection that was made while the activity was destroyed.
+ * @property {() => Promise<void>} clearCache Removes the picker's copies.
+ *
+ * @typedef {object} PickedPhoto
+ * @property {object} image An opaque image for ImageResizer.
+ * @property {number} width In pixels; not positive for an unreadable file.
+ * @property {number} height
+ * @property {string | null} fileDate The local time in the file's metadata.
  */
 
 /**

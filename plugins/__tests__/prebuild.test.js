@@ -138,6 +138,16 @@ if (Platform.OS === 'android') {
         });
     });
 
+    test('the release does not request the photo picker download', () => {
+        expect(releaseManifest.application[0].service).toContainEqual({
+            $: {
+                'android:name':
+                    'com.google.android.gms.metadata.ModuleDependencies',
+                'tools:node': 'remove',
+            },
+        });
+    });
+
     test('the release compiles expo-camera without ML Kit', () => {
         // The prebuilt library ignores the Gradle property.
         expect(packageJson.expo.autolinking.android.buildFromSource).toContain(

@@ -1,3 +1,7 @@
+import { ImageDecodeError } from '../../lib/domain/errors';
+
+export const UNDECODABLE_IMAGE = { content: 'undecodable' };
+
 let imageCount = 0;
 
 /** A camera image whose JPEG differs from that of every other one. */
@@ -19,6 +23,10 @@ export function createFakeJpeg(content) {
 export function createFakeImageResizer(fileStorage) {
     return {
         async saveJpeg({ source, outputPath }) {
+            if (source === UNDECODABLE_IMAGE) {
+                throw new ImageDecodeError('source is UNDECODABLE_IMAGE');
+            }
+
             await fileStorage.writeBytes(
                 outputPath,
                 createFakeJpeg(source.content ?? source),

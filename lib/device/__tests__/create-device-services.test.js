@@ -26,6 +26,7 @@ test.each([
     'keyValueStorage.getAllKeys',
     'linking.openSettings',
     'PdfViewer',
+    'photoPicker.pickPhotos',
     'printer.renderPdf',
     'region.getRegionCode',
     'reportError',
