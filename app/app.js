@@ -19,11 +19,12 @@ import { useInitialRoutes } from './use-initial-routes';
 
 function AppContent() {
     const { background } = useColors();
-    const { flushWrites } = useActions();
+    const { flushWrites, retryFailedReads } = useActions();
     const initialRoutes = useInitialRoutes();
 
     // The user may have left the app to free some space.
     useAppForeground(flushWrites);
+    useAppForeground(retryFailedReads);
 
     useEffect(() => {
         setBackgroundColorAsync(background);

@@ -2,7 +2,6 @@ import { ExtraPhotosScreen } from '../components/camera/extra-photos-screen';
 import { RetakeScreen } from '../components/camera/retake-screen';
 import { DamageScreen } from '../components/damage/damage-screen';
 import { AccidentTimeScreen } from '../components/editors/accident-time-screen';
-import { CaptionScreen } from '../components/editors/caption-screen';
 import { CircumstancesScreen } from '../components/editors/circumstances-screen';
 import { ClaimScreen } from '../components/editors/claim-screen';
 import { DriverContactScreen } from '../components/editors/driver-contact-screen';
@@ -14,6 +13,7 @@ import { OtherDriverScreen } from '../components/editors/other-driver-screen';
 import { OtherVehicleScreen } from '../components/editors/other-vehicle-screen';
 import { PartyScreen } from '../components/editors/party-screen';
 import { PersonScreen } from '../components/editors/person-screen';
+import { PhotoScreen } from '../components/editors/photo-screen';
 import { PoliceScreen } from '../components/editors/police-screen';
 import {
     LocationScreen,
@@ -24,8 +24,11 @@ import { WitnessScreen } from '../components/editors/witness-screen';
 import { GuideScreen } from '../components/guide/guide-screen';
 import { HomeScreen } from '../components/home/home-screen';
 import { PhotoViewerScreen } from '../components/photos/photo-viewer-screen';
+import {
+    ImportedPhotosScreen,
+    TimelineScreen,
+} from '../components/record-detail/photo-list-screens';
 import { RecordDetailScreen } from '../components/record-detail/record-detail-screen';
-import { TimelineScreen } from '../components/record-detail/timeline-screen';
 import { RecordsScreen } from '../components/records/records-screen';
 import { ReportScreen } from '../components/report/report-screen';
 import { EmergencyNumberScreen } from '../components/settings/emergency-number-screen';
@@ -42,12 +45,12 @@ export const SCREENS = {
     Records: RecordsScreen,
     RecordDetail: RecordDetailScreen,
     Timeline: TimelineScreen,
+    ImportedPhotos: ImportedPhotosScreen,
     PhotoViewer: PhotoViewerScreen,
     ExtraPhotos: ExtraPhotosScreen,
     Retake: RetakeScreen,
     Report: ReportScreen,
     AccidentTimeEditor: AccidentTimeScreen,
-    CaptionEditor: CaptionScreen,
     CircumstancesEditor: CircumstancesScreen,
     ClaimEditor: ClaimScreen,
     DamageEditor: DamageScreen,
@@ -60,6 +63,7 @@ export const SCREENS = {
     OtherVehicleEditor: OtherVehicleScreen,
     PartyEditor: PartyScreen,
     PersonEditor: PersonScreen,
+    PhotoEditor: PhotoScreen,
     PoliceEditor: PoliceScreen,
     SafetyEditor: SafetyAnswersScreen,
     SketchEditor: SketchScreen,

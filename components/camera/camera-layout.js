@@ -85,7 +85,7 @@ export function CameraLayout({
                         setStatus={setViewfinderStatus}
                     />
                 )}
-                <StepPrompt step={step} />
+                <StepPrompt step={step} subject={replacedPhoto?.subject} />
                 <LimitedFontScale>
                     {status !== 'ready' && (
                         <CameraStatusMessage

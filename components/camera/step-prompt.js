@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
+import { SUBJECT_CHOICES } from '../../lib/domain/photo-subjects';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
 import { AMBER, OVERLAY, RADIUS, SPACING } from '../design-system/theme';
@@ -7,19 +8,26 @@ import { useAnnouncement } from '../design-system/use-announcement';
 import { createStylesHook } from '../design-system/use-theme';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useRecord } from '../navigation/record-scope';
-import { STEP_ICONS } from '../photos/step-icons';
+import { PHOTO_ICONS } from '../photos/photo-icons';
 
-export function StepPrompt({ step }) {
+/** `subject` is that of the photo being retaken, if it has one. */
+export function StepPrompt({ step, subject }) {
     const styles = useStyles();
     const { isPractice } = useRecord();
-    const { prompt } = CAPTURE_STEPS[step];
+    const prompt = subject
+        ? `Retake: ${SUBJECT_CHOICES.get(subject)}`
+        : CAPTURE_STEPS[step].prompt;
 
     useAnnouncement(prompt);
 
     return (
         <View style={styles.container}>
             <View style={styles.prompt}>
-                <Icon name={STEP_ICONS[step]} size={21} color={AMBER} />
+                <Icon
+                    name={PHOTO_ICONS[subject ?? step]}
+                    size={21}
+                    color={AMBER}
+                />
                 <Text role="heading" variant="prompt">
                     {prompt}
                 </Text>

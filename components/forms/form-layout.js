@@ -1,9 +1,10 @@
 import { createContext, use, useRef, useState } from 'react';
 import { get, useFormContext } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import {
     KeyboardAwareScrollView,
     KeyboardStickyView,
+    useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/button';
@@ -22,7 +23,16 @@ export function useFormLayout() {
     return use(FormLayoutContext);
 }
 
-/** Keeps the focused field and Save above the keyboard. */
+function KeyboardOnly({ children }) {
+    const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+
+    return isKeyboardVisible && children;
+}
+
+/**
+ * Keeps `reference`, the focused field and Save above the keyboard. A short
+ * screen fits only two of them, so there Save follows the last field.
+ */
 export function FormLayout({
     reference,
     onSubmit,
@@ -39,6 +49,10 @@ export function FormLayout({
 
     // The keyboard covers the home indicator, so that padding is not needed.
     const coveredHeight = Math.max(insets.bottom - SPACING.sm, 0);
+    const isActionBarSticky = !(reference && isShortScreen);
+    const stickyHeight = isActionBarSticky
+        ? actionBarHeight - coveredHeight
+        : 0;
 
     function setFieldOffset(fieldName, y) {
         fieldOffsetsRef.current[fieldName] = y;
@@ -76,25 +90,35 @@ export function FormLayout({
     const submission = useAsyncAction(() =>
         handleSubmit(submitValues, showErrors)(),
     );
+    const saveButton = (
+        <Button
+            label="Save"
+            isLocked={submission.isRunning}
+            onPress={submission.runAction}
+        />
+    );
 
     return (
         <FormLayoutContext value={{ scrollToField, setFieldOffset }}>
-            {!isShortScreen && reference}
+            {reference}
             <KeyboardAwareScrollView
                 ref={scrollViewRef}
-                bottomOffset={actionBarHeight - coveredHeight + FIELD_CLEARANCE}
+                bottomOffset={stickyHeight + FIELD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[
                     styles.content,
                     submission.isRunning && styles.locked,
                 ]}
             >
-                {isShortScreen && reference && (
-                    <View style={styles.inlineReference}>{reference}</View>
-                )}
                 {children}
+                {!isActionBarSticky && (
+                    <KeyboardOnly>{saveButton}</KeyboardOnly>
+                )}
             </KeyboardAwareScrollView>
-            <KeyboardStickyView offset={{ opened: coveredHeight }}>
+            <KeyboardStickyView
+                enabled={isActionBarSticky}
+                offset={{ opened: coveredHeight }}
+            >
                 <ActionBar
                     onLayout={(event) =>
                         setActionBarHeight(event.nativeEvent.layout.height)
@@ -106,11 +130,7 @@ export function FormLayout({
                             message="Your changes are kept while Scenekeep stays open."
                         />
                     )}
-                    <Button
-                        label="Save"
-                        isLocked={submission.isRunning}
-                        onPress={submission.runAction}
-                    />
+                    {saveButton}
                     {submission.error && (
                         <KeepDraftButton onPress={onKeepDraft} />
                     )}
@@ -123,5 +143,4 @@ export function FormLayout({
 const styles = StyleSheet.create({
     content: { gap: SPACING.lg, padding: GUTTER },
     locked: { pointerEvents: 'none' },
-    inlineReference: { marginTop: -GUTTER, marginHorizontal: -GUTTER },
 });

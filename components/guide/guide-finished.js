@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getCameraPhotos } from '../../lib/domain/photos';
 import { Button, LinkButton } from '../design-system/button';
+import { ListCard } from '../design-system/card';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
 import { Section } from '../design-system/section';
 import { GUTTER, SPACING } from '../design-system/theme';
@@ -10,6 +12,8 @@ import { SceneActions } from '../help/scene-actions';
 import { useEmergencyCall } from '../help/use-emergency-call';
 import { PracticeBadge } from '../navigation/practice-marks';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
+import { ImportRow } from '../photos/import-row';
+import { ImportSheet } from '../photos/import-sheet';
 import { DeleteRecordSheet } from '../records/delete-record-sheet';
 import { UnsavedProgressNotice } from '../records/storage-notices';
 import { FinishedSummary } from './finished-summary';
@@ -21,6 +25,7 @@ export function GuideFinished() {
     const openScreen = useOpenRecordScreen();
     const call = useEmergencyCall();
     const [isDeleting, setIsDeleting] = useState(false);
+    const [isImporting, setIsImporting] = useState(false);
 
     function openHome() {
         navigation.popTo('Home');
@@ -33,9 +38,12 @@ export function GuideFinished() {
             onCancel={() => setIsDeleting(false)}
         />
     );
+    const importSheet = isImporting && (
+        <ImportSheet onClose={() => setIsImporting(false)} />
+    );
 
     return (
-        <Screen sheet={deleteSheet || call.practiceSheet}>
+        <Screen sheet={deleteSheet || importSheet || call.practiceSheet}>
             <View
                 style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
             >
@@ -53,22 +61,21 @@ export function GuideFinished() {
             <ScreenScrollView>
                 <UnsavedProgressNotice />
                 <FinishedSummary />
+                {getCameraPhotos(record.photos).length === 0 && (
+                    <ListCard>
+                        <ImportRow onPress={() => setIsImporting(true)} />
+                    </ListCard>
+                )}
                 <Section title="While you are still here">
                     <SceneActions call={call} onOpenScreen={openScreen} />
                 </Section>
             </ScreenScrollView>
             <ActionBar>
-                <Button
-                    label="Done for now"
-                    size="large"
-
-                    onPress={openHome}
-                />
+                <Button label="Done for now" size="large" onPress={openHome} />
                 <Button
                     label="Add details now"
                     variant="secondary"
                     size="large"
-
                     onPress={() =>
                         navigation.replace('RecordDetail', {
                             recordId: record.id,

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
-import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
-import { formatOffset } from '../../lib/domain/offsets';
+import { useRef, useState } from 'react';
+import { getPhotoLabel, isImported } from '../../lib/domain/photo-subjects';
+import { getListedPhotos } from '../../lib/domain/photos';
 import { isCapturing } from '../../lib/domain/record';
 import { useActions } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
@@ -9,17 +9,30 @@ import { ButtonRow } from '../design-system/button-row';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { ActionBar, Screen } from '../design-system/screen';
 import { DarkThemeContext } from '../design-system/use-theme';
-import { useRecord, useRecordItem } from '../navigation/record-scope';
+import { useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 import { useGoBack } from '../navigation/use-go-back';
-import { ZoomablePhoto } from './zoomable-photo';
+import { PhotoGallery } from './photo-gallery';
+import { PhotoPager } from './photo-pager';
+import { usePhotoTimeFormat } from './use-photo-time-format';
 
 export function PhotoViewerScreen({ navigation, route }) {
     const record = useRecord();
-    const photo = useRecordItem('photos');
+    const formatPhotoTime = usePhotoTimeFormat();
     const goBack = useGoBack();
     const { deletePhoto } = useActions();
     const [openSheet, setOpenSheet] = useState(null);
+    const galleryRef = useRef(null);
+    // A snapshot, so that a late save cannot put another photo at `index`.
+    const [photos] = useState(() => getListedPhotos(record));
+    const [index, setIndex] = useState(() =>
+        photos.findIndex(({ id }) => id === route.params.itemId),
+    );
+    const photo = photos[index];
+
+    function showPhoto(photoIndex) {
+        galleryRef.current.setIndex(photoIndex);
+    }
 
     // Two camera views must never overlap, so an open camera screen is reused.
     function startRetake() {
@@ -65,38 +78,56 @@ export function PhotoViewerScreen({ navigation, route }) {
         ),
     };
 
+    const retakeButton = (
+        <Button
+            label="Retake"
+            icon="retake"
+            variant="secondary"
+            onPress={
+                isCapturing(record) ? startRetake : () => setOpenSheet('retake')
+            }
+        />
+    );
+    const deleteButton = (
+        <Button
+            label="Delete"
+            icon="delete"
+            variant="secondary"
+            tone="danger"
+            onPress={() => setOpenSheet('delete')}
+        />
+    );
+
     return (
         <DarkThemeContext value={true}>
             <Screen sheet={sheets[openSheet]}>
                 <ScreenHeader
                     isModal
-                    title={CAPTURE_STEPS[photo.step].label}
-                    subtitle={formatOffset(photo.offsetSeconds)}
+                    title={getPhotoLabel(photo)}
+                    subtitle={formatPhotoTime(photo)}
                 />
-                <ZoomablePhoto photo={photo} />
-                {!route.params.isReadOnly && (
-                    <ActionBar>
-                        <ButtonRow>
-                            <Button
-                                label="Retake"
-                                icon="retake"
-                                variant="secondary"
-                                onPress={
-                                    isCapturing(record)
-                                        ? startRetake
-                                        : () => setOpenSheet('retake')
-                                }
-                            />
-                            <Button
-                                label="Delete"
-                                icon="delete"
-                                variant="secondary"
-                                tone="danger"
-                                onPress={() => setOpenSheet('delete')}
-                            />
-                        </ButtonRow>
-                    </ActionBar>
-                )}
+                <PhotoGallery
+                    ref={galleryRef}
+                    photos={photos}
+                    index={index}
+                    onIndexChange={setIndex}
+                />
+                <ActionBar>
+                    <PhotoPager
+                        photos={photos}
+                        index={index}
+                        onSelectIndex={showPhoto}
+                    />
+                    {!route.params.isReadOnly &&
+                        (isImported(photo) ? (
+                            deleteButton
+                        ) : (
+                            <ButtonRow>
+                                {retakeButton}
+                                {deleteButton}
+                            </ButtonRow>
+                        ))}
+                </ActionBar>
             </Screen>
         </DarkThemeContext>
     );

@@ -1,15 +1,39 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../design-system/button';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { Icon } from '../design-system/icon';
 import { IconButton } from '../design-system/icon-button';
-import { SPACING } from '../design-system/theme';
+import { useIsShortScreen } from '../design-system/screen';
+import { Text } from '../design-system/text';
+import { DARK_COLORS, SPACING } from '../design-system/theme';
+import { TouchTarget } from '../design-system/touch-target';
 import { DarkThemeContext } from '../design-system/use-theme';
 import { useOpenRecordScreen } from '../navigation/record-scope';
-import { ZoomablePhoto } from './zoomable-photo';
+import { FittedPhoto } from './fitted-photo';
+import { PhotoViewport } from './photo-viewport';
+
+const HEIGHT = 190;
+
+// On a 640 pt screen, this leaves one field above a 290 pt keyboard.
+const SHORT_SCREEN_HEIGHT = 140;
+
+function NextPhotoButton({ position, photoCount, onPress }) {
+    return (
+        <TouchTarget
+            aria-label={`Next photo, showing ${position} of ${photoCount}`}
+            style={styles.nextButton}
+            onPress={onPress}
+        >
+            <Icon name="images" size={20} />
+            <Text variant="mono">{`${position}/${photoCount}`}</Text>
+        </TouchTarget>
+    );
+}
 
 /** Zoomable photos above a form, for the user to type from. */
 export function ReferencePhotos({ photos }) {
     const openScreen = useOpenRecordScreen();
+    const height = useIsShortScreen() ? SHORT_SCREEN_HEIGHT : HEIGHT;
     const [index, setIndex] = useState(0);
     const photo = photos[index];
 
@@ -17,29 +41,28 @@ export function ReferencePhotos({ photos }) {
         return null;
     }
 
-    const positionLabel = `${index + 1} of ${photos.length}`;
-
     return (
         <DarkThemeContext value={true}>
-            <View style={styles.container}>
-                <ZoomablePhoto key={photo.id} photo={photo} fillsWidth />
-                <View style={styles.controls}>
-                    {photos.length > 1 && (
-                        <Button
-                            label={positionLabel}
-                            aria-label={`Next photo, showing ${positionLabel}`}
-                            icon="image"
-                            variant="secondary"
-                            size="small"
-                            onPress={() =>
-                                setIndex((index + 1) % photos.length)
-                            }
-                        />
+            <View style={[styles.container, { height }]}>
+                <PhotoViewport>
+                    {({ width }) => (
+                        <ResumableZoom
+                            key={photo.id}
+                            extendGestures
+                            scaleMode="clamp"
+                        >
+                            <FittedPhoto
+                                photo={photo}
+                                // A taller photo pans vertically.
+                                maxSize={{ width, height: Infinity }}
+                            />
+                        </ResumableZoom>
                     )}
+                </PhotoViewport>
+                <View style={styles.controls}>
                     <IconButton
                         label="View full screen"
                         icon="expand"
-                        variant="overlay"
                         onPress={() =>
                             openScreen('PhotoViewer', {
                                 itemId: photo.id,
@@ -47,6 +70,15 @@ export function ReferencePhotos({ photos }) {
                             })
                         }
                     />
+                    {photos.length > 1 && (
+                        <NextPhotoButton
+                            position={index + 1}
+                            photoCount={photos.length}
+                            onPress={() =>
+                                setIndex((index + 1) % photos.length)
+                            }
+                        />
+                    )}
                 </View>
             </View>
         </DarkThemeContext>
@@ -54,13 +86,16 @@ export function ReferencePhotos({ photos }) {
 }
 
 const styles = StyleSheet.create({
-    container: { height: 190 },
-    controls: {
-        position: 'absolute',
-        right: 8,
-        bottom: 8,
+    container: {
         flexDirection: 'row',
+        borderBottomWidth: 1,
+        borderColor: DARK_COLORS.border,
+        backgroundColor: DARK_COLORS.surface,
+    },
+    controls: { justifyContent: 'space-evenly', paddingHorizontal: SPACING.xs },
+    nextButton: {
         alignItems: 'center',
-        gap: SPACING.sm,
+        justifyContent: 'center',
+        gap: SPACING.xs,
     },
 });

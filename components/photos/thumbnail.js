@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
+import { getPhotoKind, getPhotoLabel } from '../../lib/domain/photo-subjects';
 import { Icon } from '../design-system/icon';
 import { OVERLAY, RADIUS, SPACING, WHITE } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { createStylesHook } from '../design-system/use-theme';
 import { useOpenRecordScreen } from '../navigation/record-scope';
+import { PHOTO_ICONS } from './photo-icons';
 import { PhotoImage } from './photo-image';
-import { STEP_ICONS } from './step-icons';
 
 /** The placeholder icon shows when there is no `photo`, or no file for it. */
 export function Thumbnail({ photo, size }) {
@@ -28,7 +28,7 @@ export function Thumbnail({ photo, size }) {
 }
 
 /**
- * A thumbnail with its step icon, which opens the photo viewer. A camera screen
+ * A thumbnail with its kind icon, which opens the photo viewer. A camera screen
  * passes its `cameraRouteKey`, and then handles the viewer's Retake itself.
  */
 export const ThumbnailButton = memo(function ThumbnailButton({
@@ -41,14 +41,18 @@ export const ThumbnailButton = memo(function ThumbnailButton({
 
     return (
         <TouchTarget
-            aria-label={`View photo: ${CAPTURE_STEPS[photo.step].label}`}
+            aria-label={`View photo: ${getPhotoLabel(photo)}`}
             onPress={() =>
                 openScreen('PhotoViewer', { itemId: photo.id, cameraRouteKey })
             }
         >
             <Thumbnail photo={photo} size={size} />
-            <View style={styles.stepIcon}>
-                <Icon name={STEP_ICONS[photo.step]} size={12} color={WHITE} />
+            <View style={styles.kindIcon}>
+                <Icon
+                    name={PHOTO_ICONS[getPhotoKind(photo)]}
+                    size={12}
+                    color={WHITE}
+                />
             </View>
         </TouchTarget>
     );
@@ -62,7 +66,7 @@ const useStyles = createStylesHook((colors) => ({
         borderRadius: RADIUS.field,
         backgroundColor: colors.surfaceMuted,
     },
-    stepIcon: {
+    kindIcon: {
         position: 'absolute',
         bottom: 3,
         left: 3,

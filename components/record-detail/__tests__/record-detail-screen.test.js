@@ -80,6 +80,7 @@ test('unused additions share one group instead of a section each', async () => {
         'Accident time',
         'Safety answers',
         'Photos',
+        'What happened',
         'Other driver',
         'Other vehicle',
         'Witnesses',

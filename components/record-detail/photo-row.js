@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
-import { formatOffset, isAddedLater } from '../../lib/domain/offsets';
+import { isAddedLater } from '../../lib/domain/offsets';
+import { getPhotoLabel, isImported } from '../../lib/domain/photo-subjects';
+import { formatPhotoNumber } from '../../lib/domain/photos';
 import { Badge } from '../design-system/badge';
 import { Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
@@ -10,27 +11,31 @@ import { TouchTarget } from '../design-system/touch-target';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { ThumbnailButton } from '../photos/thumbnail';
 
-export const TimelineRow = memo(function TimelineRow({ photo }) {
+export const PhotoRow = memo(function PhotoRow({ photo, timeLabel }) {
     const openScreen = useOpenRecordScreen();
 
     return (
         <View style={styles.row}>
             <ThumbnailButton photo={photo} size={60} />
             <TouchTarget
-                accessibilityHint="Edits the caption"
+                accessibilityHint="Edits the caption and what the photo shows"
                 style={styles.captionButton}
-                onPress={() =>
-                    openScreen('CaptionEditor', { itemId: photo.id })
-                }
+                onPress={() => openScreen('PhotoEditor', { itemId: photo.id })}
             >
                 <View style={styles.text}>
-                    <Text variant="mono" tone="accent">
-                        {formatOffset(photo.offsetSeconds)}
+                    <Text
+                        variant="mono"
+                        tone={isImported(photo) ? 'muted' : 'accent'}
+                    >
+                        {timeLabel}
                     </Text>
                     <View style={styles.titleRow}>
-                        <Text variant="bodyStrong">
-                            {CAPTURE_STEPS[photo.step].label}
-                        </Text>
+                        <Text variant="bodyStrong">{getPhotoLabel(photo)}</Text>
+                        {!photo.isExcluded && (
+                            <Text variant="badge" tone="muted">
+                                {formatPhotoNumber(photo)}
+                            </Text>
+                        )}
                         {isAddedLater(photo) && <Badge label="added later" />}
                         {photo.isExcluded && (
                             <Badge label="left out of report" icon="hidden" />

@@ -1,27 +1,45 @@
-import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
 import {
     MAX_CAPTION_LENGTH,
     PHOTO_LABELS,
     photoFormSchema,
 } from '../../lib/domain/photo';
+import {
+    getPhotoLabel,
+    SUBJECT_CHOICES,
+} from '../../lib/domain/photo-subjects';
+import { formatPhotoNumber } from '../../lib/domain/photos';
 import { useActions } from '../../lib/store/store-context';
+import { ChoiceField } from '../forms/choice-field';
 import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
 import { ToggleField } from '../forms/toggle-field';
-import { useRecordItem } from '../navigation/record-scope';
+import { useRetainedValue } from '../navigation/use-retained-value';
+import { useListedPhotos } from '../photos/use-listed-photos';
 
-export function CaptionScreen() {
-    const photo = useRecordItem('photos');
+export function PhotoScreen({ route }) {
+    const photo = useRetainedValue(
+        useListedPhotos().find(({ id }) => id === route.params.itemId),
+    );
     const { saveListItem } = useActions();
 
     return (
         <FormScreen
-            title={CAPTURE_STEPS[photo.step].label}
+            title={
+                photo.isExcluded
+                    ? getPhotoLabel(photo)
+                    : formatPhotoNumber(photo)
+            }
             schema={photoFormSchema}
             defaultValues={photo}
             referencePhotos={[photo]}
             onSave={(values) => saveListItem('photos', photo, values)}
         >
+            <ChoiceField
+                name="subject"
+                label={PHOTO_LABELS.subject}
+                choices={SUBJECT_CHOICES}
+                fallbackValue={photo.step}
+            />
             <TextField
                 name="caption"
                 label={PHOTO_LABELS.caption}

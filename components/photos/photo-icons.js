@@ -1,4 +1,5 @@
-export const STEP_ICONS = {
+/** By photo kind, which includes each capture step. */
+export const PHOTO_ICONS = {
     scene_wide: 'panorama',
     other_car: 'carSide',
     plate: 'plate',
@@ -7,4 +8,8 @@ export const STEP_ICONS = {
     damage: 'collision',
     road_signals: 'trafficLight',
     extra: 'camera',
+    my_damage: 'collision',
+    other_damage: 'collision',
+    paperwork: 'paperwork',
+    imported: 'images',
 };
