@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { takeReportedErrors } from '../../test/fakes/error-reporter';
 import { interceptStorageCalls } from '../../test/fakes/phone';
+import { failReads } from '../../test/fakes/storage-faults';
 import {
     advanceTimers,
     createPhone,
@@ -11,6 +12,7 @@ import {
     pressButtons,
     renderApp,
     renderFirstCaptureStep,
+    returnToApp,
     triggerShortcut,
 } from '../../test/render-app';
 import { LAUNCH_TIMEOUT_MS } from '../use-initial-routes';
@@ -19,6 +21,23 @@ test('the splash screen is hidden once Home is shown', async () => {
     const phone = await renderApp();
 
     expect(phone.splashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+test('a failed read is retried on returning to the app', async () => {
+    const phone = await createPhoneWithRecords({});
+    const restoreReads = failReads(
+        phone,
+        `record:${getStoredRecord(phone).id}`,
+    );
+
+    await renderApp(phone);
+    expect(screen.queryByText(/8 Jan 2027/)).toBeNull();
+
+    restoreReads();
+    await returnToApp();
+    await advanceTimers();
+
+    expect(getButton(/8 Jan 2027/)).toBeVisible();
 });
 
 test('the splash screen stays while the launch state is loading', async () => {

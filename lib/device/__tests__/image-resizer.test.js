@@ -177,3 +177,11 @@ test('releases every native object after a failure', async () => {
 
     expect(retainedObjects.size).toBe(0);
 });
+
+test("saves a picked photo from the picker's cache", async () => {
+    const { uri } = createFile(Paths.cache, 'ImagePicker/a.heic');
+
+    await saveSource({ fileUri: uri }, 2560);
+
+    expect(await readOutputBytes()).toEqual(JPEG_BYTES);
+});
