@@ -6,6 +6,7 @@ import packageJson from '../../package.json';
 import { showSystemRequest, throwIfDiskFull } from '../controls';
 import { camera } from './camera';
 import { DatePicker } from './date-picker';
+import { filePicker } from './file-picker';
 import { fileStorage, getBlob } from './file-storage';
 import { imageResizer } from './image-resizer';
 import { PdfViewer } from './pdf-viewer';
@@ -46,6 +47,7 @@ export const services = {
     clock,
     crypto,
     DatePicker,
+    filePicker,
     fileStorage,
     imageResizer,
     keyValueStorage,

@@ -1,5 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { clearPickedFiles } from './file-picker';
 
 // Each directoryName is fixed in the native code of its library.
 async function removeCacheDirectory(directoryName) {
@@ -24,6 +25,7 @@ export async function clearCaches() {
         removeCacheDirectory('Camera'),
         removeCacheDirectory('ImageManipulator'),
         clearPhotoPickerCache(),
+        clearPickedFiles(),
         clearPrintCache(),
         Image.clearDiskCache(),
         Image.clearMemoryCache(),

@@ -5,6 +5,7 @@ import { camera } from './camera';
 import { clock } from './clock';
 import { crypto } from './crypto';
 import { DatePicker } from './date-picker';
+import { filePicker } from './file-picker';
 import { fileStorage } from './file-storage';
 import { haptics } from './haptics';
 import { imageResizer } from './image-resizer';
@@ -33,6 +34,7 @@ export function createDeviceServices() {
         clock,
         crypto,
         DatePicker,
+        filePicker,
         fileStorage,
         haptics,
         imageResizer,

@@ -11,6 +11,7 @@ import { createContext, use } from 'react';
  * @property {Clock} clock
  * @property {Crypto} crypto
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
+ * @property {FilePicker} filePicker
  * @property {FileStorage} fileStorage
  * @property {{ playTick(): Promise<void> }} haptics
  * @property {ImageResizer} imageResizer
@@ -81,6 +82,19 @@ import { createContext, use } from 'react';
  *     the path is missing.
  * @property {() => Promise<void>} clearCaches Removes what the camera, image
  *     and print libraries keep outside the data directory.
+ */
+
+/**
+ * @typedef {object} FilePicker
+ * @property {(mimeTypes: string[]) => Promise<PickedFile | null>} pickFile
+ *     Resolves with null when the user cancels.
+ *
+ * @typedef {object} PickedFile
+ * @property {number} byteCount 0 when the file's provider does not state it.
+ * @property {(path: string) => Promise<void>} copyTo Copies it into the data
+ *     directory. Rejects with StorageReadError or StorageWriteError.
+ * @property {() => Promise<void>} release Removes the picker's own copy, if
+ *     any, and never the user's file.
  */
 
 /**

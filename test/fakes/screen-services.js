@@ -71,6 +71,7 @@ export function createFakeScreenServices() {
         backHandler: BackHandler,
         camera: createFakeCamera(),
         DatePicker,
+        filePicker: { pickFile: jest.fn(async () => null) },
         haptics: { playTick: createAsyncSpy() },
         KeepAwake: () => <View testID="keep-awake" />,
         linking: { openSettings: createAsyncSpy(), openURL: createAsyncSpy() },

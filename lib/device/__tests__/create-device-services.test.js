@@ -19,6 +19,7 @@ test.each([
     'clock.getTimestamp',
     'crypto.createId',
     'DatePicker',
+    'filePicker.pickFile',
     'fileStorage.move',
     'haptics.playTick',
     'imageResizer.saveJpeg',
