@@ -8,6 +8,7 @@ import { GUTTER, SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 import { useGoBack } from '../navigation/use-go-back';
+import { ImportSheet } from '../photos/import-sheet';
 import { DeleteRecordSheet } from '../records/delete-record-sheet';
 import { DraftList } from '../records/draft-list';
 import { StatusBadge } from '../records/status-badge';
@@ -37,33 +38,27 @@ export function RecordDetailScreen() {
     const record = useRecord();
     const openScreen = useOpenRecordScreen();
     const goBack = useGoBack();
-    const [isDeleting, setIsDeleting] = useState(false);
-    const [isSavingCopy, setIsSavingCopy] = useState(false);
+    const [openSheet, setOpenSheet] = useState(null);
     const date = formatDate(getAccidentLocalTime(record));
 
-    function renderSheet() {
-        if (isSavingCopy) {
-            return (
-                <SaveCopySheet
-                    key={record.revision}
-                    onClose={() => setIsSavingCopy(false)}
-                />
-            );
-        }
-
-        return (
-            isDeleting && (
-                <DeleteRecordSheet
-                    record={record}
-                    onDeleted={goBack}
-                    onCancel={() => setIsDeleting(false)}
-                />
-            )
-        );
+    function closeSheet() {
+        setOpenSheet(null);
     }
 
+    const sheets = {
+        delete: (
+            <DeleteRecordSheet
+                record={record}
+                onDeleted={goBack}
+                onCancel={closeSheet}
+            />
+        ),
+        import: <ImportSheet onClose={closeSheet} />,
+        saveCopy: <SaveCopySheet key={record.revision} onClose={closeSheet} />,
+    };
+
     return (
-        <Screen sheet={renderSheet()}>
+        <Screen sheet={sheets[openSheet]}>
             <ScreenHeader
                 title="Accident record"
                 subtitle={`${date} · ${formatCount(record.photos.length, 'photo')}`}
@@ -74,7 +69,7 @@ export function RecordDetailScreen() {
                 <DraftList rowStyle={styles.draftRow} />
                 <CompletionPrompt />
                 <SafetySection safety={record.safety} />
-                <PhotosSection />
+                <PhotosSection onImport={() => setOpenSheet('import')} />
                 <WhatHappenedSection />
                 <OtherPartySections record={record} />
                 <PartiesSection parties={record.additionalParties} />
@@ -92,7 +87,7 @@ export function RecordDetailScreen() {
                     icon="delete"
                     tone="danger"
                     style={styles.deleteButton}
-                    onPress={() => setIsDeleting(true)}
+                    onPress={() => setOpenSheet('delete')}
                 />
             </ScreenScrollView>
             <ActionBar>

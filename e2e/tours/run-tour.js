@@ -2,6 +2,7 @@ import { ARCHIVE_TOURS } from './archive-tours';
 import { EDGE_CASE_TOURS } from './edge-case-tours';
 import { EDITOR_TOURS } from './editor-tours';
 import { GUIDE_TOURS } from './guide-tours';
+import { PHOTO_TOURS } from './photo-tours';
 import { RECORD_TOURS } from './record-tours';
 import { REPORT_TOURS } from './report-tours';
 import { SETTINGS_TOURS } from './settings-tours';
@@ -14,6 +15,7 @@ const SETTLE_MS = 400;
 const TOURS = {
     ...GUIDE_TOURS,
     ...RECORD_TOURS,
+    ...PHOTO_TOURS,
     ...EDITOR_TOURS,
     ...WHAT_HAPPENED_TOURS,
     ...REPORT_TOURS,

@@ -5,6 +5,7 @@ import { createArchiveActions } from './archive-actions';
 import { createAtomicRunner } from './atomic-runner';
 import { createDrafts } from './drafts';
 import { createGuideActions } from './guide-actions';
+import { createImportActions } from './import-actions';
 import { INITIAL_STATE } from './initial-state';
 import { createLaunchActions } from './launch-actions';
 import { createPendingWrites } from './pending-writes';
@@ -76,14 +77,16 @@ export function createAppStore(services) {
     const { drafts, pendingWrites } = dependencies;
     const reportActions = createReportActions({ ...dependencies, queue });
     const { prepareReport } = reportActions;
+    const queuedActions = createQueuedActions(dependencies, queue);
 
     maintainRecordIndexes(dependencies);
     store.setState({
         actions: {
             ...createGuideActions(dependencies),
-            ...createQueuedActions(dependencies, queue),
+            ...queuedActions,
             // Each of these runs as many short tasks.
             ...createArchiveActions({ ...dependencies, prepareReport, queue }),
+            ...createImportActions(dependencies, queuedActions),
             ...createLaunchActions({ ...dependencies, queue }),
             ...createRestoreActions({ ...dependencies, queue }),
             ...reportActions,

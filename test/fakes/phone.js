@@ -5,6 +5,7 @@ import { reportError } from './error-reporter';
 import { createFakeFileStorage } from './file-storage';
 import { createFakeImageResizer } from './image-resizer';
 import { createFakeKeyValueStorage } from './key-value-storage';
+import { createFakePhotoPicker } from './photo-picker';
 import { createFakePrinter } from './printer';
 
 /** The services that the store needs, plus the `disk` behind them. */
@@ -22,6 +23,7 @@ export function createFakePhone(disk = createDisk()) {
         fileStorage,
         imageResizer: createFakeImageResizer(fileStorage),
         keyValueStorage: createFakeKeyValueStorage(disk),
+        photoPicker: createFakePhotoPicker(),
         printer: createFakePrinter(),
         region: { getRegionCode: () => 'IE', uses24HourClock: () => false },
         reportError,

@@ -125,16 +125,18 @@ describe('writing', () => {
 });
 
 describe('clearCaches', () => {
-    test.each(['Camera/a.jpg', 'ImageManipulator/a.jpg', 'Print/a.pdf'])(
-        'removes %s',
-        async (cachePath) => {
-            createFile(Paths.cache, cachePath);
+    test.each([
+        'Camera/a.jpg',
+        'ImageManipulator/a.jpg',
+        'ImagePicker/a.jpg',
+        'Print/a.pdf',
+    ])('removes %s', async (cachePath) => {
+        createFile(Paths.cache, cachePath);
 
-            await fileStorage.clearCaches();
+        await fileStorage.clearCaches();
 
-            expect(listFileNames(Paths.cache)).toEqual([]);
-        },
-    );
+        expect(listFileNames(Paths.cache)).toEqual([]);
+    });
 
     test('clears both expo-image caches', async () => {
         await fileStorage.clearCaches();
