@@ -80,7 +80,19 @@ test('unused additions print nothing', async ({ app }) => {
     const { id } = await app.addRecord();
 
     expect((await app.readReport(id)).text).not.toMatch(
-        /Police|Passengers|Other vehicle 2|left out|PRACTICE/,
+        /Police|Claim|Passengers|more vehicle|Email|VIN|What happened|left out|imported|saved copy|PRACTICE/i,
+    );
+});
+
+test('a supplementary field gets a row when one party has a value', async ({
+    app,
+}) => {
+    const { id } = await app.addRecord({
+        otherDriver: { ...EMPTY_DRIVER, email: 'jordan@example.com' },
+    });
+
+    expect((await app.readReport(id)).pages[1].text).toContain(
+        'Email Not recorded jordan@example.com',
     );
 });
 
@@ -102,7 +114,9 @@ test('prints a passenger', async ({ app }) => {
         { name: 'Ada', phone: '555', position: 'my_car', injured: 'yes' },
     ]);
 
-    expect((await app.readReport(id)).text).toContain('Ada 555 In my car Yes');
+    expect((await app.readReport(id)).text).toContain(
+        'Person 1 Ada 555 Where they were In my car Hurt Yes',
+    );
 });
 
 test('prints the police details', async ({ app }) => {

@@ -74,19 +74,36 @@ function areAligned(firstPosition, secondPosition) {
     return Math.abs(firstPosition - secondPosition) < 2;
 }
 
-/** The row label and the column label of each occurrence of `value`. */
+/** The text of `firstItem` and of the lines that it wraps to. */
+function getCellText(textItems, firstItem) {
+    const items = textItems.slice(textItems.indexOf(firstItem));
+    const lineCount = items.findIndex(
+        ({ left }) => !areAligned(left, firstItem.left),
+    );
+
+    return items
+        .slice(0, lineCount)
+        .map(({ text }) => text)
+        .join(' ');
+}
+
+/** The cells to the left of a value, and the line above it. */
+function findLabels(textItems, { left, bottom }) {
+    const rowLabels = textItems
+        .filter((item) => areAligned(item.bottom, bottom) && item.left < left)
+        .map((item) => getCellText(textItems, item));
+    const itemAbove = textItems.findLast(
+        (item) => areAligned(item.left, left) && item.bottom > bottom,
+    );
+
+    return [...rowLabels, itemAbove?.text ?? ''];
+}
+
 function findValueLabels(pages, value) {
     return pages.flatMap(({ textItems }) =>
         textItems
             .filter(({ text }) => text === value)
-            .flatMap(({ left, bottom }) => [
-                textItems.find((item) => areAligned(item.bottom, bottom)),
-                textItems.findLast(
-                    (item) =>
-                        areAligned(item.left, left) && item.bottom > bottom,
-                ),
-            ])
-            .map((item) => item?.text ?? ''),
+            .flatMap((item) => findLabels(textItems, item)),
     );
 }
 

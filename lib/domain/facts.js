@@ -36,6 +36,10 @@ export function createSupplementaryFacts(labels, values, formatters) {
     }));
 }
 
+export function isFactShown({ isSupplementary, value }) {
+    return !isSupplementary || value !== '';
+}
+
 export function omitEmptyFacts(facts) {
     return facts.filter(({ value }) => value !== '');
 }

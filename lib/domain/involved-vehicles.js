@@ -4,6 +4,7 @@ import { EMPTY_MOVEMENT } from './movement';
 import { getPartyTitle } from './party';
 import { toParty } from './profile';
 import { retainVehicles } from './sketch-edits';
+import { joinNonEmpty } from './text-format';
 import { MY_VEHICLE_ID, OTHER_VEHICLE_ID } from './vehicle-ids';
 
 /**
@@ -71,6 +72,11 @@ export function getInvolvedVehicles(record) {
             hasOtherVehicle ||
             isRecorded(vehicle, record),
     );
+}
+
+/** My car, KX-481 */
+export function formatVehicleName({ title, vehicle }) {
+    return joinNonEmpty([title, vehicle.plate], ', ');
 }
 
 export function getVehicleChoices(vehicles) {

@@ -3,13 +3,21 @@
 // WebKit splits a tr across pages and repeats no thead.
 import { html } from './html';
 import { renderValue } from './template-parts';
+import { estimateLineCount } from './text-size';
+
+// A list item with more lines than this can continue on the next page.
+const MAX_UNBROKEN_LINE_COUNT = 16;
 
 export function renderHeading(title) {
     return html`<h2>${title}</h2>`;
 }
 
+export function renderNote(text) {
+    return html`<p class="note">${text}</p>`;
+}
+
 /** Keeps `content` on one page, so it must be shorter than a page. */
-function keepTogether(content) {
+export function keepTogether(content) {
     return html`<div class="keep-together">${content}</div>`;
 }
 
@@ -18,11 +26,29 @@ function keepWithNext(content) {
     return html`<div class="keep-with-next">${content}</div>`;
 }
 
-function renderBlock(content) {
+/** Starts on a new page, unless most of the current page is empty. */
+export function renderSection({ title, note, blocks }) {
+    return html`<section class="text-section">
+        <div class="keep-with-next section-heading">
+            ${renderHeading(title)} ${note && renderNote(note)}
+        </div>
+        ${blocks}
+    </section>`;
+}
+
+export function renderBlock(content) {
     return html`<div class="block">${content}</div>`;
 }
 
-function renderRow(cells, widths, className) {
+/** Two columns of equal width. Use it inside keepTogether. */
+export function renderColumns(leftContent, rightContent) {
+    return html`<div class="columns">
+        <div>${leftContent}</div>
+        <div>${rightContent}</div>
+    </div>`;
+}
+
+export function renderRow(cells, widths, className) {
     const renderedCells = cells.map(
         (cell, index) =>
             html`<div style="width: ${widths[index]}%">${cell}</div>`,
@@ -42,25 +68,53 @@ function renderTextRow({ label, value }, labelWidth) {
     </div>`;
 }
 
-/** For rows that need their header. The whole table stays on one page. */
-export function renderTable({ heading, widths, headerCells, rows }) {
+function renderRows(rows, widths) {
+    return rows.map((cells) => renderRow(cells, widths));
+}
+
+function renderRowsBesideCell(rows, widths, mergedCell) {
+    const rowWidth = 100 - widths[widths.length - 1];
+    const cellWidths = widths.map((width) => (100 * width) / rowWidth);
+
+    return html`<div class="merged">
+        <div style="width: ${rowWidth}%">${renderRows(rows, cellWidths)}</div>
+        <div class="merged-cell">${mergedCell}</div>
+    </div>`;
+}
+
+/**
+ * For rows that need their header. The whole table stays on one page. The
+ * optional `mergedCell` fills the last column, beside all the rows.
+ */
+export function renderTable({
+    heading,
+    widths,
+    headerCells,
+    rows,
+    mergedCell,
+}) {
     return renderBlock(
         keepTogether([
             heading,
             renderRow(headerCells, widths, 'header'),
-            rows.map((cells) => renderRow(cells, widths)),
+            mergedCell
+                ? renderRowsBesideCell(rows, widths, mergedCell)
+                : renderRows(rows, widths),
         ]),
     );
 }
 
 /** Renders facts as a table with one row of equally wide columns. */
 export function renderFactTable(facts, heading) {
-    return renderTable({
-        heading,
-        widths: facts.map(() => 100 / facts.length),
-        headerCells: facts.map(({ label }) => label),
-        rows: [facts.map(({ value }) => renderValue(value))],
-    });
+    return (
+        facts.length > 0 &&
+        renderTable({
+            heading,
+            widths: facts.map(() => 100 / facts.length),
+            headerCells: facts.map(({ label }) => label),
+            rows: [facts.map(({ value }) => renderValue(value))],
+        })
+    );
 }
 
 /**
@@ -70,19 +124,24 @@ export function renderFactTable(facts, heading) {
  */
 export function renderList({ heading, widths, headerCells, items }) {
     const header = [heading, renderRow(headerCells, widths, 'header')];
+    const [labelWidth] = widths;
 
-    function renderItem({ cells, textFacts }, index) {
+    function renderItem({ cells, textFacts = [] }, index) {
         const firstRows = [index === 0 && header, renderRow(cells, widths)];
+        const textRows = textFacts.map((fact) =>
+            renderTextRow(fact, labelWidth),
+        );
+        const lineCount = estimateLineCount(
+            textFacts.map(({ value }) => value).join('\n'),
+            100 - labelWidth,
+        );
 
-        return textFacts
-            ? [
-                  keepWithNext(firstRows),
-                  textFacts.map((fact) => renderTextRow(fact, widths[0])),
-              ]
-            : keepTogether(firstRows);
+        return lineCount > MAX_UNBROKEN_LINE_COUNT
+            ? [keepWithNext(firstRows), textRows]
+            : keepTogether([firstRows, textRows]);
     }
 
-    return renderBlock(items.map(renderItem));
+    return items.length > 0 && renderBlock(items.map(renderItem));
 }
 
 /** For typed text of any length. */

@@ -30,7 +30,7 @@ async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
     for (const [pageIndex, group] of photoGroups.entries()) {
         // One photo at a time: a decoded one takes 20 MB.
         for (const photo of group) {
-            const format = selectPhotoFormat(photo.step, photos.length);
+            const format = selectPhotoFormat(photo, photos.length);
             const jpegBytes = await loadPhoto(photo, format);
 
             images.set(photo, jpegBytes && (await embedJpeg(pdf, jpegBytes)));

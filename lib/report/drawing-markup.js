@@ -48,13 +48,12 @@ function renderText({ text, x, y, rotation, fontSize }) {
     >`;
 }
 
-/** Renders a Drawing as inline SVG, as wide as its parent. */
+/** Renders a Drawing as inline SVG, which the stylesheet sizes. */
 export function renderDrawing({ viewBox, shapes, texts }) {
     return html`<svg
         viewBox="${formatViewBox(viewBox)}"
         stroke-linecap="round"
         stroke-linejoin="round"
-        style="display: block; width: 100%"
     >
         ${shapes.map(renderShape)} ${texts.map(renderText)}
     </svg>`;

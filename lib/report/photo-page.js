@@ -1,57 +1,63 @@
-import { CAPTURE_STEPS } from '../domain/capture-steps';
-import { formatDateTime, toLocalTime } from '../domain/local-time';
-import { formatOffset, isAddedLater } from '../domain/offsets';
-import { applyTextDirection } from '../domain/text-direction';
-import { joinNonEmpty } from '../domain/text-format';
-import { html } from './html';
+import { isPaperwork } from '../domain/photo-subjects';
 import {
     CONTENT_SIZE,
     FIXED_PAGE_HEIGHT,
+    scaleToFit,
     splitIntoGroups,
 } from './page-layout';
+import { renderCaption } from './photo-caption';
 
 const PHOTOS_PER_PAGE = 2;
 
 // A slot holds one photo and its text. These boxes are relative to the slot.
 const SLOT_HEIGHT = FIXED_PAGE_HEIGHT / PHOTOS_PER_PAGE;
-const LANDSCAPE_SLOT = {
-    className: 'landscape',
-    frame: { left: 0, top: 0, width: CONTENT_SIZE.width, height: 256 },
-    caption: { left: 0, top: 261, width: CONTENT_SIZE.width, height: 87 },
+const CAPTION_GAP = 5;
+const CAPTION_HEIGHT = 87;
+const LANDSCAPE_FRAME_SIZE = {
+    width: CONTENT_SIZE.width,
+    height: SLOT_HEIGHT - CAPTION_GAP - CAPTION_HEIGHT,
 };
-const PORTRAIT_SLOT = {
-    className: 'portrait',
+const MAX_PAPERWORK_SIZE = {
+    width: CONTENT_SIZE.width,
+    height: FIXED_PAGE_HEIGHT - CAPTION_GAP - CAPTION_HEIGHT,
+};
+const PORTRAIT_LAYOUT = {
+    className: 'beside-photo',
     frame: { left: 0, top: 0, width: 240, height: 320 },
     caption: { left: 255, top: 0, width: 258, height: 320 },
 };
 
-function renderCaption(record, photo, className) {
-    const title = joinNonEmpty([
-        `Photo ${photo.number}`,
-        CAPTURE_STEPS[photo.step].label,
-        isAddedLater(photo) && 'added later',
-    ]);
-    const localTime = toLocalTime(photo.capturedAt, record);
+/** A centered frame with its caption below. */
+function createStackedLayout({ width, height }) {
+    return {
+        className: 'below-photo',
+        frame: {
+            left: (CONTENT_SIZE.width - width) / 2,
+            top: 0,
+            width,
+            height,
+        },
+        caption: {
+            left: 0,
+            top: height + CAPTION_GAP,
+            width: CONTENT_SIZE.width,
+            height: CAPTION_HEIGHT,
+        },
+    };
+}
 
-    return html`<div class="${className}">
-        <div class="caption-title">
-            <strong>${title}</strong>
-            <p class="monospace">
-                <span>${formatOffset(photo.offsetSeconds)}</span>
-                <span>${formatDateTime(localTime)}</span>
-            </p>
-        </div>
-        <p>${applyTextDirection(photo.caption)}</p>
-        <p class="muted checksum">
-            <span>SHA-256 checksum of the full-size file</span>
-            <span class="digest">${photo.sha256}</span>
-        </p>
-    </div>`;
+function getSlotLayout(photo) {
+    if (isPaperwork(photo)) {
+        return createStackedLayout(scaleToFit(photo, MAX_PAPERWORK_SIZE));
+    }
+
+    return photo.height > photo.width
+        ? PORTRAIT_LAYOUT
+        : createStackedLayout(LANDSCAPE_FRAME_SIZE);
 }
 
 function createSlot(record, photo, slotIndex) {
-    const { className, frame, caption } =
-        photo.height > photo.width ? PORTRAIT_SLOT : LANDSCAPE_SLOT;
+    const { className, frame, caption } = getSlotLayout(photo);
 
     function toPageBox(box) {
         return { ...box, top: box.top + slotIndex * SLOT_HEIGHT };
@@ -67,10 +73,15 @@ function createSlot(record, photo, slotIndex) {
 }
 
 export function groupPhotosByPage(photos) {
-    return splitIntoGroups(photos, PHOTOS_PER_PAGE);
+    const scenePhotos = photos.filter((photo) => !isPaperwork(photo));
+
+    return [
+        ...splitIntoGroups(scenePhotos, PHOTOS_PER_PAGE),
+        ...splitIntoGroups(photos.filter(isPaperwork), 1),
+    ];
 }
 
-/** Returns a FixedPage for each pair of photos. */
+/** Returns a FixedPage for each pair of photos, and each photo of paperwork. */
 export function createPhotoPages(record, photos) {
     return groupPhotosByPage(photos).map((group) => {
         const slots = group.map((photo, slotIndex) =>

@@ -2,6 +2,7 @@ import { createCoverPage } from './cover-page';
 import { renderDetailsPage } from './details-page';
 import { createPhotoPages } from './photo-page';
 import { renderTimelinePage } from './timeline-page';
+import { renderWhatHappenedPage } from './what-happened-page';
 
 /**
  * The parts of the report, in their printed order. `coverPage` and `photoPages`
@@ -17,6 +18,7 @@ export function layOutReport({ record, builtAt, photos, coverPhoto }) {
         }),
         textSections: [
             renderDetailsPage(record),
+            renderWhatHappenedPage(record),
             renderTimelinePage(record, photos),
         ],
         photoPages: createPhotoPages(record, photos),

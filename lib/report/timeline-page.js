@@ -1,4 +1,3 @@
-import { CAPTURE_STEPS } from '../domain/capture-steps';
 import {
     formatDate,
     formatTimeWithSeconds,
@@ -8,8 +7,10 @@ import {
 } from '../domain/local-time';
 import { formatOffset, isAddedLater } from '../domain/offsets';
 import { PHOTO_LABELS } from '../domain/photo';
+import { getPhotoLabel } from '../domain/photo-subjects';
+import { getImportedPhotos, getTimelinePhotos } from '../domain/photos';
 import { formatCount } from '../domain/text-format';
-import { renderList } from './blocks';
+import { renderList, renderNote, renderSection } from './blocks';
 import { html } from './html';
 import { renderValue } from './template-parts';
 
@@ -27,28 +28,29 @@ function renderCaptureTime(photo, record) {
         ${isOtherDay && html`<p class="muted">${date}</p>`}`;
 }
 
-function renderExclusionNote(excludedCount) {
-    const verb = excludedCount === 1 ? 'was' : 'were';
+/** `predicate` completes "1 photo was" or "2 photos were". */
+function renderCountNote(photoCount, predicate) {
+    const verb = photoCount === 1 ? 'was' : 'were';
 
-    return html`<p class="note">
-        ${formatCount(excludedCount, 'photo')} ${verb} left out of this report.
-    </p>`;
+    return (
+        photoCount > 0 &&
+        renderNote(`${formatCount(photoCount, 'photo')} ${verb} ${predicate}.`)
+    );
 }
 
-function renderTimelineRows(record, photos) {
+function renderTimelineRows(record) {
     return renderList({
-        heading: html`<p class="note">
-            Times come from the phone's clock at each shutter press, and are
-            shown in ${formatUtcOffset(record.utcOffsetMinutes)}.
-        </p>`,
+        heading: renderNote(
+            `Times come from the phone's clock at each shutter press, and are shown in ${formatUtcOffset(record.utcOffsetMinutes)}.`,
+        ),
         widths: [12, 28, 14, 18, 28],
         headerCells: ['No.', 'Offset', 'Time', 'Step', PHOTO_LABELS.caption],
-        items: photos.map((photo) => ({
+        items: getTimelinePhotos(record).map((photo) => ({
             cells: [
                 `Photo ${photo.number}`,
                 renderOffset(photo),
                 renderCaptureTime(photo, record),
-                CAPTURE_STEPS[photo.step].label,
+                getPhotoLabel(photo),
                 renderValue(photo.caption),
             ],
         })),
@@ -58,14 +60,19 @@ function renderTimelineRows(record, photos) {
 export function renderTimelinePage(record, photos) {
     const excludedCount = record.photos.length - photos.length;
     const blocks = [
-        record.photos.length === 0 &&
-            html`<p class="note">This record has no photos.</p>`,
-        excludedCount > 0 && renderExclusionNote(excludedCount),
-        photos.length > 0 && renderTimelineRows(record, photos),
+        record.photos.length + record.uncopiedPhotoCount === 0 &&
+            renderNote('This record has no photos.'),
+        renderCountNote(excludedCount, 'left out of this report'),
+        renderCountNote(
+            record.uncopiedPhotoCount,
+            'not in the saved copy from which this record was restored',
+        ),
+        renderCountNote(
+            getImportedPhotos(photos).length,
+            'imported. This timeline lists only photos taken in the app',
+        ),
+        renderTimelineRows(record),
     ];
 
-    return html`<section>
-        <h2>Evidence timeline</h2>
-        ${blocks}
-    </section>`;
+    return renderSection({ title: 'Evidence timeline', blocks });
 }

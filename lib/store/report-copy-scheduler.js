@@ -17,10 +17,7 @@ export function createReportCopyScheduler({ prepareCopy, services, store }) {
 
         for (const photo of photos) {
             await yieldAndCheckSignal(signal);
-            await prepareCopy(
-                photo,
-                selectPhotoFormat(photo.step, photos.length),
-            );
+            await prepareCopy(photo, selectPhotoFormat(photo, photos.length));
         }
     }
 

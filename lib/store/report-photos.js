@@ -1,22 +1,6 @@
-import { ImageDecodeError, StorageReadError } from '../domain/errors';
 import { yieldAndCheckSignal } from '../report/cancellation';
 import { retryOnce } from '../report/retry';
-
-/** One unreadable photo must not fail the report, so this resolves with null. */
-async function skipUnreadablePhoto(bytesPromise) {
-    try {
-        return await bytesPromise;
-    } catch (error) {
-        if (
-            error instanceof ImageDecodeError ||
-            error instanceof StorageReadError
-        ) {
-            return null;
-        }
-
-        throw error;
-    }
-}
+import { skipUnreadablePhoto } from './unreadable-photos';
 
 export function createReportPhotos({ queue, runExclusively, storage }) {
     const { photoRepository, reducedCopyRepository } = storage;

@@ -1,15 +1,17 @@
 import { selectPhotoFormat } from '../photo-formats';
 
 test.each([
-    ['damage', 7, 1600],
-    ['damage', 200, 800],
-    ['plate', 200, 1280],
-    ['other_license', 200, 1280],
-    ['other_insurance', 7, 1600],
+    [{ step: 'damage' }, 7, 1600],
+    [{ step: 'damage' }, 200, 800],
+    [{ step: 'plate' }, 200, 1280],
+    [{ step: 'other_insurance' }, 7, 1600],
+    [{ step: 'extra', subject: 'other_license' }, 200, 1280],
+    [{ step: 'other_license', subject: 'my_damage' }, 200, 800],
+    [{ step: 'extra', subject: 'paperwork' }, 200, 2200],
 ])(
-    'a %s photo among %d has a long edge of %d px',
-    (step, photoCount, expectedEdge) => {
-        expect(selectPhotoFormat(step, photoCount).maxLongEdge).toBe(
+    'the photo %j among %d has a long edge of %d px',
+    (photo, photoCount, expectedEdge) => {
+        expect(selectPhotoFormat(photo, photoCount).maxLongEdge).toBe(
             expectedEdge,
         );
     },
