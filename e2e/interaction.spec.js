@@ -29,7 +29,8 @@ test('a double tap zooms the photo viewer', async ({ app }) => {
     await app.openCamera();
     await app.pressButtons('Take photo', 'View photo: Wide view');
 
-    await photo.dblclick();
+    // The gallery's gesture layer covers the image.
+    await photo.dblclick({ force: true });
 
     await expect
         .poll(async () => (await photo.boundingBox()).width)

@@ -7,6 +7,7 @@ import { useAsyncAction } from './use-async-action';
 export function ConfirmationSheet({
     icon = 'delete',
     tone = 'danger',
+    summary,
     confirmLabel,
     cancelLabel = 'Cancel',
     renderError = () => <Notice title="That did not work. Try again." />,
@@ -19,6 +20,7 @@ export function ConfirmationSheet({
 
     return (
         <Sheet icon={icon} tone={tone} onClose={onCancel} {...sheetProps}>
+            {summary}
             {confirmation.error && renderError(confirmation.error)}
             <Button
                 label={confirmLabel}

@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         columnGap: SPACING.md,
         minHeight: MIN_TOUCH_SIZE,
-        paddingHorizontal: SPACING.xs,
     },
     action: { justifyContent: 'flex-end' },
 });

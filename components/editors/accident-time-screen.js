@@ -8,6 +8,7 @@ import {
 } from '../../lib/domain/accident-time';
 import { formatWeekdayDate } from '../../lib/domain/local-time';
 import { formatTimeShift, getOffsetSeconds } from '../../lib/domain/offsets';
+import { getCameraPhotos } from '../../lib/domain/photos';
 import { formatCount, joinNonEmpty } from '../../lib/domain/text-format';
 import { useServices } from '../../lib/store/services-context';
 import { useActions } from '../../lib/store/store-context';
@@ -45,7 +46,10 @@ export function AccidentTimeScreen() {
             message: joinNonEmpty(
                 [
                     `That is ${formatTimeShift(record.accidentAt, accidentAt)}.`,
-                    describeEarlierPhotos(record.photos, accidentAt),
+                    describeEarlierPhotos(
+                        getCameraPhotos(record.photos),
+                        accidentAt,
+                    ),
                     'You cannot change it again.',
                 ],
                 ' ',

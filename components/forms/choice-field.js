@@ -3,8 +3,11 @@ import { LinkButton } from '../design-system/button';
 import { ChoiceChips } from '../design-system/choice-chips';
 import { FormField } from './form-field';
 
-/** `choices` maps each selectable value to its label. No selection is null. */
-export function ChoiceField({ name, label, choices }) {
+/**
+ * `choices` maps each selectable value to its label. No selection is null, and
+ * shows `fallbackValue` as selected.
+ */
+export function ChoiceField({ name, label, choices, fallbackValue = null }) {
     const { value, onChange } = useController({ name }).field;
 
     return (
@@ -12,7 +15,7 @@ export function ChoiceField({ name, label, choices }) {
             <ChoiceChips
                 label={label}
                 choices={choices}
-                value={value}
+                value={value ?? fallbackValue}
                 onChange={onChange}
             >
                 {value !== null && (

@@ -29,7 +29,11 @@ function CharacterCounter({ text, maxLength }) {
     const count = countCharacters(text);
 
     return (
-        <Text variant="mono" tone={count > maxLength ? 'danger' : 'muted'}>
+        <Text
+            variant="mono"
+            style={styles.counter}
+            tone={count > maxLength ? 'danger' : 'muted'}
+        >
             {`${count} / ${maxLength}`}
         </Text>
     );
@@ -116,6 +120,7 @@ export function TextField(props) {
 }
 
 const styles = StyleSheet.create({
+    counter: { flexShrink: 0 },
     input: { fontFamily: TYPOGRAPHY.body.fontFamily, fontSize: 17 },
     sentence: { minHeight: 80, textAlignVertical: 'top' },
     paragraphs: { minHeight: 160, textAlignVertical: 'top' },

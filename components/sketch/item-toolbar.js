@@ -7,7 +7,7 @@ import {
     SKETCH_LABELS,
 } from '../../lib/domain/sketch';
 import { IconButton } from '../design-system/icon-button';
-import { Text } from '../design-system/text';
+import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../design-system/theme';
 import { ControlledTextField } from '../forms/text-field';
 
@@ -53,10 +53,18 @@ export function ItemToolbar({ sketch, vehicles, selectedId, editor }) {
         <>
             <View style={styles.toolbar}>
                 <View style={styles.title}>
-                    <Text variant="bodyStrong" numberOfLines={1}>
+                    <Text
+                        variant="bodyStrong"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={HEADER_FONT_SCALE}
+                    >
                         {getItemTitles(item, vehicles).title}
                     </Text>
-                    <Text variant="small" tone="muted">
+                    <Text
+                        variant="small"
+                        tone="muted"
+                        maxFontSizeMultiplier={HEADER_FONT_SCALE}
+                    >
                         Drag to move
                     </Text>
                 </View>

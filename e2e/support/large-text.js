@@ -14,7 +14,10 @@ export function enlargeText(app) {
                 fiber = fiber.return;
             }
 
-            return fiber?.memoizedProps.maxFontSizeMultiplier ?? 1;
+            const { allowFontScaling = true, maxFontSizeMultiplier = 1 } =
+                fiber?.memoizedProps ?? {};
+
+            return allowFontScaling ? maxFontSizeMultiplier : 1;
         }
 
         for (const element of phone.querySelectorAll('[dir="auto"]')) {
