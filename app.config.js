@@ -45,7 +45,7 @@ module.exports = {
     icon: './assets/icon.png',
     android: {
         package: APPLICATION_ID,
-        versionCode: 1,
+        versionCode: 2,
         adaptiveIcon: {
             backgroundColor: ACCENT_COLOR,
             foregroundImage: './assets/adaptive-icon.png',
@@ -57,7 +57,7 @@ module.exports = {
     },
     ios: {
         bundleIdentifier: APPLICATION_ID,
-        buildNumber: '1',
+        buildNumber: '2',
         config: { usesNonExemptEncryption: false },
         infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
         // expo-sharing 57 can crash when it presents the iPad popover.
