@@ -3,20 +3,38 @@ import { test } from './support/app-page';
 import { FORMS, getDisplayedFields } from './support/every-field';
 import { hasLabeledValue, readPdfPages } from './support/read-pdf';
 
+// A form repeats some labels for each vehicle. The first one is my car's.
+
 function getOption({ phone }, label, optionName) {
     return phone
         .getByRole('radiogroup', { name: label, exact: true })
+        .first()
         .getByRole('radio', { name: optionName, exact: true });
 }
 
-async function saveForm(app, { buttonName, texts, choices, dates }) {
+function getControl({ phone }, role, name) {
+    return phone.getByRole(role, { name, exact: true }).first();
+}
+
+async function saveForm(app, form) {
+    const { buttonName, revealButtonName, checkboxes, choices, texts, dates } =
+        form;
+
     await app.pressButtons(buttonName);
+
+    if (revealButtonName) {
+        await app.pressButtons(revealButtonName);
+    }
+
+    await app.checkBoxes(...Object.values({ ...checkboxes }));
 
     for (const [label, optionName] of Object.entries({ ...choices })) {
         await app.press(getOption(app, label, optionName));
     }
 
-    await app.fillFields({ ...texts });
+    for (const [label, value] of Object.entries({ ...texts })) {
+        await getControl(app, 'textbox', label).fill(value);
+    }
 
     for (const [label, [isoDate]] of Object.entries({ ...dates })) {
         await app.pressButtons(new RegExp(`^${label}:`));
@@ -27,10 +45,16 @@ async function saveForm(app, { buttonName, texts, choices, dates }) {
     await app.getButton('Save').waitFor({ state: 'hidden' });
 }
 
-async function expectSectionValues({ phone }, form) {
-    const section = phone
+async function expectSectionValues(app, form) {
+    const section = app.phone
         .getByRole('heading', { name: form.sectionTitle, exact: true })
         .locator('../..');
+
+    if (form.revealButtonName) {
+        await app.press(
+            section.getByRole('button', { name: form.revealButtonName }),
+        );
+    }
 
     for (const [label, value] of getDisplayedFields(form)) {
         // A section of one field has its Edit button between the two.
@@ -40,13 +64,22 @@ async function expectSectionValues({ phone }, form) {
     }
 }
 
-async function expectEditorValues(app, { rowName, texts, choices, dates }) {
+async function expectEditorValues(app, form) {
+    const { rowName, revealOptionName, checkboxes, choices, texts, dates } =
+        form;
+
     await app.pressButtons(rowName);
 
-    for (const [name, value] of Object.entries({ ...texts })) {
-        await expect(
-            app.phone.getByRole('textbox', { name, exact: true }),
-        ).toHaveValue(value);
+    if (revealOptionName) {
+        await app.chooseOptions(revealOptionName);
+    }
+
+    for (const name of Object.values({ ...checkboxes })) {
+        await expect(getControl(app, 'checkbox', name)).toBeChecked();
+    }
+
+    for (const [label, value] of Object.entries({ ...texts })) {
+        await expect(getControl(app, 'textbox', label)).toHaveValue(value);
     }
 
     for (const [label, optionName] of Object.entries({ ...choices })) {
@@ -60,7 +93,18 @@ async function expectEditorValues(app, { rowName, texts, choices, dates }) {
     await app.pressButtons('Back');
 }
 
-test.beforeEach(async ({ app }) => {
+function findUnprintedFields(pages, { reportTexts = {}, ...form }) {
+    return getDisplayedFields(form).filter(([label, value]) =>
+        label in reportTexts
+            ? !pages.some(({ text }) => text.includes(reportTexts[label]))
+            : !hasLabeledValue(pages, label, value),
+    );
+}
+
+// One test, because filling in the forms takes most of its time.
+test('after a relaunch, Record detail and the PDF have every field under its own label', async ({
+    app,
+}) => {
     await app.open();
     await app.openCamera();
     await app.takePhoto();
@@ -73,27 +117,18 @@ test.beforeEach(async ({ app }) => {
 
     await app.page.reload();
     await app.pressButtons(/1 photo/);
-});
 
-test('after a relaunch, Record detail has every field under its own label', async ({
-    app,
-}) => {
     for (const form of FORMS) {
         await (form.rowName
             ? expectEditorValues(app, form)
             : expectSectionValues(app, form));
     }
-});
 
-test('after a relaunch, the PDF has every field under its own label', async ({
-    app,
-}) => {
     await app.pressButtons('Preview report');
 
     const pages = await readPdfPages((await app.downloadFile('Share')).bytes);
-    const mislabeledFields = FORMS.flatMap(getDisplayedFields).filter(
-        ([label, value]) => !hasLabeledValue(pages, label, value),
-    );
 
-    expect(mislabeledFields).toEqual([]);
+    expect(FORMS.flatMap((form) => findUnprintedFields(pages, form))).toEqual(
+        [],
+    );
 });

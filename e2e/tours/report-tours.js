@@ -4,6 +4,16 @@ import {
     removeStoredFile,
 } from '../support/stand-in-access';
 
+function failPdfViewer({ page }) {
+    return page.evaluate(() => {
+        window.scenekeepServices.PdfViewer = ({ onError }) => {
+            setTimeout(onError);
+
+            return null;
+        };
+    });
+}
+
 async function visitReport(app, inspectScreen) {
     await app.pressControl('Load sample records');
     await app.setFault('Disk full');
@@ -31,6 +41,10 @@ async function visitReport(app, inspectScreen) {
     await app.pressButtons('Back', 'Preview report');
     await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
     await inspectScreen('lost-original', 'Photo 7 is missing or damaged');
+    await app.pressButtons('Back');
+    await failPdfViewer(app);
+    await app.pressButtons('Preview report');
+    await inspectScreen('no-preview', 'No preview available');
 }
 
 export const REPORT_TOURS = { report: visitReport };
