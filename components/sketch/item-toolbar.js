@@ -42,7 +42,7 @@ export function ItemToolbar({ sketch, vehicles, selectedId, editor }) {
                     isCentered
                     style={styles.title}
                 >
-                    Drag a car into position, or tap it to turn it. Add more
+                    Drag a car into position. Select it to rotate it. Add more
                     from the row below.
                 </Text>
             </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { getItemTitles } from '../../lib/domain/sketch';
 import { ROAD_DRAWINGS } from '../../lib/drawing/road-layouts';
 import { DrawingView } from '../design-system/drawing-view';
@@ -12,10 +12,16 @@ export function SketchCanvas({ sketch, vehicles, selectedId, editor }) {
     function renderContent(scale) {
         return (
             <View role="radiogroup" aria-label="Items in the sketch">
-                <DrawingView
-                    drawing={ROAD_DRAWINGS[sketch.layout]}
-                    scale={scale}
-                />
+                <Pressable
+                    accessible={false}
+                    focusable={false}
+                    onPress={() => editor.selectItem(null)}
+                >
+                    <DrawingView
+                        drawing={ROAD_DRAWINGS[sketch.layout]}
+                        scale={scale}
+                    />
+                </Pressable>
                 {sketch.items.map((item) => (
                     <SketchItem
                         key={item.id}

@@ -73,7 +73,11 @@ export function SketchScreen() {
     const [vehicleIds] = useState(() => listIds(getAllVehicles(record)));
     const [initialSketch] = useState(
         () =>
-            record.sketch ?? createSketch(listIds(getInvolvedVehicles(record))),
+            record.sketch ??
+            createSketch(
+                listIds(getInvolvedVehicles(record)),
+                record.circumstances.locationType,
+            ),
     );
     const [history, setHistory] = useState([]);
     const [selectedId, setSelectedId] = useState(null);

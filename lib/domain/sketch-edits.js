@@ -2,14 +2,21 @@ import { clampToCanvas } from './sketch-geometry';
 
 // Each edit returns a new sketch, in which unchanged items keep their identity.
 
-const INITIAL_LAYOUT = 'straight';
+const LAYOUTS_BY_LOCATION_TYPE = {
+    intersection: 'crossing',
+    roundabout: 'roundabout',
+    parking_lot: 'parking',
+};
 
-/** `[x, y, rotation]` of the first vehicles on each layout. */
+/**
+ * `[x, y, rotation]` of the first vehicles on each layout. The first two are in
+ * different lanes, so that an unedited sketch suggests no collision.
+ */
 const VEHICLE_POSES = {
     straight: [
         [207, 250, 0],
-        [207, 130, 0],
-        [153, 80, 180],
+        [153, 110, 180],
+        [207, 80, 0],
         [153, 280, 180],
     ],
     crossing: [
@@ -79,10 +86,13 @@ export function addItem(sketch, { type, vehicleId = null }) {
     return { ...sketch, items: [...sketch.items, item] };
 }
 
-export function createSketch(vehicleIds) {
+/** The optional `locationType`, a circumstance, selects the layout. */
+export function createSketch(vehicleIds, locationType) {
+    const layout = LAYOUTS_BY_LOCATION_TYPE[locationType] ?? 'straight';
+
     return vehicleIds.reduce(
         (sketch, vehicleId) => addItem(sketch, { type: 'vehicle', vehicleId }),
-        { layout: INITIAL_LAYOUT, items: [] },
+        { layout, items: [] },
     );
 }
 

@@ -66,3 +66,7 @@ test('a label without text is not saved', () => {
 
     expect(sketchFormSchema.parse(sketch).items).toEqual([]);
 });
+
+test('a new sketch takes its layout from the kind of place', () => {
+    expect(createSketch(['mine'], 'parking_lot').layout).toBe('parking');
+});
