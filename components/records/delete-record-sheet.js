@@ -1,6 +1,8 @@
+import { findCoverPhoto } from '../../lib/domain/photos';
 import { formatCount } from '../../lib/domain/text-format';
 import { useActions } from '../../lib/store/store-context';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
+import { RecordCard } from './record-row';
 import { useFormatAccidentTime } from './use-format-accident-time';
 
 export function DeleteRecordSheet({ record, onDeleted, onCancel }) {
@@ -20,6 +22,12 @@ export function DeleteRecordSheet({ record, onDeleted, onCancel }) {
         <ConfirmationSheet
             title={`Delete this ${noun}?`}
             message={`The ${noun} of ${formatAccidentTime(record)}${photoClause} and its report will be removed from this phone for good.`}
+            summary={
+                <RecordCard
+                    record={record}
+                    coverPhoto={findCoverPhoto(record.photos)}
+                />
+            }
             confirmLabel={`Delete ${noun}`}
             onConfirm={handleConfirm}
             onCancel={onCancel}

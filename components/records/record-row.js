@@ -46,7 +46,7 @@ function RecordSummary({ record, coverPhoto }) {
     );
 }
 
-/** A record that cannot be opened, since it is not on the phone yet. */
+/** Looks like RecordRow, and is not a button. */
 export function RecordCard({ record, coverPhoto }) {
     const styles = useStyles();
 

@@ -5,6 +5,7 @@ import { GUIDE_TOURS } from './guide-tours';
 import { PHOTO_TOURS } from './photo-tours';
 import { RECORD_TOURS } from './record-tours';
 import { REPORT_TOURS } from './report-tours';
+import { SAVED_COPY_TOURS } from './saved-copy-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 import { WHAT_HAPPENED_TOURS } from './what-happened-tours';
 
@@ -20,6 +21,7 @@ const TOURS = {
     ...WHAT_HAPPENED_TOURS,
     ...REPORT_TOURS,
     ...ARCHIVE_TOURS,
+    ...SAVED_COPY_TOURS,
     ...SETTINGS_TOURS,
     ...EDGE_CASE_TOURS,
 };

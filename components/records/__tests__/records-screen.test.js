@@ -84,6 +84,22 @@ test("the confirmation names the record's time", async () => {
     ).toBeOnTheScreen();
 });
 
+test('a row shows the location on one line', async () => {
+    await renderRecords({ locationText: 'Mill Road' });
+
+    expect(screen.getByText('Mill Road')).toHaveProp('numberOfLines', 1);
+});
+
+test("the confirmation shows the record's location", async () => {
+    await renderRecords({ locationText: 'Mill Road' });
+
+    await userEvent.longPress(getButton('8 Jan 2027'));
+
+    expect(screen.getByLabelText('Delete this record?')).toHaveTextContent(
+        /Mill Road/,
+    );
+});
+
 test('swiping a row closes the row that was open', async () => {
     await renderRecords({}, {});
     fireEvent(screen.getByText('8 Jan 2027'), 'swipeableOpenStartDrag');

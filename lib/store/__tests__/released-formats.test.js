@@ -5,12 +5,16 @@ import { createFakePhone } from '../../../test/fakes/phone';
 import { injectStorageFault } from '../../../test/fakes/storage-faults';
 import { createFixturePhone } from '../../../test/fixtures/fixture-phone';
 import version1 from '../../../test/fixtures/schema-version-1.json';
+import version2 from '../../../test/fixtures/schema-version-2.json';
 import { launchStore } from '../../../test/launch-store';
 import { NO_PDF } from '../../domain/record';
 import { SCHEMA_VERSION } from '../../storage/formats';
 import { createAppStore } from '../create-app-store';
 
-const FIXTURES = [[1, version1]];
+const FIXTURES = [
+    [1, version1],
+    [2, version2],
+];
 
 function omitFields(value, names) {
     return Object.fromEntries(
@@ -26,8 +30,15 @@ function getExpectedState({ keyValues }, omittedRecordFields = []) {
             value.id,
             omitFields(value, ['schemaVersion', ...omittedRecordFields]),
         ]);
+    const drafts = Object.entries(keyValues)
+        .filter(([key]) => key.startsWith('draft:'))
+        .map(([key, value]) => [
+            key.replace('draft:', ''),
+            omitFields(value, ['schemaVersion']),
+        ]);
 
     return {
+        drafts: Object.fromEntries(drafts),
         records: Object.fromEntries(records),
         profile: omitFields(keyValues.profile, ['schemaVersion', 'revision']),
         settings: omitFields(keyValues.settings, ['schemaVersion', 'revision']),
@@ -94,14 +105,15 @@ describe.each(FIXTURES)('data of format %d', (_, fixture) => {
         expect(Object.keys(store.getState().records)).toEqual([openRecord.id]);
     });
 
-    test('is restored from its copies, except for the built PDF', async () => {
+    test('is restored from its copies, except for PDFs and drafts', async () => {
         const phone = await createFixturePhone(fixture);
 
         resetKeys(phone.disk);
 
-        expect((await launchStore(phone)).getState()).toMatchObject(
-            getExpectedState(fixture, Object.keys(NO_PDF)),
-        );
+        expect((await launchStore(phone)).getState()).toMatchObject({
+            ...getExpectedState(fixture, Object.keys(NO_PDF)),
+            drafts: {},
+        });
     });
 
     test('has its photos restored from their sidecars', async () => {
