@@ -81,7 +81,7 @@ export function RecordDetailScreen() {
                 <NotesSection notes={record.notes} />
                 <MyVehicleSection myDetails={record.myDetails} />
                 <AddMoreSection />
-                <SaveCopySection onSaveCopy={() => setIsSavingCopy(true)} />
+                <SaveCopySection onSaveCopy={() => setOpenSheet('saveCopy')} />
                 <LinkButton
                     label="Delete record"
                     icon="delete"
