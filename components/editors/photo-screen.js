@@ -9,6 +9,7 @@ import {
 } from '../../lib/domain/photo-subjects';
 import { formatPhotoNumber } from '../../lib/domain/photos';
 import { useActions } from '../../lib/store/store-context';
+import { useIsShortScreen } from '../design-system/screen';
 import { ChoiceField } from '../forms/choice-field';
 import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
@@ -21,6 +22,16 @@ export function PhotoScreen({ route }) {
         useListedPhotos().find(({ id }) => id === route.params.itemId),
     );
     const { saveListItem } = useActions();
+    // On a short screen, the subjects would push the caption out of view.
+    const isCaptionFirst = useIsShortScreen();
+    const subjectField = (
+        <ChoiceField
+            name="subject"
+            label={PHOTO_LABELS.subject}
+            choices={SUBJECT_CHOICES}
+            fallbackValue={photo.step}
+        />
+    );
 
     return (
         <FormScreen
@@ -34,18 +45,14 @@ export function PhotoScreen({ route }) {
             referencePhotos={[photo]}
             onSave={(values) => saveListItem('photos', photo, values)}
         >
-            <ChoiceField
-                name="subject"
-                label={PHOTO_LABELS.subject}
-                choices={SUBJECT_CHOICES}
-                fallbackValue={photo.step}
-            />
+            {!isCaptionFirst && subjectField}
             <TextField
                 name="caption"
                 label={PHOTO_LABELS.caption}
                 type="sentence"
                 maxLength={MAX_CAPTION_LENGTH}
             />
+            {isCaptionFirst && subjectField}
             <ToggleField
                 name="isExcluded"
                 label={PHOTO_LABELS.isExcluded}

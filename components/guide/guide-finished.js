@@ -62,9 +62,11 @@ export function GuideFinished() {
                 <UnsavedProgressNotice />
                 <FinishedSummary />
                 {getCameraPhotos(record.photos).length === 0 && (
-                    <ListCard>
-                        <ImportRow onPress={() => setIsImporting(true)} />
-                    </ListCard>
+                    <View style={styles.importCard}>
+                        <ListCard>
+                            <ImportRow onPress={() => setIsImporting(true)} />
+                        </ListCard>
+                    </View>
                 )}
                 <Section title="While you are still here">
                     <SceneActions call={call} onOpenScreen={openScreen} />
@@ -95,4 +97,5 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         paddingHorizontal: GUTTER,
     },
+    importCard: { marginTop: SPACING.sm },
 });

@@ -43,7 +43,11 @@ function ResultSheet({ result, onRestart, onClose }) {
             <Button label="Done" onPress={onClose} />
             {!(result.error instanceof ListLimitError) && (
                 <Button
-                    label="Choose again"
+                    label={
+                        result.outcomes.includes('added')
+                            ? 'Choose more'
+                            : 'Choose again'
+                    }
                     variant="secondary"
                     onPress={onRestart}
                 />

@@ -7,7 +7,8 @@ const INITIAL_STATE = { phase: 'picking' };
 
 /**
  * Starts an import on mounting, and stops it on unmounting. `onComplete` is
- * called when there is no result to show.
+ * called when there is no result to show. `state.phase` is 'picking',
+ * 'confirming' (a recovered selection), 'saving' or 'ended'.
  */
 export function usePhotoImport(recordId, onComplete) {
     const { screenReader } = useServices();
@@ -38,11 +39,16 @@ export function usePhotoImport(recordId, onComplete) {
 
         function confirmRecovery(photoCount) {
             return new Promise((resolve) => {
+                function handleAnswer(isConfirmed) {
+                    setState(INITIAL_STATE);
+                    resolve(isConfirmed);
+                }
+
                 signal.addEventListener('abort', () => resolve(false));
                 setState({
                     phase: 'confirming',
                     photoCount,
-                    onAnswer: resolve,
+                    onAnswer: handleAnswer,
                 });
             });
         }

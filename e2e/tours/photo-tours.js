@@ -39,11 +39,12 @@ async function visitImport(app, inspectScreen) {
 
     await choosePhotos(app, [UNREADABLE_FILE, OVERSIZED_FILE, ...files]);
     await inspectScreen('progress', '2 of 5 photos');
-    await app.pressButtons('Stop');
+    await inspectScreen('slow-storage', 'Storage is slow');
     await resumeResize();
-    await inspectScreen('stopped', 'could not be read');
+    await choosePhotos(app, [UNREADABLE_FILE, ...files], 'Choose again');
+    await inspectScreen('partial', '3 of 4 photos added');
     await app.setFault('Disk full');
-    await choosePhotos(app, files, 'Choose again');
+    await choosePhotos(app, files, 'Choose more');
     await inspectScreen('disk-full', 'free some space');
     await app.setFault('Disk full', false);
     await simulateInterruptedPicker(app);
@@ -52,7 +53,7 @@ async function visitImport(app, inspectScreen) {
     await app.pressButtons('Choose again');
     await inspectScreen('rejected', 'could not be opened');
     await app.pressButtons('Done');
-    await inspectScreen('finished', '1 photo saved');
+    await inspectScreen('finished', '4 photos saved');
 }
 
 async function visitPhotos(app, inspectScreen) {
@@ -67,11 +68,15 @@ async function visitPhotos(app, inspectScreen) {
     await app.pressButtons(/^File dated/);
     await app.chooseOptions('Damage to my car');
     await inspectScreen('editor');
+    await app.pressButtons('Save', /^File has no date/);
+    await app.press(app.phone.getByRole('switch', { name: /^Leave out/ }));
     await app.pressButtons('Save');
     await app.scrollToSection('Photos');
     await inspectScreen('detail');
     await app.pressButtons('View photo: Damage to my car');
     await inspectScreen('viewer-imported');
+    await app.pressButtons('Next photo');
+    await inspectScreen('viewer-left-out', 'Left out of the report');
     await app.pressButtons('Close');
     await importPhotos(app, readSamplePhotos(...Array(9).fill('road-signals')));
     await app.pressButtons('Show all 11 imported photos');

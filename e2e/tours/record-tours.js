@@ -19,6 +19,20 @@ async function visitRecords(app, inspectScreen) {
     await inspectScreen('extra-photos');
     await app.pressButtons('View photo: Wide view', 'Retake');
     await inspectScreen('retake-confirmation');
+    await app.pressButtons(
+        'Cancel',
+        'Close',
+        'Done',
+        /after accident Other car/,
+    );
+    await app.chooseOptions('Paperwork');
+    await app.pressButtons(
+        'Save',
+        'View photo: Paperwork',
+        'Retake',
+        'Retake photo',
+    );
+    await inspectScreen('retake-subject', 'Retake: Paperwork');
 }
 
 export const RECORD_TOURS = { records: visitRecords };

@@ -35,11 +35,6 @@ export const GUIDE_STEPS = [
     'road_signals',
 ];
 
-export const DOCUMENT_STEPS = ['other_license', 'other_insurance'];
-
-/** Steps whose photos show text that someone needs to read. */
-export const TEXT_STEPS = ['plate', ...DOCUMENT_STEPS];
-
 /** Returns undefined after the last step. */
 export function getNextStep(step) {
     return GUIDE_STEPS[GUIDE_STEPS.indexOf(step) + 1];
