@@ -27,7 +27,7 @@ test.describe('the "What happened" page', () => {
         ["has the sketch's labels as text", 'Me 1 Alder Street Mill Road'],
         [
             'explains the sketch',
-            'Sketch, not to scale. Me My car, KX-481 1 Other car, 7TRW-204 Impact Signal',
+            'The top may not be north. Me My car, KX-481 1 Other car, 7TRW-204 Impact Signal',
         ],
         [
             "has each vehicle's movement",

@@ -7,7 +7,7 @@ function createItem(id, type, [x, y, rotation], fields) {
 export const SAMPLE_CIRCUMSTANCES = {
     claim: {
         number: 'CL-27-004418',
-        contact: 'Dana Whitfield, (202) 555-0190 ext. 214',
+        contact: 'Dana Whitfield, (202) 555-0190',
         vehicleLocation: 'Fairview Body Works',
     },
     circumstances: {

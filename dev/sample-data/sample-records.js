@@ -23,7 +23,20 @@ export async function loadSampleRecords() {
     const { actions, addRecord } = await createRecordBuilder();
 
     await actions.saveProfile(SAMPLE_PROFILE);
-    await addRecord({ ageHours: 3421.6, photoCount: 4 });
+
+    const incompleteRecord = await addRecord({
+        ageHours: 3421.6,
+        photoCount: 3,
+    });
+    const importedPhoto = await actions.importPhoto(incompleteRecord.id, {
+        image: 'damage',
+        fileDate: null,
+    });
+
+    await actions.saveListItem('photos', importedPhoto, {
+        subject: 'my_damage',
+        caption: 'From my passenger',
+    });
     await addRecord({ ageHours: 123.2, photoCount: 7, isPractice: true });
 
     const { id } = await addRecord({

@@ -6,7 +6,9 @@ import {
 
 function failPdfViewer({ page }) {
     return page.evaluate(() => {
-        window.scenekeepServices.PdfViewer = ({ onError }) => {
+        window.scenekeepServices.PdfViewer = function FailingViewer({
+            onError,
+        }) {
             setTimeout(onError);
 
             return null;

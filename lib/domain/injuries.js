@@ -4,13 +4,13 @@ import { INJURY_CHOICES } from './safety';
 import { joinNonEmpty } from './text-format';
 
 /**
- * One person who is hurt, or may be.
+ * What the record says about one person's injuries.
  *
  * @typedef {object} Injury
  * @property {string} name
  * @property {string} role Such as "Driver of my car"; '' when not recorded.
  * @property {string} description
- * @property {boolean} isUncertain
+ * @property {'yes' | 'no' | 'unsure'} injured
  */
 
 export const INJURIES_TITLE = 'Injuries';
@@ -21,12 +21,16 @@ const SUMMARIES_BY_SAFETY_ANSWER = {
     unsure: 'Not sure',
 };
 
+// A driverInjuries value that denies an injury. It is printed, but not counted.
+const NO_INJURY_PATTERN =
+    /^(no|none|nothing|no injur(y|ies)|not (hurt|injured)|n\/?a|-+)\.?$/i;
+
 function toDriverInjury({ title, driver, movement }) {
     return {
         name: driver.name,
         role: `Driver of ${title.toLowerCase()}`,
         description: movement.driverInjuries,
-        isUncertain: false,
+        injured: NO_INJURY_PATTERN.test(movement.driverInjuries) ? 'no' : 'yes',
     };
 }
 
@@ -41,7 +45,7 @@ function toPersonInjury(person, vehicles) {
             ? `In ${vehicle.title.toLowerCase()}`
             : (POSITION_CHOICES.get(person.position) ?? ''),
         description: person.injuries,
-        isUncertain: person.injured === 'unsure',
+        injured: person.injured ?? 'yes',
     };
 }
 
@@ -92,13 +96,17 @@ function describeSafetyAnswer(answer) {
 export function summarizeInjuries(record) {
     const answer = record.safety.injured;
     const note = answer === null ? '' : describeSafetyAnswer(answer);
-    const injuries = listInjuries(record);
+    const injuries = listInjuries(record).filter(
+        ({ injured }) => injured !== 'no',
+    );
 
     if (injuries.length === 0) {
         return { value: SUMMARIES_BY_SAFETY_ANSWER[answer] ?? '', note };
     }
 
-    const hurtCount = injuries.filter(({ isUncertain }) => !isUncertain).length;
+    const hurtCount = injuries.filter(
+        ({ injured }) => injured === 'yes',
+    ).length;
     const matchingAnswer = hurtCount > 0 ? 'yes' : 'unsure';
 
     return {

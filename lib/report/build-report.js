@@ -90,6 +90,7 @@ export async function buildReport({
 
     stampPages({ pdf, record, fonts });
 
+    // pdf-lib compresses object streams in JavaScript, which is slow on Hermes.
     const bytes = await pdf.save({ useObjectStreams: false });
 
     return {

@@ -19,6 +19,12 @@ function hasDiagram({ damage }) {
     return damage.zones.length > 0;
 }
 
+function renderDiagram(vehicle) {
+    return hasDiagram(vehicle)
+        ? renderDrawing(createDamageDrawing(vehicle.damage))
+        : html`<p class="muted no-diagram">No area marked</p>`;
+}
+
 function renderDamageFact({ label, value }) {
     return html`<p class="fact-label">${label}</p>
         ${renderValue(value)}`;
@@ -28,7 +34,7 @@ function renderVehicleDamage(vehicle) {
     const { damage } = vehicle;
 
     return html`<div class="damage">
-        ${hasDiagram(vehicle) && renderDrawing(createDamageDrawing(damage))}
+        ${renderDiagram(vehicle)}
         <div>
             <strong>${renderValue(formatVehicleName(vehicle))}</strong>
             ${omitEmptyFacts(getDamageFacts(damage)).map(renderDamageFact)}

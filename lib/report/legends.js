@@ -54,7 +54,7 @@ export function renderSketchLegend({ items }, vehicles) {
             items.some((item) => item.type === type),
     );
 
-    return renderLegend('Sketch, not to scale.', [
+    return renderLegend('Sketch, not to scale. The top may not be north.', [
         drawnVehicles.map(renderVehicleEntry),
         drawnSymbols.map(([type, label]) =>
             renderEntry(renderSymbol(type), label),
@@ -65,6 +65,7 @@ export function renderSketchLegend({ items }, vehicles) {
 export function renderDamageLegend() {
     return renderLegend('Seen from above, with the front at the top.', [
         renderEntry(renderDrawing(HATCHING_SAMPLE), DAMAGE_LABELS.zones),
-        renderEntry(renderSymbol('impact'), DAMAGE_LABELS.firstImpactZone),
+        // On its own, "Hit first" could be read as a statement about fault.
+        renderEntry(renderSymbol('impact'), 'First point of contact'),
     ]);
 }

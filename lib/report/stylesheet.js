@@ -52,7 +52,6 @@ section + .fixed-page { page-break-before: always; }
 .merged-cell { flex: 1; padding: 3.5pt 6pt; border: solid #D5DAE1; border-width: 0 0 0.6pt 0.6pt; }
 
 .account { font-size: 10.5pt; }
-.sketch { border: 0.6pt solid #7F8A98; }
 .sketch svg { width: 100%; }
 .legend { display: flex; flex-wrap: wrap; padding-top: 3pt; font-size: 8pt; }
 .legend-entry { display: flex; align-items: center; height: 14pt; white-space: nowrap; }
@@ -61,8 +60,9 @@ section + .fixed-page { page-break-before: always; }
 .legend svg { width: 11pt; height: 11pt; }
 .roof-text { padding: 0 3pt; border: 0.6pt solid; border-radius: 3pt; line-height: 10pt; }
 .heading-with-legend { display: flex; justify-content: space-between; align-items: baseline; }
-.damage { display: flex; padding: 3pt 0; font-size: 9pt; }
+.damage { display: flex; padding: 4pt 0; font-size: 9pt; }
 .damage svg { width: 64pt; height: 120pt; margin-right: 10pt; }
+.no-diagram { flex: none; align-self: flex-start; width: 64pt; margin-right: 10pt; padding: 9pt; background: #ECEFF3; font-size: 8pt; text-align: center; }
 .damage .fact-label { padding-top: 5pt; }
 
 .fixed-page { position: relative; overflow: hidden; padding-top: ${toPercent(FIXED_PAGE_HEIGHT)}; }

@@ -36,9 +36,9 @@ function renderOtherAnswers(circumstances) {
     );
 }
 
-function toInjuryItem({ name, role, description, isUncertain }) {
+function toInjuryItem({ name, role, description, injured }) {
     const text = joinNonEmpty(
-        [isUncertain && 'Not sure if hurt.', description],
+        [injured === 'unsure' && 'Not sure if hurt.', description],
         '\n',
     );
 

@@ -10,6 +10,7 @@ export function createFakePrinter() {
                 pdf.addPage([width, height]),
             );
 
+            // Compressing object streams would only slow the tests.
             return pdf.save({ useObjectStreams: false });
         },
 

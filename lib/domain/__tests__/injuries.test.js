@@ -27,6 +27,8 @@ test.each([
     [{}, ''],
     [{ people: [{ injured: 'no' }] }, ''],
     [{ answer: 'no' }, 'None reported'],
+    [{ answer: 'no', driverInjuries: 'None.' }, 'None reported'],
+    [{ driverInjuries: 'No feeling in my hand' }, 'Recorded for 1 person'],
     [{ answer: 'yes' }, 'Reported, with no details'],
     [{ answer: 'no', driverInjuries: 'Neck pain' }, 'Recorded for 1 person'],
     [
