@@ -149,7 +149,7 @@ test('the timeline marks a photo that is left out', async () => {
 test.each([
     [['Add the other vehicle'], 'License plate'],
     [['Add the other driver'], "Driver's license"],
-    [['Add the other driver', '1 of 2'], 'Insurance card'],
+    [['Add the other driver', 'Next photo, showing 1 of 2'], 'Insurance card'],
 ])('%j shows the %s photo to type from', async (buttonNames, stepLabel) => {
     await renderRecordDetail({
         steps: ['damage', 'plate', 'other_license', 'other_insurance'],
