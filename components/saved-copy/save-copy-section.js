@@ -8,7 +8,7 @@ import { useRecord } from '../navigation/record-scope';
 function describeSource({ uncopiedPhotoCount }) {
     return uncopiedPhotoCount === 0
         ? 'From a saved copy'
-        : `From a saved copy. ${formatCount(uncopiedPhotoCount, 'photo')} stayed behind.`;
+        : `${formatCount(uncopiedPhotoCount, 'photo')} stayed behind`;
 }
 
 export function SaveCopySection({ onSaveCopy }) {

@@ -130,6 +130,11 @@ export function createRestoreActions({
         const record = { ...stagedRecord, restoredAt: clock.getTimestamp() };
 
         return queue.enqueueTask(async () => {
+            // An earlier attempt completed after its timeout.
+            if (writer.findRecord(record.id)) {
+                return;
+            }
+
             await recordRepository
                 .getReplicatedValue(record.id)
                 .stageCopy(record, directory);

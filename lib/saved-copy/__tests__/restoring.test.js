@@ -1,10 +1,6 @@
 import { deferNextCall } from '../../../test/deferred-call';
 import { readDiskContents, searchDisk } from '../../../test/fakes/disk';
-import {
-    raiseKeyVersion,
-    removeCopy,
-    resetKeys,
-} from '../../../test/fakes/disk-damage';
+import { removeCopy, resetKeys } from '../../../test/fakes/disk-damage';
 import { createFakePickedFile } from '../../../test/fakes/file-picker';
 import { createFakePhone } from '../../../test/fakes/phone';
 import { injectStorageFault } from '../../../test/fakes/storage-faults';
@@ -113,6 +109,16 @@ test('adding can be repeated after a full disk', async () => {
     expect(app.getRecord(record.id)).toMatchObject(getPortableFields(record));
 });
 
+test('adding a copy twice gives one record', async () => {
+    const app = await launchStore();
+    const stagedCopy = await stageCopy(app, bytes);
+    await app.actions.addStagedCopy(stagedCopy);
+
+    await app.actions.addStagedCopy(stagedCopy);
+
+    expect(Object.keys(app.getState().records)).toEqual([record.id]);
+});
+
 test.each([
     'diskFull',
     'failedWrite',
@@ -161,55 +167,4 @@ test('sidecars keep the capture order after the clock moved backwards', async ()
         { step: 'plate' },
         { step: 'damage' },
     ]);
-});
-
-describe('when the phone has had the record', () => {
-    test('the existing record is unchanged', async () => {
-        const source = await createSavedCopy();
-        await source.app.actions.updateRecord(source.record.id, {
-            notes: 'Newer',
-        });
-        const expectedRecord = source.app.getRecord(source.record.id);
-
-        await restoreCopy(source.app, source.bytes);
-
-        const app = await source.app.relaunch();
-        expect(app.getRecord(source.record.id)).toMatchObject(
-            getPortableFields(expectedRecord),
-        );
-    });
-
-    test('the second record keeps its photos when the first is deleted', async () => {
-        const app = await launchStore();
-        await restoreCopy(app, bytes);
-        const secondRecord = await restoreCopy(app, bytes);
-
-        await app.actions.deleteRecord(record.id);
-
-        expect(await readPhotoChecksums(app, secondRecord)).toEqual(
-            record.photos.map(({ sha256 }) => sha256),
-        );
-    });
-
-    test('a record of a newer version keeps its id to itself', async () => {
-        const app = await launchStore();
-        await restoreCopy(app, bytes);
-        raiseKeyVersion(app.phone.disk, `record:${record.id}`);
-
-        const { id } = await restoreCopy(await app.relaunch(), bytes);
-
-        expect(id).not.toBe(record.id);
-    });
-
-    test('a deleted record is restored under its own id', async () => {
-        const app = await launchStore();
-        await restoreCopy(app, bytes);
-        await app.actions.deleteRecord(record.id);
-
-        await restoreCopy(app, bytes);
-
-        expect((await app.relaunch()).getRecord(record.id)).toMatchObject(
-            getPortableFields(record),
-        );
-    });
 });
