@@ -35,12 +35,14 @@ function ProgressSheet({ progress, onClose }) {
 }
 
 function describeCopy({ record, savedAt }, isDuplicate) {
+    const date = formatDate(toLocalTime(savedAt, record));
+
     return joinNonEmpty(
         [
-            `This copy was saved on ${formatDate(toLocalTime(savedAt, record))}.`,
+            `This copy was saved on ${date}.`,
             record.uncopiedPhotoCount > 0 &&
-                `${formatCount(record.uncopiedPhotoCount, 'photo')} stayed behind.`,
-            isDuplicate && 'The record on this phone stays as it is.',
+                `It lacks ${formatCount(record.uncopiedPhotoCount, 'photo')} that stayed behind.`,
+            isDuplicate && 'The record on this phone will not change.',
         ],
         ' ',
     );

@@ -125,7 +125,7 @@ export function SettingsScreen({ navigation }) {
                         <Text variant="small" tone="muted" style={styles.note}>
                             Records are left out of this phone&apos;s backups.
                             Before you change phones, open each record and tap
-                            Save a copy.
+                            &quot;Save a copy&quot;.
                         </Text>
                         <ListRow
                             icon="openCopy"

@@ -105,3 +105,11 @@ test('the privacy policy opens inside the app', async () => {
 
     expect(screen.getByText(/Scenekeep collects no data/)).toBeVisible();
 });
+
+test('says to save a copy before changing phones', async () => {
+    await renderApp();
+
+    await pressButtons('Settings');
+
+    expect(screen.getByText(/Before you change phones/)).toBeOnTheScreen();
+});
