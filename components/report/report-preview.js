@@ -31,7 +31,7 @@ function ReportPages({ pdfPath }) {
             <StateMessage
                 icon="report"
                 title="No preview available"
-                message="The report is ready. You can still share or print it."
+                message="The report is ready to share or print."
             />
         );
     }
