@@ -48,6 +48,8 @@ export const recordSchema = z.strictObject({
     restoredAt: timestampSchema.nullable().default(null),
     // Photos of the original record that its saved copy did not hold.
     uncopiedPhotoCount: z.int().default(0),
+    // Set when the record is rebuilt from sidecars, until the user dismisses it.
+    hasLostDetails: z.boolean().default(false),
     safety: safetySchema.prefault({}),
     myDetails: profileSchema,
     otherDriver: driverSchema.prefault({}),

@@ -34,7 +34,7 @@ export const RECORD_FORMAT = {
     migrations: { 1: keepValue },
 };
 
-/** A sidecar holds no typed text, because it is not rewritten on an edit. */
+/** A sidecar holds no typed text, so deleted text cannot remain in one. */
 export const SIDECAR_FORMAT = {
     schema: z.strictObject({
         photo: photoSchema.omit({ caption: true }),

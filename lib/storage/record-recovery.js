@@ -28,6 +28,7 @@ function rebuildRecord(sidecars) {
         ...createRecord(record),
         revision: record.revision,
         currentStep: null,
+        hasLostDetails: true,
     };
 }
 

@@ -1,5 +1,5 @@
 import { photoSchema } from '../domain/photo';
-import { writeText } from './file-operations';
+import { runWithTemporaryPath, writeText } from './file-operations';
 import { SIDECAR_FORMAT } from './formats';
 import { getPhotoPath, joinPath, SIDECAR_FILE_NAME } from './paths';
 import { readFileValue, serializeValue } from './serialization';
@@ -7,7 +7,7 @@ import { readFileValue, serializeValue } from './serialization';
 // A sidecar is stored beside each photo, so that the photo can be listed when
 // its record's key and copy are lost or were never written.
 
-export function writeSidecar({ fileStorage }, directory, { photo, record }) {
+function serializeSidecar({ photo, record }) {
     const { caption, ...photoFields } = photo;
     const { id, revision, isPractice, createdAt, utcOffsetMinutes } = record;
     const sidecar = {
@@ -15,10 +15,14 @@ export function writeSidecar({ fileStorage }, directory, { photo, record }) {
         record: { id, revision, isPractice, createdAt, utcOffsetMinutes },
     };
 
+    return serializeValue(sidecar, SIDECAR_FORMAT);
+}
+
+export function writeSidecar({ fileStorage }, directory, sidecar) {
     return writeText(
         fileStorage,
         joinPath(directory, SIDECAR_FILE_NAME),
-        serializeValue(sidecar, SIDECAR_FORMAT),
+        serializeSidecar(sidecar),
     );
 }
 
@@ -30,18 +34,39 @@ function readSidecar(services, photo) {
     );
 }
 
-/** Replaces each sidecar that is unreadable, or has a caption from format 1. */
+function isSidecarCurrent({ json, value }, photo) {
+    return (
+        value !== null &&
+        value.photo.subject === photo.subject &&
+        value.photo.isExcluded === photo.isExcluded &&
+        // Format 1 stored the caption.
+        !JSON.parse(json).photo.caption
+    );
+}
+
+/** Stores the edited fields that decide whether a photo can be exported. */
+export async function updateSidecar(services, { photo, record }) {
+    const { fileStorage } = services;
+    const path = getPhotoPath(photo, SIDECAR_FILE_NAME);
+    const result = await readSidecar(services, photo);
+
+    if (isSidecarCurrent(result, photo)) {
+        return;
+    }
+
+    // The stored record.revision gives the photo's capture order.
+    const sidecar = { photo, record: result.value?.record ?? record };
+
+    await runWithTemporaryPath(services, async (temporaryPath) => {
+        await writeText(fileStorage, temporaryPath, serializeSidecar(sidecar));
+        await fileStorage.remove(path);
+        await fileStorage.move(temporaryPath, path);
+    });
+}
+
 export async function migrateSidecars(services, record) {
     for (const photo of record.photos) {
-        const { json, value } = await readSidecar(services, photo);
-
-        if (value === null || JSON.parse(json).photo.caption) {
-            await writeSidecar(
-                services,
-                getPhotoPath(photo),
-                value ?? { photo, record },
-            );
-        }
+        await updateSidecar(services, { photo, record });
     }
 }
 

@@ -4,10 +4,13 @@ import {
     getItemRemovalChanges,
     getItemUpsertChanges,
 } from '../domain/record-changes';
+import { getPhotoPath } from '../storage/paths';
+import { updateSidecar } from '../storage/sidecars';
 import { selectRecords } from './selectors';
 
 /** `listName` names one of a record's arrays, such as 'witnesses'. */
 export function createRecordActions({
+    pendingWrites,
     runAtomically,
     services,
     storage,
@@ -23,14 +26,30 @@ export function createRecordActions({
         );
     }
 
+    function scheduleSidecarWrite({ recordId, id }) {
+        pendingWrites.scheduleWrite(`sidecar ${recordId} ${id}`, () => {
+            const record = writer.findRecord(recordId);
+            const photo = record?.photos.find((other) => other.id === id);
+
+            // The removal undoes a late write to a deleted photo.
+            return photo
+                ? updateSidecar(services, { photo, record })
+                : services.fileStorage.remove(getPhotoPath({ recordId, id }));
+        });
+    }
+
     /** Adds or updates the item with this `id`. An empty item is removed. */
-    function saveListItem(listName, { recordId, id }, fields) {
+    async function saveListItem(listName, { recordId, id }, fields) {
         const item = { ...fields, id, recordId };
 
-        return commitChanges(
+        await commitChanges(
             recordId,
             getItemUpsertChanges(getRecord(recordId), listName, item),
         );
+
+        if (listName === 'photos') {
+            scheduleSidecarWrite(item);
+        }
     }
 
     function deleteListItem(listName, { recordId, id }) {

@@ -139,6 +139,20 @@ describe.each(FIXTURES)('data of format %d', (_, fixture) => {
     });
 });
 
+test('the first launch copies isExcluded to the sidecars of format 1', async () => {
+    const app = await launchStore(await createFixturePhone(version1));
+    const { id, photos } = Object.values(app.getState().records).find(
+        (record) => record.photos.some((photo) => photo.isExcluded),
+    );
+
+    resetKeys(app.phone.disk);
+    removeCopy(app.phone.disk, `record:${id}`);
+
+    expect((await app.relaunch()).getRecord(id).photos).toMatchObject(
+        photos.map(({ isExcluded }) => ({ isExcluded })),
+    );
+});
+
 describe('a cleared caption in a sidecar of format 1', () => {
     const CAPTION = 'Cleared caption';
 

@@ -1,4 +1,4 @@
-import { deferNextCall } from '../../../test/deferred-call';
+import { deferAllCalls, deferNextCall } from '../../../test/deferred-call';
 import { readStoredRecords, searchDisk } from '../../../test/fakes/disk';
 import { launchStore } from '../../../test/launch-store';
 import { StorageTimeoutError } from '../../domain/errors';
@@ -106,6 +106,22 @@ test.each([
         expect(searchDisk(app.phone.disk, getId())).toEqual([]);
     },
 );
+
+test('a late sidecar write does not restore a deleted photo', async () => {
+    const [photo] = record.photos;
+    const { fileStorage } = app.phone;
+    const { move } = fileStorage;
+    const resumeMoves = deferAllCalls(fileStorage, 'move');
+
+    app.editPhoto(photo, { isExcluded: true });
+    await jest.advanceTimersByTimeAsync(STORAGE_TIMEOUT_MS);
+    fileStorage.move = move;
+    await app.actions.deletePhoto(photo);
+    resumeMoves();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listSteps(await app.relaunch())).toEqual([]);
+});
 
 describe('a save whose setItem completes late', () => {
     function saveNotesUntilTimeout() {
