@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { createDraft, getDraftKey, isDraftObsolete } from '../domain/draft';
+import { pruneVehicleChanges } from '../domain/draft-vehicles';
 import { reportUnexpectedError } from '../domain/errors';
 import { subscribeToRecords } from './selectors';
 import { setEntry } from './set-entry';
@@ -10,12 +12,25 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
     // A slow read must not replace what the user has typed or discarded since.
     const changedKeys = new Set();
 
-    function writeDraft(draftKey) {
+    /** A draft that is discarded, even during its write, has no error. */
+    function setSaveError(draftKey, error) {
         const draft = store.getState().drafts[draftKey];
 
-        return draft
-            ? draftRepository.writeDraft(draftKey, draft)
-            : draftRepository.removeDraft(draftKey);
+        setEntry(store, 'draftSaveErrors', draftKey, draft && error);
+    }
+
+    async function writeDraft(draftKey) {
+        const draft = store.getState().drafts[draftKey];
+
+        try {
+            await (draft
+                ? draftRepository.writeDraft(draftKey, draft)
+                : draftRepository.removeDraft(draftKey));
+            setSaveError(draftKey, undefined);
+        } catch (error) {
+            setSaveError(draftKey, error);
+            throw error;
+        }
     }
 
     function setDraft(draftKey, draft) {
@@ -36,6 +51,7 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
 
     function discardDraft(target) {
         setDraft(getDraftKey(target), undefined);
+        setSaveError(getDraftKey(target), undefined);
     }
 
     function isObsolete(draft, previousRecords) {
@@ -56,10 +72,28 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
         return recordId in previousRecords || loadStatus === 'loaded';
     }
 
+    /** Removes a draft's changes that refer to a deleted vehicle. */
+    function pruneDraft({ target, values }) {
+        const record = store.getState().records[target.recordId];
+
+        if (!record || !values.changes) {
+            return;
+        }
+
+        const changes = pruneVehicleChanges(values.changes, record);
+
+        if (changes.length === 0) {
+            discardDraft(target);
+        } else if (!isEqual(changes, values.changes)) {
+            saveDraft(target, { ...values, changes });
+        }
+    }
+
     function discardObsoleteDrafts(previousRecords = {}) {
         Object.values(store.getState().drafts)
             .filter((draft) => isObsolete(draft, previousRecords))
             .forEach(({ target }) => discardDraft(target));
+        Object.values(store.getState().drafts).forEach(pruneDraft);
     }
 
     function publishResult({ draftKey, status, value }) {

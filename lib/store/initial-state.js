@@ -25,4 +25,6 @@ export const INITIAL_STATE = {
     drafts: {},
     /** @type {'loading' | 'loaded' | 'read_failed'} */
     draftsStatus: 'loading',
+    /** By draft key, the error that keeps a draft in memory only. */
+    draftSaveErrors: {},
 };

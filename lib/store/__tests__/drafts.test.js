@@ -4,6 +4,7 @@ import { truncateKey } from '../../../test/fakes/disk-damage';
 import { failReads } from '../../../test/fakes/storage-faults';
 import { createExportOptions, launchStore } from '../../../test/launch-store';
 import { getDraftKey } from '../../domain/draft';
+import { StorageWriteError } from '../../domain/errors';
 import { createAppStore } from '../create-app-store';
 
 const TEXT = 'Unsaved statement';
@@ -66,16 +67,34 @@ test('consecutive changes are coalesced into one write', async () => {
     ]);
 });
 
-test('a draft typed on a full disk is written once there is space', async () => {
-    const { actions, phone, relaunch } = await launchStore();
+describe('a draft typed on a full disk', () => {
+    async function saveDraftOnFullDisk() {
+        const app = await launchStore();
 
-    phone.disk.isFull = true;
-    actions.saveDraft(PROFILE_TARGET, TEXT);
-    await actions.flushWrites();
-    phone.disk.isFull = false;
-    await actions.flushWrites();
+        app.phone.disk.isFull = true;
+        app.actions.saveDraft(PROFILE_TARGET, TEXT);
+        await app.actions.flushWrites();
 
-    expect(listDraftValues(await relaunch())).toEqual([TEXT]);
+        return app;
+    }
+
+    test('has a save error', async () => {
+        const { getState } = await saveDraftOnFullDisk();
+
+        expect(getState().draftSaveErrors).toEqual({
+            Profile: expect.any(StorageWriteError),
+        });
+    });
+
+    test('is written once there is space', async () => {
+        const app = await saveDraftOnFullDisk();
+
+        app.phone.disk.isFull = false;
+        await app.actions.flushWrites();
+
+        expect(app.getState().draftSaveErrors).toEqual({});
+        expect(listDraftValues(await app.relaunch())).toEqual([TEXT]);
+    });
 });
 
 test.each([
