@@ -9,6 +9,7 @@ import {
     LOCATION_TYPE_CHOICES,
     MAX_ACCOUNT_LENGTH,
     OTHER_PARTY_CHOICES,
+    OTHER_PROPERTY_TITLE,
     ROAD_SURFACE_CHOICES,
     TRAFFIC_CONTROL_CHOICES,
     WEATHER_CHOICES,
@@ -108,7 +109,7 @@ export function CircumstancesScreen() {
             {vehicles.map(({ id, title }) => (
                 <MovementFields key={id} vehicleId={id} title={title} />
             ))}
-            <FieldGroupTitle>Other damage</FieldGroupTitle>
+            <FieldGroupTitle>{OTHER_PROPERTY_TITLE}</FieldGroupTitle>
             <TextField
                 name="otherProperty"
                 label={CIRCUMSTANCE_LABELS.otherProperty}

@@ -1,11 +1,13 @@
 import { useRoute } from '@react-navigation/native';
 import { use, useState } from 'react';
+import { hasAnyValue } from '../../lib/domain/facts';
 import { isListFull, LIST_LIMITS } from '../../lib/domain/list-limits';
 import { useServices } from '../../lib/store/services-context';
 import { StoreContext, useActions } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { Screen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
+import { getDeletionConfirmation } from '../forms/deletion-confirmation';
 import { FormScreen } from '../forms/form-screen';
 import {
     useOpenRecordScreen,
@@ -66,6 +68,8 @@ function useItemId() {
 /**
  * Edits the route's item of record[listName], or else adds `emptyItem`.
  * `toFormValues` converts an item whose form has another shape.
+ * `deletionMessage` names other values that are deleted with the item. Clearing
+ * every field, which also deletes the item, then needs a confirmation too.
  */
 export function ListItemEditor({
     title,
@@ -73,6 +77,7 @@ export function ListItemEditor({
     noun,
     pluralNoun,
     emptyItem,
+    deletionMessage,
     toFormValues = (item) => item,
     ...formProps
 }) {
@@ -99,7 +104,16 @@ export function ListItemEditor({
             itemId={id}
             defaultValues={toFormValues(item ?? emptyItem)}
             deletion={
-                item && { noun, onDelete: () => deleteListItem(listName, item) }
+                item && {
+                    noun,
+                    message: deletionMessage,
+                    onDelete: () => deleteListItem(listName, item),
+                }
+            }
+            getConfirmation={(fields) =>
+                deletionMessage &&
+                !hasAnyValue(fields) &&
+                getDeletionConfirmation({ noun, message: deletionMessage })
             }
             onSave={(fields) =>
                 saveListItem(listName, { recordId: record.id, id }, fields)

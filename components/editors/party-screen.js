@@ -1,4 +1,6 @@
+import { CIRCUMSTANCES_TITLE } from '../../lib/domain/circumstances';
 import { DRIVER_TITLE, MORE_DRIVER_LABELS } from '../../lib/domain/driver';
+import { hasCircumstances } from '../../lib/domain/involved-vehicles';
 import {
     createPartyFormSchema,
     EMPTY_PARTY,
@@ -18,7 +20,9 @@ import { MoreVehicleFields, VehicleFields } from '../forms/vehicle-fields';
 import { useRecord } from '../navigation/record-scope';
 import { ListItemEditor } from './list-item-editor';
 
-export function PartyScreen() {
+const DELETION_MESSAGE = `Its details, and everything about it in "${CIRCUMSTANCES_TITLE}", will be removed from the record.`;
+
+export function PartyScreen({ route }) {
     const { clock } = useServices();
     const record = useRecord();
 
@@ -30,6 +34,11 @@ export function PartyScreen() {
             pluralNoun="vehicles"
             schema={createPartyFormSchema(clock)}
             emptyItem={EMPTY_PARTY}
+            deletionMessage={
+                hasCircumstances(record, route.params.itemId)
+                    ? DELETION_MESSAGE
+                    : undefined
+            }
             toFormValues={({ driver, vehicle }) => ({ ...vehicle, ...driver })}
             referencePhotos={getPhotosOfKinds(record, [
                 ...SMALL_PRINT_KINDS,

@@ -16,8 +16,8 @@ export function SavedDetailsButton() {
     }
 
     function handlePress() {
-        const labels = listReplacedFacts(values, profile).map(({ label }) =>
-            label.toLowerCase(),
+        const labels = listReplacedFacts(values, profile).map(
+            ({ label }) => label,
         );
 
         if (labels.length === 0) {
@@ -30,7 +30,7 @@ export function SavedDetailsButton() {
             icon: 'car',
             tone: 'accent',
             title: 'Replace what is here?',
-            message: `Your saved details will replace or clear: ${labels.join(', ')}.`,
+            message: `Your saved details will replace or clear: ${labels.join('; ')}.`,
             confirmLabel: 'Replace details',
             onConfirm: () => reset(profile),
         });

@@ -7,9 +7,14 @@ import { Screen } from '../design-system/screen';
 import { ScreenHeader } from '../navigation/screen-header';
 import { ReferencePhotos } from '../photos/reference-photos';
 import { ConfirmationContext } from './confirmation-context';
+import { getDeletionConfirmation } from './deletion-confirmation';
 import { FormLayout } from './form-layout';
 import { SaveErrorNotice } from './save-error-notice';
-import { LeaveSheet, RestoredDraftNotice } from './unsaved-changes';
+import {
+    LeaveSheet,
+    PendingChangesNotice,
+    RestoredDraftNotice,
+} from './unsaved-changes';
 import { useDraftForm } from './use-draft-form';
 import { useLeaveGuard } from './use-leave-guard';
 
@@ -44,9 +49,18 @@ export function EditorForm({
     onSave,
     children,
 }) {
-    const { closeDraft, form, hasChanges, isRestored, savedValues } =
-        useDraftForm({ title, itemId, schema, defaultValues });
-    const { isConfirming, keepEditing, leaveForm } = useLeaveGuard(hasChanges);
+    const {
+        closeDraft,
+        form,
+        hasChanges,
+        hasDraftWriteFailed,
+        isRestored,
+        savedValues,
+    } = useDraftForm({ title, itemId, schema, defaultValues });
+    const [isWriting, setIsWriting] = useState(false);
+    const { isLeaveRequested, keepEditing, leaveForm } = useLeaveGuard(
+        hasChanges || isWriting,
+    );
     const [sheetProps, setSheetProps] = useState(null);
 
     function closeForm() {
@@ -54,14 +68,21 @@ export function EditorForm({
         leaveForm();
     }
 
-    async function saveValues(values) {
-        await onSave(values);
-        closeForm();
+    // Back waits for `write`, which cannot be discarded and would supersede
+    // the draft of a reopened editor. The storage timeout bounds the wait.
+    async function writeAndClose(write) {
+        setIsWriting(true);
+
+        try {
+            await write();
+            closeForm();
+        } finally {
+            setIsWriting(false);
+        }
     }
 
-    async function deleteItem() {
-        await deletion.onDelete();
-        closeForm();
+    function saveValues(values) {
+        return writeAndClose(() => onSave(values));
     }
 
     async function handleSubmit(values) {
@@ -70,9 +91,15 @@ export function EditorForm({
         // An unchanged form writes nothing, so the record's PDF stays current.
         if (isUnchanged && !savesUnchangedValues) {
             closeForm();
-        } else if (getConfirmation) {
+
+            return;
+        }
+
+        const confirmation = getConfirmation?.(values);
+
+        if (confirmation) {
             setSheetProps({
-                ...getConfirmation(values),
+                ...confirmation,
                 onConfirm: () => saveValues(values),
             });
         } else {
@@ -82,24 +109,27 @@ export function EditorForm({
 
     function handleDeletePress() {
         setSheetProps({
-            title: `Delete this ${deletion.noun}?`,
-            message: 'These details will be removed from the record.',
-            confirmLabel: `Delete ${deletion.noun}`,
-            onConfirm: deleteItem,
+            ...getDeletionConfirmation(deletion),
+            onConfirm: () => writeAndClose(deletion.onDelete),
         });
     }
 
-    const sheet = isConfirming ? (
-        <LeaveSheet
-            onDiscard={closeForm}
-            onKeepDraft={leaveForm}
-            onCancel={keepEditing}
-        />
-    ) : (
-        sheetProps && (
-            <FormSheet {...sheetProps} onClose={() => setSheetProps(null)} />
-        )
-    );
+    const sheet =
+        isLeaveRequested && !isWriting ? (
+            <LeaveSheet
+                hasDraftWriteFailed={hasDraftWriteFailed}
+                onDiscard={closeForm}
+                onKeepDraft={leaveForm}
+                onCancel={keepEditing}
+            />
+        ) : (
+            sheetProps && (
+                <FormSheet
+                    {...sheetProps}
+                    onClose={() => setSheetProps(null)}
+                />
+            )
+        );
     const reference = referencePhotos.length > 0 && (
         <ReferencePhotos photos={referencePhotos} />
     );
@@ -111,6 +141,12 @@ export function EditorForm({
                     <ScreenHeader title={title} accessory={headerAction} />
                     <FormLayout
                         reference={reference}
+                        notice={
+                            <PendingChangesNotice
+                                isWaitingToLeave={isLeaveRequested && isWriting}
+                                hasDraftWriteFailed={hasDraftWriteFailed}
+                            />
+                        }
                         onSubmit={handleSubmit}
                         onInvalid={onInvalid}
                         onKeepDraft={leaveForm}

@@ -12,7 +12,7 @@ import { ActionBar, useIsShortScreen } from '../design-system/screen';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { SaveErrorNotice } from './save-error-notice';
-import { KeepDraftButton } from './unsaved-changes';
+import { IN_MEMORY_DRAFT_MESSAGE, KeepDraftButton } from './unsaved-changes';
 
 // Space below the focused input for its padding and its error message.
 const FIELD_CLEARANCE = 44;
@@ -32,9 +32,11 @@ function KeyboardOnly({ children }) {
 /**
  * Keeps `reference`, the focused field and Save above the keyboard. A short
  * screen fits only two of them, so there Save follows the last field.
+ * `notice` is shown above Save, unless a save has failed.
  */
 export function FormLayout({
     reference,
+    notice,
     onSubmit,
     onInvalid,
     onKeepDraft,
@@ -124,11 +126,13 @@ export function FormLayout({
                         setActionBarHeight(event.nativeEvent.layout.height)
                     }
                 >
-                    {submission.error && (
+                    {submission.error ? (
                         <SaveErrorNotice
                             error={submission.error}
-                            message="Your changes are kept while Scenekeep stays open."
+                            message={IN_MEMORY_DRAFT_MESSAGE}
                         />
+                    ) : (
+                        notice
                     )}
                     {saveButton}
                     {submission.error && (

@@ -36,8 +36,8 @@ function ReadStatusMessage({ readStatus }) {
  *     defaultValues come from.
  * @param {object[]} [props.referencePhotos] Shown above the fields.
  * @param {Function} [props.getConfirmation] Returns ConfirmationSheet props
- *     for the changed values, which the user must then confirm.
- * @param {{ noun: string, onDelete: Function }} [props.deletion]
+ *     when the user must confirm the changed values.
+ * @param {{ noun: string, message?: string, onDelete: Function }} [props.deletion]
  * @param {boolean} [props.savesUnchangedValues]
  * @param {import('react').ReactNode} [props.headerAction]
  * @param {Function} [props.onInvalid] Takes the errors and the values, and

@@ -41,7 +41,7 @@ function CharacterCounter({ text, maxLength }) {
 
 /**
  * `type` selects the keyboard. Return moves to the field `nextFieldName`.
- * `maxLength` only shows a counter, so that pasted text is never cut.
+ * `maxLength` only shows a counter, so that pasted text is never truncated.
  */
 export function ControlledTextField({
     name,

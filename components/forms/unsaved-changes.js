@@ -2,9 +2,14 @@ import { View } from 'react-native';
 import { LinkButton } from '../design-system/button';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { Notice } from '../design-system/notice';
+import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { RADIUS, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 import { useRequestConfirmation } from './confirmation-context';
+
+export const DRAFT_TITLE = 'Unsaved changes';
+export const IN_MEMORY_DRAFT_MESSAGE =
+    'Your changes are kept only while Scenekeep stays open.';
 
 const DISCARD_CONFIRMATION = {
     icon: 'draft',
@@ -18,7 +23,44 @@ export function KeepDraftButton({ onPress }) {
     return <LinkButton label="Go back and finish later" onPress={onPress} />;
 }
 
-export function LeaveSheet({ onDiscard, onKeepDraft, onCancel }) {
+// Not a Notice, which would leave no space for the field above the keyboard.
+function InMemoryDraftWarning() {
+    return (
+        <Text
+            variant="smallStrong"
+            tone="danger"
+            isCentered
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+        >
+            {IN_MEMORY_DRAFT_MESSAGE}
+        </Text>
+    );
+}
+
+export function PendingChangesNotice({
+    isWaitingToLeave,
+    hasDraftWriteFailed,
+}) {
+    if (isWaitingToLeave) {
+        return (
+            <Notice
+                tone="accent"
+                icon="clock"
+                title="Still saving"
+                message="This screen closes when it is done."
+            />
+        );
+    }
+
+    return hasDraftWriteFailed && <InMemoryDraftWarning />;
+}
+
+export function LeaveSheet({
+    hasDraftWriteFailed,
+    onDiscard,
+    onKeepDraft,
+    onCancel,
+}) {
     return (
         <ConfirmationSheet
             {...DISCARD_CONFIRMATION}
@@ -26,6 +68,7 @@ export function LeaveSheet({ onDiscard, onKeepDraft, onCancel }) {
             onCancel={onCancel}
         >
             <KeepDraftButton onPress={onKeepDraft} />
+            {hasDraftWriteFailed && <InMemoryDraftWarning />}
         </ConfirmationSheet>
     );
 }
@@ -40,7 +83,7 @@ export function RestoredDraftNotice({ onDiscard }) {
                 <Notice
                     tone="accent"
                     icon="draft"
-                    title="Unsaved changes"
+                    title={DRAFT_TITLE}
                     message="Kept from last time."
                 />
             </View>

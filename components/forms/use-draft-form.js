@@ -6,10 +6,8 @@ import { useRouteDraft } from './use-route-draft';
 
 /** A form that starts from its route's draft, and stores its changes there. */
 export function useDraftForm({ title, itemId, schema, defaultValues }) {
-    const { readChanges, scheduleChanges, writeChanges } = useRouteDraft(
-        title,
-        itemId,
-    );
+    const { hasWriteFailed, readChanges, scheduleChanges, writeChanges } =
+        useRouteDraft(title, itemId);
     const [savedValues] = useState(defaultValues);
     const [initialValues] = useState(() =>
         applyChanges(savedValues, readChanges()),
@@ -60,5 +58,12 @@ export function useDraftForm({ title, itemId, schema, defaultValues }) {
         writeChanges([]);
     }
 
-    return { closeDraft, form, hasChanges, isRestored, savedValues };
+    return {
+        closeDraft,
+        form,
+        hasChanges,
+        hasDraftWriteFailed: hasWriteFailed,
+        isRestored,
+        savedValues,
+    };
 }

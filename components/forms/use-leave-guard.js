@@ -8,7 +8,7 @@ import { useCallback, useState } from 'react';
 /** Prevents going back while `hasUnsavedChanges`, until leaveForm is called. */
 export function useLeaveGuard(hasUnsavedChanges) {
     const navigation = useNavigation();
-    /** @type {['editing' | 'confirming' | 'leaving', Function]} */
+    /** @type {['editing' | 'leave_requested' | 'leaving', Function]} */
     const [status, setStatus] = useState('editing');
 
     usePreventRemove(hasUnsavedChanges && status !== 'leaving', ({ data }) => {
@@ -16,7 +16,7 @@ export function useLeaveGuard(hasUnsavedChanges) {
         if (data.action.type === 'RESET') {
             navigation.dispatch(data.action);
         } else {
-            setStatus('confirming');
+            setStatus('leave_requested');
         }
     });
 
@@ -30,7 +30,7 @@ export function useLeaveGuard(hasUnsavedChanges) {
     );
 
     return {
-        isConfirming: status === 'confirming',
+        isLeaveRequested: status === 'leave_requested',
         keepEditing: () => setStatus('editing'),
         leaveForm: () => setStatus('leaving'),
     };

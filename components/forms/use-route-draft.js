@@ -3,12 +3,16 @@ import isEqual from 'fast-deep-equal';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { getDraftKey } from '../../lib/domain/draft';
-import { StoreContext, useActions } from '../../lib/store/store-context';
+import {
+    StoreContext,
+    useActions,
+    useAppStore,
+} from '../../lib/store/store-context';
 
 // A write for each keystroke would make the keystroke 50% slower.
 export const DRAFT_WRITE_DELAY_MS = 500;
 
-/** The route's draft, without a subscription, so a write causes no render. */
+/** The route's draft. A write causes no render, unless `hasWriteFailed` changes. */
 export function useRouteDraft(title, itemId) {
     const store = use(StoreContext);
     const { discardDraft, saveDraft } = useActions();
@@ -19,6 +23,9 @@ export function useRouteDraft(title, itemId) {
         recordId: params?.recordId ?? null,
         itemId: itemId ?? params?.itemId ?? null,
     };
+    const hasWriteFailed = useAppStore(
+        ({ draftSaveErrors }) => getDraftKey(target) in draftSaveErrors,
+    );
 
     function readChanges() {
         const draft = store.getState().drafts[getDraftKey(target)];
@@ -69,5 +76,5 @@ export function useRouteDraft(title, itemId) {
         };
     }, []);
 
-    return { readChanges, scheduleChanges, writeChanges };
+    return { hasWriteFailed, readChanges, scheduleChanges, writeChanges };
 }

@@ -6,6 +6,7 @@ import { getRowCardStyle } from '../design-system/card';
 import { ListRow } from '../design-system/list-row';
 import { SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
+import { DRAFT_TITLE, IN_MEMORY_DRAFT_MESSAGE } from '../forms/unsaved-changes';
 import { useRecord } from '../navigation/record-scope';
 import { useFormatAccidentTime } from './use-format-accident-time';
 
@@ -23,6 +24,9 @@ function DraftRow({ draftKey, style }) {
         useShallow((state) => summarizeDraft(state.drafts[draftKey])),
     );
     const record = useAppStore((state) => state.records[recordId]);
+    const hasWriteFailed = useAppStore(
+        (state) => draftKey in state.draftSaveErrors,
+    );
 
     if (screenRecord && screenRecord.id !== recordId) {
         return null;
@@ -36,9 +40,15 @@ function DraftRow({ draftKey, style }) {
     return (
         <ListRow
             icon="draft"
-            tone="accent"
-            title="Unsaved changes"
-            subtitle={joinNonEmpty([title, ...recordLabels])}
+            tone={hasWriteFailed ? 'danger' : 'accent'}
+            title={DRAFT_TITLE}
+            subtitle={joinNonEmpty(
+                [
+                    joinNonEmpty([title, ...recordLabels]),
+                    hasWriteFailed && IN_MEMORY_DRAFT_MESSAGE,
+                ],
+                '\n',
+            )}
             style={[styles.row, style]}
             onPress={() =>
                 navigation.navigate(editorName, { recordId, itemId })

@@ -5,6 +5,7 @@ import { createChoiceSchema, storedTextSchema } from './stored-fields';
 
 export const CIRCUMSTANCES_TITLE = 'What happened';
 export const CONDITIONS_TITLE = 'Road and weather';
+export const OTHER_PROPERTY_TITLE = 'Anything else';
 
 export const MAX_ACCOUNT_LENGTH = 2000;
 

@@ -50,10 +50,11 @@ export function getAllVehicles(record) {
     }));
 }
 
-function isRecorded({ id, driver, vehicle, movement, damage }, { sketch }) {
+/** True when the vehicle has a movement, damage or an item in the sketch. */
+export function hasCircumstances({ movements, damage, sketch }, vehicleId) {
     return (
-        hasAnyValue({ driver, vehicle, movement, damage }) ||
-        Boolean(sketch?.items.some(({ vehicleId }) => vehicleId === id))
+        hasAnyValue({ ...movements[vehicleId], ...damage[vehicleId] }) ||
+        Boolean(sketch?.items.some((item) => item.vehicleId === vehicleId))
     );
 }
 
@@ -64,13 +65,13 @@ function isRecorded({ id, driver, vehicle, movement, damage }, { sketch }) {
  * @returns {InvolvedVehicle[]}
  */
 export function getInvolvedVehicles(record) {
-    const hasOtherVehicle = record.circumstances.otherPartyStatus !== 'none';
+    const hasOtherVehicle =
+        record.circumstances.otherPartyStatus !== 'none' ||
+        hasAnyValue([record.otherDriver, record.otherVehicle]) ||
+        hasCircumstances(record, OTHER_VEHICLE_ID);
 
     return getAllVehicles(record).filter(
-        (vehicle) =>
-            vehicle.id !== OTHER_VEHICLE_ID ||
-            hasOtherVehicle ||
-            isRecorded(vehicle, record),
+        ({ id }) => id !== OTHER_VEHICLE_ID || hasOtherVehicle,
     );
 }
 

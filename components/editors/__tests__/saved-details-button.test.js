@@ -32,17 +32,22 @@ test('names the fields that it would replace or clear', async () => {
     await pressButtons('Use my saved details');
 
     expect(
-        screen.getByText(/replace or clear: insurer, plate\./),
+        screen.getByText(/replace or clear: Insurer; Plate\./),
     ).toBeOnTheScreen();
 });
 
 test.each([
     ['Cancel', 'Rental'],
     ['Replace details', ''],
-])('after %j, a typed field holds %j', async (buttonName, expectedValue) => {
-    await renderMyVehicleEditor({ Insurer: 'Rental' });
+])(
+    'after %j, a typed field has the value %j',
+    async (buttonName, expectedValue) => {
+        await renderMyVehicleEditor({ Insurer: 'Rental' });
 
-    await pressButtons('Use my saved details', buttonName);
+        await pressButtons('Use my saved details', buttonName);
 
-    expect(screen.getByLabelText('Insurer')).toHaveDisplayValue(expectedValue);
-});
+        expect(screen.getByLabelText('Insurer')).toHaveDisplayValue(
+            expectedValue,
+        );
+    },
+);

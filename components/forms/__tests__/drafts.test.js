@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchStore } from '../../../test/launch-store';
 import {
+    advanceTimers,
     createPhoneWithRecords,
     fillFields,
     getButton,
@@ -13,6 +14,7 @@ import {
     sendAppToBackground,
     triggerShortcut,
 } from '../../../test/render-app';
+import { DRAFT_WRITE_DELAY_MS } from '../use-route-draft';
 
 const DRAFT_BUTTON = /Unsaved changes/;
 const STATEMENT = 'The light was red.';
@@ -129,6 +131,21 @@ test.each(['Save', 'Back'])(
         expect(screen.getByLabelText('Statement')).toHaveDisplayValue(
             STATEMENT,
         );
+    },
+);
+
+test.each([[[]], [['Back']], [['Back', 'Go back and finish later']]])(
+    'on a full disk, the screen after %j says that the draft is not stored',
+    async (buttonNames) => {
+        const phone = await typeStatement();
+        phone.disk.isFull = true;
+        await advanceTimers(DRAFT_WRITE_DELAY_MS);
+
+        await pressButtons(...buttonNames);
+
+        expect(
+            screen.getByText(/only while Scenekeep stays open/),
+        ).toBeVisible();
     },
 );
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { STORAGE_TIMEOUT_MS } from '../../../lib/storage/storage-timeout';
 import { deferNextCall } from '../../../test/deferred-call';
 import { takeReportedErrors } from '../../../test/fakes/error-reporter';
 import {
@@ -48,7 +49,7 @@ test('a failed save keeps the form open with its text', async () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Wet road');
 });
 
-test('text over the limit is counted and rejected, never cut', async () => {
+test('text over the limit is counted and rejected, never truncated', async () => {
     await renderNotesEditor('a'.repeat(5001));
 
     await pressButtons('Save');
@@ -104,6 +105,34 @@ describe('a slow save', () => {
         await advanceTimers();
 
         expect(getButton('Close')).toBeVisible();
+    });
+
+    test('cannot be discarded with Back', async () => {
+        await startSlowSave('Add a witness');
+
+        await pressButtons('Back');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/^Still saving/);
+        expect(screen.queryByText('Discard changes')).toBeNull();
+    });
+
+    test('closes only its own editor after Back', async () => {
+        const { resumeWrite } = await startSlowSave('Add a witness');
+        await pressButtons('Back');
+
+        resumeWrite();
+        await advanceTimers();
+
+        expect(getButton('Preview report')).toBeVisible();
+    });
+
+    test('delays Back no longer than the timeout', async () => {
+        await startSlowSave('Add a witness');
+        await pressButtons('Back');
+
+        await advanceTimers(STORAGE_TIMEOUT_MS);
+
+        expect(getButton('Discard changes')).toBeVisible();
     });
 
     test('has its own message after the timeout', async () => {

@@ -140,7 +140,7 @@ describe('when the records cannot be listed', () => {
     }
 
     test.each([[[]], [['All records']]])(
-        'the screen after %j says so',
+        'the screen after %j shows an error',
         async (buttonNames) => {
             await renderFailedListing();
 
