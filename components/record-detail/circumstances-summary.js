@@ -4,22 +4,34 @@ import {
     getConditionFacts,
 } from '../../lib/domain/circumstances';
 import { omitEmptyFacts } from '../../lib/domain/facts';
+import { getAllVehicles } from '../../lib/domain/involved-vehicles';
 import { getMovementFacts } from '../../lib/domain/movement';
+import { joinNonEmpty } from '../../lib/domain/text-format';
 import { Badge } from '../design-system/badge';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 
-/** The account, or else the other answers that are not conditions. */
-function getSummaryText({ circumstances, movements }) {
-    const facts = omitEmptyFacts([
-        ...getCircumstanceFacts(circumstances),
-        ...Object.values(movements).flatMap(getMovementFacts),
-    ]);
+function getMovementSummary({ title, movement }) {
+    return {
+        label: title,
+        value: joinNonEmpty(
+            getMovementFacts(movement).map(({ value }) => value),
+        ),
+    };
+}
 
-    return (
-        circumstances.account ||
-        facts.map(({ label, value }) => `${label}: ${value}`).join('\n')
-    );
+/** The account, or else the other answers that are not conditions. */
+function getSummaryText(record) {
+    if (record.circumstances.account !== '') {
+        return record.circumstances.account;
+    }
+
+    return omitEmptyFacts([
+        ...getCircumstanceFacts(record.circumstances),
+        ...getAllVehicles(record).map(getMovementSummary),
+    ])
+        .map(({ label, value }) => `${label}: ${value}`)
+        .join('\n');
 }
 
 export function CircumstancesSummary({ record }) {

@@ -1,20 +1,19 @@
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
     MORE_DETAILS_TITLE,
     NOT_RECORDED,
     omitEmptyFacts,
 } from '../../lib/domain/facts';
-import { LinkButton } from '../design-system/button';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
 import { RADIUS, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
+import { useExpansion } from './use-expansion';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 const MAX_TWO_COLUMN_TEXT_LENGTH = 20;
 
-function FactTile({ label, value }) {
+function FactTile({ label, value, maxLineCount }) {
     const styles = useStyles();
     const isWide =
         useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ||
@@ -26,7 +25,11 @@ function FactTile({ label, value }) {
                 {label}
             </Text>
             {value ? (
-                <Text variant="bodyStrong" selectable numberOfLines={2}>
+                <Text
+                    variant="bodyStrong"
+                    selectable
+                    numberOfLines={maxLineCount}
+                >
                     {value}
                 </Text>
             ) : (
@@ -36,43 +39,47 @@ function FactTile({ label, value }) {
     );
 }
 
-function renderFact({ name, label, value }) {
-    return <FactTile key={name} label={label} value={value} />;
+/** Selectable values, each truncated to the optional `maxLineCount`. */
+export function FactTiles({ facts, maxLineCount }) {
+    const styles = useStyles();
+
+    return (
+        <View style={styles.tiles}>
+            {facts.map(({ name, label, value }) => (
+                <FactTile
+                    key={name}
+                    label={label}
+                    value={value}
+                    maxLineCount={maxLineCount}
+                />
+            ))}
+        </View>
+    );
 }
 
 /** Supplementary facts are collapsed, and listed only when they have a value. */
 export function FactGrid({ facts }) {
     const styles = useStyles();
-    const [isExpanded, setIsExpanded] = useState(false);
+    const { isExpanded, expansionButton } = useExpansion({
+        label: MORE_DETAILS_TITLE,
+    });
     const mainFacts = facts.filter((fact) => !fact.isSupplementary);
     const supplementaryFacts = omitEmptyFacts(
         facts.filter((fact) => fact.isSupplementary),
     );
 
     return (
-        <Card style={styles.grid}>
-            {mainFacts.map(renderFact)}
-            {supplementaryFacts.length > 0 && (
-                <LinkButton
-                    label={MORE_DETAILS_TITLE}
-                    icon={isExpanded ? 'showLess' : 'showMore'}
-                    aria-expanded={isExpanded}
-                    style={styles.fullWidth}
-                    onPress={() => setIsExpanded(!isExpanded)}
-                />
-            )}
-            {isExpanded && supplementaryFacts.map(renderFact)}
+        <Card style={styles.card}>
+            <FactTiles facts={mainFacts} maxLineCount={2} />
+            {supplementaryFacts.length > 0 && expansionButton}
+            {isExpanded && <FactTiles facts={supplementaryFacts} />}
         </Card>
     );
 }
 
 const useStyles = createStylesHook((colors) => ({
-    grid: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        gap: SPACING.sm,
-        padding: SPACING.sm,
-    },
+    card: { gap: SPACING.sm, padding: SPACING.sm },
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     fact: {
         flexGrow: 1,
         flexBasis: '40%',

@@ -1,12 +1,25 @@
+import {
+    getAllVehicles,
+    getVehicleChoices,
+} from '../../lib/domain/involved-vehicles';
 import { collapseWhitespace } from '../../lib/domain/normalization';
-import { getPartyTitle, PARTIES_TITLE } from '../../lib/domain/party';
-import { PEOPLE_TITLE, POSITION_CHOICES } from '../../lib/domain/person';
+import {
+    getPartyFacts,
+    getPartyTitle,
+    PARTIES_TITLE,
+} from '../../lib/domain/party';
+import {
+    getPersonFacts,
+    PEOPLE_TITLE,
+    POSITION_CHOICES,
+} from '../../lib/domain/person';
 import { joinNonEmpty } from '../../lib/domain/text-format';
-import { WITNESSES_TITLE } from '../../lib/domain/witness';
+import { getWitnessFacts, WITNESSES_TITLE } from '../../lib/domain/witness';
 import { ListCard } from '../design-system/card';
 import { ListRow } from '../design-system/list-row';
 import { Section } from '../design-system/section';
 import { useOpenRecordScreen } from '../navigation/record-scope';
+import { AllDetails } from './all-details';
 import { EmptySection } from './editable-section';
 import { useShortenedList } from './use-shortened-list';
 
@@ -17,7 +30,12 @@ const INJURY_SUMMARIES = {
     unsure: 'Not sure if hurt',
 };
 
-/** `rows` holds an id and ListRow props. With no rows, nothing shows. */
+// One line for each value, since a line has one text direction.
+function joinTypedValues(...values) {
+    return joinNonEmpty(values.map(collapseWhitespace), '\n');
+}
+
+/** Each row is `{ id, title, subtitle, getFacts }`. Renders nothing without rows. */
 function ListSection({ title, noun, pluralNoun, icon, routeName, rows }) {
     const openScreen = useOpenRecordScreen();
     const { visibleItems, showAllButton } = useShortenedList(rows, pluralNoun);
@@ -36,16 +54,29 @@ function ListSection({ title, noun, pluralNoun, icon, routeName, rows }) {
             }}
         >
             <ListCard>
-                {visibleItems.map(({ id, ...rowProps }) => (
+                {visibleItems.map((row) => (
                     <ListRow
-                        key={id}
+                        key={row.id}
                         icon={icon}
                         maxLineCount={2}
-                        {...rowProps}
-                        onPress={() => openScreen(routeName, { itemId: id })}
+                        title={row.title}
+                        subtitle={row.subtitle}
+                        onPress={() =>
+                            openScreen(routeName, { itemId: row.id })
+                        }
                     />
                 ))}
                 {showAllButton}
+                <AllDetails
+                    sectionTitle={title}
+                    getGroups={() =>
+                        visibleItems.map((row) => ({
+                            id: row.id,
+                            title: rows.length > 1 && row.title,
+                            facts: row.getFacts(),
+                        }))
+                    }
+                />
             </ListCard>
         </Section>
     );
@@ -68,10 +99,11 @@ export function WitnessesSection({ witnesses }) {
         );
     }
 
-    const rows = witnesses.map(({ id, name, phone, statement }) => ({
-        id,
-        title: name || NO_NAME,
-        subtitle: joinNonEmpty([phone, collapseWhitespace(statement)], '\n'),
+    const rows = witnesses.map((witness) => ({
+        id: witness.id,
+        title: witness.name || NO_NAME,
+        subtitle: joinTypedValues(witness.phone, witness.statement),
+        getFacts: () => getWitnessFacts(witness),
     }));
 
     return (
@@ -90,7 +122,8 @@ export function PartiesSection({ parties }) {
     const rows = parties.map(({ id, driver, vehicle }, index) => ({
         id,
         title: getPartyTitle(index),
-        subtitle: joinNonEmpty([vehicle.plate, vehicle.make, driver.name]),
+        subtitle: joinTypedValues(vehicle.plate || vehicle.make, driver.name),
+        getFacts: () => getPartyFacts({ driver, vehicle }),
     }));
 
     return (
@@ -105,14 +138,16 @@ export function PartiesSection({ parties }) {
     );
 }
 
-export function PeopleSection({ people }) {
-    const rows = people.map(({ id, name, position, injured }) => ({
-        id,
-        title: name || NO_NAME,
+export function PeopleSection({ record }) {
+    const rows = record.people.map((person) => ({
+        id: person.id,
+        title: person.name || NO_NAME,
         subtitle: joinNonEmpty([
-            POSITION_CHOICES.get(position),
-            INJURY_SUMMARIES[injured],
+            POSITION_CHOICES.get(person.position),
+            INJURY_SUMMARIES[person.injured],
         ]),
+        getFacts: () =>
+            getPersonFacts(person, getVehicleChoices(getAllVehicles(record))),
     }));
 
     return (

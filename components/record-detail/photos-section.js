@@ -44,7 +44,7 @@ function PhotoCard({ photos, pluralNoun, onShowAll, children }) {
     );
 }
 
-/** The timeline, and apart from it the imported photos. */
+/** The timeline, then a separate section for imported photos. */
 export function PhotosSection({ onImport }) {
     const openScreen = useOpenRecordScreen();
     const photos = useListedPhotos();

@@ -74,7 +74,7 @@ export function RecordDetailScreen() {
                 <OtherPartySections record={record} />
                 <PartiesSection parties={record.additionalParties} />
                 <WitnessesSection witnesses={record.witnesses} />
-                <PeopleSection people={record.people} />
+                <PeopleSection record={record} />
                 <PoliceSection police={record.police} />
                 <ClaimSection claim={record.claim} />
                 <LocationSection locationText={record.locationText} />

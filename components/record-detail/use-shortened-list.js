@@ -6,7 +6,7 @@ const SHORTENED_COUNT = 3;
 
 /** Returns the first items of a long list, and a button that shows them all. */
 export function useShortenedList(items, pluralNoun) {
-    // A list that was short on opening stays whole, so an added item is visible.
+    // A list that was short on opening is never shortened, so an added item is visible.
     const [isExpanded, setIsExpanded] = useState(
         items.length <= MAX_UNSHORTENED_COUNT,
     );

@@ -1,9 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CIRCUMSTANCES_TITLE } from '../../lib/domain/circumstances';
-import { formatZones } from '../../lib/domain/damage';
+import {
+    CIRCUMSTANCES_TITLE,
+    getCircumstanceFacts,
+    getConditionFacts,
+} from '../../lib/domain/circumstances';
+import { formatZones, getDamageFacts } from '../../lib/domain/damage';
 import { hasAnyValue } from '../../lib/domain/facts';
 import { getAllVehicles } from '../../lib/domain/involved-vehicles';
+import { getMovementFacts } from '../../lib/domain/movement';
 import { createDamageDrawing } from '../../lib/drawing/damage-drawing';
 import { createSketchDrawing } from '../../lib/drawing/sketch-drawing';
 import { ListCard } from '../design-system/card';
@@ -14,6 +19,7 @@ import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { useOpenRecordScreen, useRecord } from '../navigation/record-scope';
 import { SketchFrame } from '../sketch/sketch-frame';
+import { AllDetails } from './all-details';
 import { CircumstancesSummary } from './circumstances-summary';
 import { SummaryRow } from './summary-row';
 import { useShortenedList } from './use-shortened-list';
@@ -51,10 +57,30 @@ function SketchPreview({ record }) {
     );
 }
 
+function getFactGroups(record) {
+    const { circumstances } = record;
+
+    return [
+        {
+            id: 'circumstances',
+            facts: [
+                ...getCircumstanceFacts(circumstances),
+                ...getConditionFacts(circumstances),
+            ],
+        },
+        ...getAllVehicles(record).map(({ id, title, movement, damage }) => ({
+            id,
+            title,
+            facts: [...getMovementFacts(movement), ...getDamageFacts(damage)],
+        })),
+    ];
+}
+
 export function WhatHappenedSection() {
     const record = useRecord();
     const openScreen = useOpenRecordScreen();
     const { circumstances, movements, sketch } = record;
+    const isDescribed = hasAnyValue({ circumstances, movements });
     const { visibleItems: damagedVehicles, showAllButton } = useShortenedList(
         getAllVehicles(record).filter(({ damage }) => hasAnyValue(damage)),
         'damaged vehicles',
@@ -63,7 +89,7 @@ export function WhatHappenedSection() {
     return (
         <Section title={CIRCUMSTANCES_TITLE}>
             <ListCard>
-                {hasAnyValue({ circumstances, movements }) ? (
+                {isDescribed ? (
                     <SummaryRow
                         accessibilityHint="Edits the description"
                         onPress={() => openScreen('CircumstancesEditor')}
@@ -111,6 +137,12 @@ export function WhatHappenedSection() {
                         title="Sketch the scene"
                         subtitle="Drag the cars into position"
                         onPress={() => openScreen('SketchEditor')}
+                    />
+                )}
+                {(isDescribed || damagedVehicles.length > 0) && (
+                    <AllDetails
+                        sectionTitle={CIRCUMSTANCES_TITLE}
+                        getGroups={() => getFactGroups(record)}
                     />
                 )}
             </ListCard>
