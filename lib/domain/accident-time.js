@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { createLineSchema, dateSchema } from './field-schemas';
+import {
+    createLineSchema,
+    dateSchema,
+    FUTURE_DATE_MESSAGE,
+} from './field-schemas';
 import {
     formatIsoDate,
     formatTime,
@@ -92,7 +96,7 @@ function getDateTimeErrors(record, values, clock) {
     const today = formatIsoDate(toLocalTime(clock.getTimestamp(), record));
 
     if (values.date > today) {
-        return { date: 'This date is in the future.' };
+        return { date: FUTURE_DATE_MESSAGE };
     }
 
     return listReadings(record, values, clock).length > 0

@@ -38,10 +38,12 @@ export const shortTextSchema = createLineSchema(100);
 export const longTextSchema = createLineSchema(200);
 export const dateSchema = z.iso.date('Choose a valid date.');
 
+export const FUTURE_DATE_MESSAGE = 'This date is in the future.';
+
 export function createPastDateSchema(clock) {
     return dateSchema.refine(
         (date) => date <= getToday(clock),
-        'This date is in the future.',
+        FUTURE_DATE_MESSAGE,
     );
 }
 

@@ -4,7 +4,7 @@ import { formatCount } from './text-format';
 const SECONDS_PER_HOUR = 3600;
 const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_YEAR = 365 * MINUTES_PER_DAY;
-const ADDED_LATER_AFTER_SECONDS = 2 * SECONDS_PER_HOUR;
+const ADDED_LATER_THRESHOLD_SECONDS = 2 * SECONDS_PER_HOUR;
 
 export function getElapsedSeconds(startTimestamp, endTimestamp) {
     const elapsedMs = Date.parse(endTimestamp) - Date.parse(startTimestamp);
@@ -52,7 +52,7 @@ export function formatOffset(offsetSeconds) {
 }
 
 export function isAddedLater({ offsetSeconds }) {
-    return offsetSeconds > ADDED_LATER_AFTER_SECONDS;
+    return offsetSeconds > ADDED_LATER_THRESHOLD_SECONDS;
 }
 
 function formatMinutes(totalMinutes) {

@@ -61,8 +61,10 @@ export function getPersonFacts(person, vehicleChoices) {
             injured: createChoiceFormatter(INJURY_CHOICES),
         }),
         ...createSupplementaryFacts(MORE_PERSON_LABELS, person, {
-            // A draft can name a vehicle that was deleted before it was saved.
-            vehicleId: (id) => vehicleChoices.get(id) ?? '',
+            // It stays stored after `position` changes, and would contradict it.
+            vehicleId: (id) =>
+                (person.position === 'another_car' && vehicleChoices.get(id)) ||
+                '',
         }),
     ];
 }

@@ -33,7 +33,7 @@ export function getReachedLimit(record, step) {
     return countStepPhotos(record, step) >= MAX_PHOTOS_PER_STEP ? 'step' : null;
 }
 
-/** The photo that stands for a record in lists and on the report's cover. */
+/** The photo for a record's list thumbnail and its report's cover. */
 export function findCoverPhoto(photos) {
     return (
         photos.find((photo) => getPhotoKind(photo) === 'scene_wide') ??

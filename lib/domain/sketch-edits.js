@@ -128,7 +128,7 @@ export function retainVehicles(sketch, vehicleIds) {
     };
 }
 
-/** A vehicle that the user has not moved follows the road to its new shape. */
+/** A vehicle that is still at its initial pose moves to that of `layout`. */
 export function changeLayout(sketch, layout) {
     const previousPoses = getVehiclePoses(sketch.layout);
     const poses = getVehiclePoses(layout);

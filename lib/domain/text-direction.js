@@ -14,6 +14,9 @@ const ALPHANUMERIC_RUN =
     /[+#\p{Sc}]?(?:[\p{L}\p{Nd}]|\([^()]*\))(?:[^()]*(?:[\p{L}\p{M}\p{Nd}%]|\([^()]*\)))*/gu;
 const NUMBER_BETWEEN_WORDS = /^ \p{Nd}+ $/u;
 
+// A direction control, or a control character that would be drawn as a box.
+const PASTED_CONTROL = /\p{Bidi_Control}|(?!\s)\p{Cc}/gu;
+
 function countLetters(text) {
     return text.match(/\p{L}/gu)?.length ?? 0;
 }
@@ -56,7 +59,7 @@ function markLine(line) {
  * Text with no right-to-left script gets no controls. Never store the result.
  */
 export function applyTextDirection(text) {
-    const plainText = text.replace(/\p{Bidi_Control}/gu, '');
+    const plainText = text.replace(PASTED_CONTROL, '');
     const needsControls =
         getRightToLeftCharacters(plainText) !== '' ||
         ARABIC_INDIC_DIGIT.test(plainText);

@@ -83,7 +83,7 @@ describe('single-line text', () => {
         expect(createLineSchema(2).parse('🚗🚗')).toBe('🚗🚗');
     });
 
-    test('rejects text over the limit instead of cutting it', () => {
+    test('rejects text over the limit instead of truncating it', () => {
         expect(getFirstError(createLineSchema(2), 'abc')).toBe(
             'Use at most 2 characters.',
         );

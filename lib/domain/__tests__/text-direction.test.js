@@ -31,6 +31,10 @@ test('removes a pasted override, which would reverse the digits', () => {
     expect(applyTextDirection('\u202E555 0143')).toBe('555 0143');
 });
 
+test('removes pasted control characters, except whitespace', () => {
+    expect(applyTextDirection('Mill\u0002\n\u0000Road')).toBe('Mill\nRoad');
+});
+
 test('is idempotent', () => {
     const markedText = applyTextDirection('وثيقة 11-22-33');
 
