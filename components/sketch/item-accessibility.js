@@ -3,13 +3,15 @@ import { CANVAS_SIZE, ROTATION_STEP_DEGREES } from '../../lib/domain/sketch';
 const MOVE_DISTANCE = CANVAS_SIZE / 20;
 const DEGREES_PER_HOUR = 30;
 
+export const ROTATION_LABELS = { left: 'Rotate left', right: 'Rotate right' };
+
 const ACTIONS = [
     { name: 'moveUp', label: 'Move up' },
     { name: 'moveDown', label: 'Move down' },
     { name: 'moveLeft', label: 'Move left' },
     { name: 'moveRight', label: 'Move right' },
-    { name: 'rotateLeft', label: 'Rotate left' },
-    { name: 'rotateRight', label: 'Rotate right' },
+    { name: 'rotateLeft', label: ROTATION_LABELS.left },
+    { name: 'rotateRight', label: ROTATION_LABELS.right },
 ];
 
 function toPercent(coordinate) {
@@ -22,7 +24,7 @@ function describePose({ x, y, rotation }) {
     return `${toPercent(x)}% from the left, ${toPercent(y)}% from the top, facing ${hour} o'clock`;
 }
 
-/** What a screen reader offers in place of dragging. */
+/** The screen reader's alternative to dragging. */
 export function getItemAccessibilityProps(item, { moveItem, rotateItem }) {
     const { id, x, y } = item;
     const handlers = {

@@ -29,7 +29,7 @@ const PaletteTile = memo(function PaletteTile({
     );
 });
 
-/** Offers every symbol, and each vehicle that is not in the sketch. */
+/** A tile for every symbol, and for each vehicle that is not in the sketch. */
 export function ItemPalette({ items, vehicles, onAdd }) {
     if (items.length >= MAX_SKETCH_ITEM_COUNT) {
         return (
@@ -78,6 +78,6 @@ export function ItemPalette({ items, vehicles, onAdd }) {
 const styles = StyleSheet.create({
     scrollView: { marginHorizontal: -GUTTER },
     tiles: { gap: SPACING.xs, paddingHorizontal: GUTTER },
-    // At this width the last visible tile is cut, which shows that the row scrolls.
+    // At this width the last visible tile is clipped, which shows that the row scrolls.
     tile: { minWidth: 60 },
 });

@@ -10,6 +10,7 @@ import { IconButton } from '../design-system/icon-button';
 import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../design-system/theme';
 import { ControlledTextField } from '../forms/text-field';
+import { ROTATION_LABELS } from './item-accessibility';
 
 function LabelField({ item, itemIndex, editor }) {
     const name = `sketch.items.${itemIndex}.text`;
@@ -69,7 +70,7 @@ export function ItemToolbar({ sketch, vehicles, selectedId, editor }) {
                     </Text>
                 </View>
                 <IconButton
-                    label="Rotate left"
+                    label={ROTATION_LABELS.left}
                     icon="rotateLeft"
                     variant="outlined"
                     onPress={() =>
@@ -77,7 +78,7 @@ export function ItemToolbar({ sketch, vehicles, selectedId, editor }) {
                     }
                 />
                 <IconButton
-                    label="Rotate right"
+                    label={ROTATION_LABELS.right}
                     icon="rotateRight"
                     variant="outlined"
                     onPress={() =>

@@ -23,7 +23,10 @@ import { getItemAccessibilityProps } from './item-accessibility';
 // Below a scroll view's own threshold, so that the drag activates first.
 const MIN_DRAG_DISTANCE = 2;
 
-/** A drag runs on the UI thread, and changes the sketch once, when it ends. */
+/**
+ * A drag runs on the UI thread, and changes the sketch once, in onEnd. That also
+ * runs after a cancellation, so the item is stored where it is displayed.
+ */
 function useItemDrag({ item, scale, editor }) {
     const { id, x, y } = item;
     const { minX, minY, maxX, maxY } = getPositionLimits(item);

@@ -6,7 +6,7 @@ import {
     getInvolvedVehicles,
 } from '../../lib/domain/involved-vehicles';
 import { SKETCH_TITLE, sketchFormSchema } from '../../lib/domain/sketch';
-import { createSketch, retainVehicles } from '../../lib/domain/sketch-edits';
+import { createSketch } from '../../lib/domain/sketch-edits';
 import { useActions } from '../../lib/store/store-context';
 import { LinkButton } from '../design-system/button';
 import { FormScreen } from '../forms/form-screen';
@@ -18,10 +18,6 @@ import { SketchCanvas } from './sketch-canvas';
 import { useSketchEditor } from './use-sketch-editor';
 
 const formSchema = z.object({ sketch: sketchFormSchema.nullable() });
-
-function listIds(vehicles) {
-    return vehicles.map(({ id }) => id);
-}
 
 function UndoButton({ history, setHistory }) {
     const { setValue } = useFormContext();
@@ -67,15 +63,18 @@ function SketchFields({ selectedId, ...editorOptions }) {
     );
 }
 
+/**
+ * The form's `sketch` is null until the first edit, so that its draft is not
+ * superseded when a change to the record's vehicles alters `initialSketch`.
+ */
 export function SketchScreen() {
     const record = useRecord();
     const { updateRecord } = useActions();
-    const [vehicleIds] = useState(() => listIds(getAllVehicles(record)));
     const [initialSketch] = useState(
         () =>
             record.sketch ??
             createSketch(
-                listIds(getInvolvedVehicles(record)),
+                getInvolvedVehicles(record).map(({ id }) => id),
                 record.circumstances.locationType,
             ),
     );
@@ -83,9 +82,7 @@ export function SketchScreen() {
     const [selectedId, setSelectedId] = useState(null);
 
     function handleSave({ sketch }) {
-        return updateRecord(record.id, {
-            sketch: retainVehicles(sketch ?? initialSketch, vehicleIds),
-        });
+        return updateRecord(record.id, { sketch: sketch ?? initialSketch });
     }
 
     function selectInvalidLabel(errors, { sketch }) {
@@ -104,6 +101,8 @@ export function SketchScreen() {
             deletion={
                 record.sketch && {
                     noun: 'sketch',
+                    message:
+                        'It will be removed from the record and its report.',
                     onDelete: () => updateRecord(record.id, { sketch: null }),
                 }
             }
@@ -112,7 +111,6 @@ export function SketchScreen() {
         >
             <SketchFields
                 initialSketch={initialSketch}
-                vehicleIds={vehicleIds}
                 selectedId={selectedId}
                 setHistory={setHistory}
                 setSelectedId={setSelectedId}

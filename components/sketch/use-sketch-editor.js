@@ -5,30 +5,18 @@ import {
     addItem,
     changeLayout,
     removeItem,
-    retainVehicles,
     rotateItem,
     updateItem,
 } from '../../lib/domain/sketch-edits';
 
-/**
- * The form's `sketch` is null until the first edit. Its draft therefore stays
- * valid when the record gains or loses a vehicle.
- */
-export function useSketchEditor({
-    initialSketch,
-    vehicleIds,
-    setHistory,
-    setSelectedId,
-}) {
+/** `editor` keeps its identity, so that an edit renders only its own item. */
+export function useSketchEditor({ initialSketch, setHistory, setSelectedId }) {
     const { getValues, setValue } = useFormContext();
     const editedSketch = useWatch({ name: 'sketch' });
 
     const editor = useMemo(() => {
         function getSketch() {
-            return retainVehicles(
-                getValues('sketch') ?? initialSketch,
-                vehicleIds,
-            );
+            return getValues('sketch') ?? initialSketch;
         }
 
         /** Consecutive edits with one `undoGroup` are undone together. */
@@ -68,17 +56,7 @@ export function useSketchEditor({
                     `text ${id}`,
                 ),
         };
-    }, [
-        getValues,
-        initialSketch,
-        setHistory,
-        setSelectedId,
-        setValue,
-        vehicleIds,
-    ]);
+    }, [getValues, initialSketch, setHistory, setSelectedId, setValue]);
 
-    return {
-        editor,
-        sketch: retainVehicles(editedSketch ?? initialSketch, vehicleIds),
-    };
+    return { editor, sketch: editedSketch ?? initialSketch };
 }

@@ -148,7 +148,7 @@ test('Save selects a label that is too long', async () => {
     );
 });
 
-test('a sketch of 40 items states its limit in place of the palette', async () => {
+test('a sketch of 40 items states its limit instead of the palette', async () => {
     const sketch = Array(37)
         .fill({ type: 'arrow' })
         .reduce(addItem, createSketch(['mine', 'other']));
