@@ -2,7 +2,7 @@ import { StorageWriteError, SystemDialogError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
 import { Notice } from '../design-system/notice';
 import { TaskProgress } from '../design-system/task-progress';
-import { formatFileSize } from './report-labels';
+import { formatFileSize, SHARE_FAILURE_TITLE } from './report-labels';
 
 export function describeZipFile({ byteCount }) {
     return `ZIP file · about ${formatFileSize(byteCount)}`;
@@ -15,7 +15,7 @@ export function ArchiveErrorNotice({ error, outcome }) {
     }
 
     return error instanceof SystemDialogError ? (
-        <Notice title="Sharing did not start. Try again." />
+        <Notice title={SHARE_FAILURE_TITLE} />
     ) : (
         <Notice title={`${outcome}. Try again.`} />
     );

@@ -1,5 +1,9 @@
 import { formatCount } from '../../lib/domain/text-format';
 
+export const REPORT_TITLE = 'Report';
+export const REPORT_BUILD_TITLE = 'Building your report';
+export const SHARE_FAILURE_TITLE = 'Sharing did not start. Try again.';
+
 const MAX_LISTED_PHOTO_COUNT = 5;
 
 export function formatFileSize(byteCount) {

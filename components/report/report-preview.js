@@ -16,7 +16,11 @@ import { useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
 import { ArchiveSheet } from './archive-sheet';
 import { LostPhotosNotice } from './lost-photos-notice';
-import { formatFileSize } from './report-labels';
+import {
+    formatFileSize,
+    REPORT_TITLE,
+    SHARE_FAILURE_TITLE,
+} from './report-labels';
 import { useSystemDialog } from './use-system-dialog';
 
 function ReportPages({ pdfPath }) {
@@ -69,7 +73,7 @@ export function ReportPreview() {
             }
         >
             <ScreenHeader
-                title="Report"
+                title={REPORT_TITLE}
                 subtitle={`${formatCount(pageCount, 'page')} · ${formatFileSize(byteCount)}`}
             />
             <View style={styles.pages}>
@@ -80,9 +84,7 @@ export function ReportPreview() {
                 {print.error && (
                     <Notice title="Printing did not start. Try again." />
                 )}
-                {share.error && (
-                    <Notice title="Sharing did not start. Try again." />
-                )}
+                {share.error && <Notice title={SHARE_FAILURE_TITLE} />}
                 <View>
                     <ButtonRow>
                         <Button

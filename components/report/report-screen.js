@@ -7,6 +7,7 @@ import { Screen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
+import { REPORT_BUILD_TITLE, REPORT_TITLE } from './report-labels';
 import { ReportPreview } from './report-preview';
 import { useReportBuild } from './use-report-build';
 
@@ -29,7 +30,7 @@ function BuildProgress({ progress }) {
         <StateMessage
             icon="report"
             tone="accent"
-            title="Building your report"
+            title={REPORT_BUILD_TITLE}
             message="Your photos are already saved."
         >
             <KeepAwake />
@@ -65,7 +66,7 @@ function ReportBuild({ recordId, onRetry }) {
 
     return (
         <Screen>
-            <ScreenHeader title="Report" />
+            <ScreenHeader title={REPORT_TITLE} />
             {status === 'failed' ? (
                 <BuildFailure error={error} onRetry={onRetry} />
             ) : (
@@ -79,7 +80,7 @@ export function ReportScreen() {
     const { id, revision } = useRecord();
     const [retryCount, setRetryCount] = useState(0);
 
-    // A new key starts a new build, so a stale PDF is never on offer.
+    // A new key starts a new build, so a stale PDF is never shown.
     return (
         <ReportBuild
             key={`${revision}-${retryCount}`}

@@ -3,7 +3,10 @@ import { openSystemDialog } from '../navigation/open-system-dialog';
 
 const DIALOG_OPENING_MS = 600;
 
-/** Android resolves before its dialog is up, so the action stays busy longer. */
+/**
+ * Android resolves before its dialog is visible, so `isRunning` stays true for
+ * at least DIALOG_OPENING_MS.
+ */
 export function useSystemDialog(openDialog) {
     return useAsyncAction(() =>
         Promise.all([

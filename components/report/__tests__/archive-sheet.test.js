@@ -12,7 +12,7 @@ import {
 
 const OPEN_LABEL = 'Share full-size photos';
 
-// The preview's own check of the photos would otherwise take an injected fault.
+// The preview's own check of the photos would otherwise consume an injected fault.
 async function renderIdlePreview(recordOptions) {
     const phone = await renderReportPreview(recordOptions);
 
@@ -72,7 +72,7 @@ describe('on opening', () => {
         expect(getButton('Share photos')).toBeDisabled();
     });
 
-    test('says so when no photo is intact', async () => {
+    test('shows an error when no photo is intact', async () => {
         const phone = await renderIdlePreview({ steps: ['damage'] });
         await removeFirstPhotoFile(phone);
 
@@ -90,7 +90,7 @@ describe('on opening', () => {
         expect(getButton('Share photos')).toBeDisabled();
     });
 
-    test('says so when the check fails', async () => {
+    test('shows an error when the check fails', async () => {
         const phone = await renderIdlePreview({ steps: ['damage'] });
         const error = new TypeError('digest is not a function');
         jest.spyOn(phone.crypto, 'computeSha256').mockRejectedValue(error);
@@ -175,7 +175,7 @@ describe('Share photos', () => {
         );
     });
 
-    test('says so when the share sheet does not open', async () => {
+    test('shows an error when the share sheet does not open', async () => {
         const phone = await renderSheet();
         phone.sharing.shareFile.mockRejectedValue(new Error('No activity'));
 

@@ -30,7 +30,7 @@ test('shows the page count and the file size', async () => {
     expect(screen.getByText(/^5 pages · \d+ KB$/)).toBeVisible();
 });
 
-test('a failed rebuild does not offer the stale report', async () => {
+test('a failed rebuild does not show the stale report', async () => {
     await renderFailedBuild();
 
     expect(screen.getByText('Report could not be built')).toBeVisible();
@@ -46,7 +46,7 @@ test('Retry builds the report', async () => {
     expect(getButton('Share')).toBeEnabled();
 });
 
-test('a print failure does not blame free space', async () => {
+test('a print failure does not mention free space', async () => {
     await renderFailedBuild();
 
     expect(screen.queryByText(/space/)).toBeNull();
@@ -123,7 +123,7 @@ test('Share stays available when the viewer fails', async () => {
     expect(getButton('Share')).toBeEnabled();
 });
 
-test('says so when the share sheet does not open', async () => {
+test('shows an error when the share sheet does not open', async () => {
     const phone = await renderReportPreview();
 
     phone.sharing.shareFile.mockRejectedValue(new Error('No activity'));
