@@ -10,6 +10,7 @@ import {
     ZONE_CHOICES,
 } from '../../lib/domain/damage';
 import {
+    getAllVehicles,
     getInvolvedVehicles,
     getVehicleChoices,
 } from '../../lib/domain/involved-vehicles';
@@ -71,6 +72,27 @@ function DamageFields({ vehicleId }) {
     );
 }
 
+function VehicleChips({ vehicleId, onChange }) {
+    const record = useRecord();
+    const { getValues } = useFormContext();
+    // From the form, because a draft can hold damage of an omitted other car.
+    // Evaluated once, so that clearing that damage does not remove its chip.
+    const [vehicles] = useState(() =>
+        getInvolvedVehicles({ ...record, damage: getValues() }),
+    );
+
+    return (
+        vehicles.length > 1 && (
+            <ChoiceChips
+                label={VEHICLE_TITLE}
+                choices={getVehicleChoices(vehicles)}
+                value={vehicleId}
+                onChange={onChange}
+            />
+        )
+    );
+}
+
 /** Edits every vehicle's damage, starting at the optional vehicleId param. */
 export function DamageScreen({ route }) {
     const record = useRecord();
@@ -78,27 +100,18 @@ export function DamageScreen({ route }) {
     const [vehicleId, setVehicleId] = useState(
         route.params.vehicleId ?? MY_VEHICLE_ID,
     );
-    // Evaluated once, because a save can remove a vehicle from this list.
-    const [vehicles] = useState(() => getInvolvedVehicles(record));
 
     return (
         <FormScreen
             title={DAMAGE_TITLE}
             schema={formSchema}
             defaultValues={Object.fromEntries(
-                vehicles.map(({ id, damage }) => [id, damage]),
+                getAllVehicles(record).map(({ id, damage }) => [id, damage]),
             )}
             onInvalid={(errors) => setVehicleId(Object.keys(errors)[0])}
             onSave={(damage) => updateRecord(record.id, { damage })}
         >
-            {vehicles.length > 1 && (
-                <ChoiceChips
-                    label={VEHICLE_TITLE}
-                    choices={getVehicleChoices(vehicles)}
-                    value={vehicleId}
-                    onChange={setVehicleId}
-                />
-            )}
+            <VehicleChips vehicleId={vehicleId} onChange={setVehicleId} />
             <DamageFields key={vehicleId} vehicleId={vehicleId} />
         </FormScreen>
     );
