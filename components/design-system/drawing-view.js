@@ -24,10 +24,14 @@ function ClippedGroup({ clipPath, children }) {
 }
 
 function renderShape(shape, index) {
+    // A native node must not be reused for another shape: iOS keeps a removed
+    // transform or dash array, and Android keeps a replaced clip path.
+    const key = `${index} ${shape.path ?? shape.clipPath ?? Boolean(shape.transform)}`;
+
     if (shape.path) {
         return (
             <Path
-                key={index}
+                key={key}
                 d={shape.path}
                 fill={shape.fill}
                 stroke={shape.stroke}
@@ -42,11 +46,11 @@ function renderShape(shape, index) {
     const children = shape.children.map(renderShape);
 
     return shape.clipPath ? (
-        <ClippedGroup key={index} clipPath={shape.clipPath}>
+        <ClippedGroup key={key} clipPath={shape.clipPath}>
             {children}
         </ClippedGroup>
     ) : (
-        <G key={index} transform={shape.transform}>
+        <G key={key} transform={shape.transform}>
             {children}
         </G>
     );
