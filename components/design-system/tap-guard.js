@@ -1,50 +1,46 @@
-import { createContext, use, useId, useRef } from 'react';
-import { DOUBLE_TAP_MS, DOUBLE_TAP_RADIUS } from './theme';
+import {
+    createContext,
+    use,
+    useId,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react';
+import { createTouchHistory } from './touch-history';
 
-const RecentTouchesContext = createContext(null);
+const TouchHistoryContext = createContext(null);
 
 export function TapGuardScope({ children }) {
-    const recentTouchesRef = useRef([]);
+    const [history] = useState(createTouchHistory);
 
     return (
-        <RecentTouchesContext value={recentTouchesRef}>
-            {children}
-        </RecentTouchesContext>
-    );
-}
-
-function getDistance(firstTouch, secondTouch) {
-    return Math.hypot(
-        firstTouch.pageX - secondTouch.pageX,
-        firstTouch.pageY - secondTouch.pageY,
+        <TouchHistoryContext value={history}>{children}</TouchHistoryContext>
     );
 }
 
 /**
- * Returns Pressable props that ignore a tap within DOUBLE_TAP_MS and
- * DOUBLE_TAP_RADIUS of a tap on another control, so that a double tap cannot
- * act on what its first tap opened. A mounted control counts as another one
- * once its `controlKey` changes.
+ * Returns Pressable props that keep a double tap from acting on what its first
+ * tap revealed. A control counts as a new one once its `controlKey` changes.
+ * Without `onPress`, the props only record the control's touches.
  */
 export function useTapGuard(onPress, controlKey = '') {
-    const recentTouchesRef = use(RecentTouchesContext);
+    const history = use(TouchHistoryContext);
     const controlId = useId() + controlKey;
     const isTapIgnoredRef = useRef(false);
 
-    function recordTouch({ nativeEvent: { pageX, pageY, timestamp } }) {
-        recentTouchesRef.current.push({ controlId, pageX, pageY, timestamp });
+    useLayoutEffect(
+        () => history.registerControl(controlId),
+        [controlId, history],
+    );
+
+    function recordTouch(event) {
+        history.recordTouch(controlId, event.nativeEvent);
     }
 
     function handleTouchStart(event) {
-        const touch = event.nativeEvent;
-
-        recentTouchesRef.current = recentTouchesRef.current.filter(
-            ({ timestamp }) => touch.timestamp - timestamp <= DOUBLE_TAP_MS,
-        );
-        isTapIgnoredRef.current = recentTouchesRef.current.some(
-            (recentTouch) =>
-                recentTouch.controlId !== controlId &&
-                getDistance(recentTouch, touch) <= DOUBLE_TAP_RADIUS,
+        isTapIgnoredRef.current = history.isAccidentalTouch(
+            controlId,
+            event.nativeEvent,
         );
         recordTouch(event);
 
@@ -57,7 +53,7 @@ export function useTapGuard(onPress, controlKey = '') {
         if (isTapIgnoredRef.current) {
             isTapIgnoredRef.current = false;
         } else {
-            onPress();
+            onPress?.();
         }
     }
 

@@ -1,4 +1,5 @@
 import { fireEvent, render } from '@testing-library/react-native';
+import { useState } from 'react';
 import { advanceTimers, getButton } from '../../../test/render-app';
 import { tapButtons, tapControl } from '../../../test/taps';
 import { Button } from '../button';
@@ -33,22 +34,42 @@ test.each([
     },
 );
 
-test.each([
-    [40, 0],
-    [41, 1],
-])(
-    'a tap on another control %d pt away causes %d presses',
-    async (pageY, expectedCount) => {
-        const handlePress = renderButtons();
+/** "First" has the `effect` 'none', 'mount' ("Second") or 'unmount' (itself). */
+function ChangingButtons({ effect, onSecondPress }) {
+    const [isPressed, setIsPressed] = useState(false);
+
+    return (
+        <TapGuardScope>
+            {(effect !== 'unmount' || !isPressed) && (
+                <Button label="First" onPress={() => setIsPressed(true)} />
+            )}
+            {(effect !== 'mount' || isPressed) && (
+                <Button label="Second" onPress={onSecondPress} />
+            )}
+        </TapGuardScope>
+    );
+}
+
+describe.each([
+    ['that the first tap mounted', 'mount', 40],
+    ['under one that the first tap unmounted', 'unmount', 40],
+    ['that was already beside the first', 'none', 16],
+])('a tap on a control %s', (_, effect, radius) => {
+    test.each([
+        [radius, 0],
+        [radius + 1, 1],
+    ])('%d pt away causes %d presses', async (pageY, expectedCount) => {
+        const handlePress = jest.fn();
+        render(<ChangingButtons effect={effect} onSecondPress={handlePress} />);
 
         await tapControl(getButton('First'));
         await tapControl(getButton('Second'), { pageY });
 
         expect(handlePress).toHaveBeenCalledTimes(expectedCount);
-    },
-);
+    });
+});
 
-test('a control that stays takes every tap', async () => {
+test('repeated taps on one control are not ignored', async () => {
     const handlePress = renderButtons();
 
     await tapButtons(['Second', 'Second'], 100);
