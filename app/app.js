@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { CameraQueueScope } from '../components/camera/camera-queue';
+import { CameraScope } from '../components/camera/camera-scope';
 import { TapGuardScope } from '../components/design-system/tap-guard';
 import {
     DarkThemeContext,
@@ -36,9 +36,9 @@ function AppContent() {
         >
             {initialRoutes && (
                 <TapGuardScope>
-                    <CameraQueueScope>
+                    <CameraScope>
                         <RecoverableNavigator launchRoutes={initialRoutes} />
-                    </CameraQueueScope>
+                    </CameraScope>
                 </TapGuardScope>
             )}
         </GestureHandlerRootView>

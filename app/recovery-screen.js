@@ -3,11 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/design-system/button';
 import { StateMessage } from '../components/design-system/state-message';
 import { SPACING } from '../components/design-system/theme';
+import { DialerFailureNotice } from '../components/help/dialer-failure-notice';
 import { useDialer } from '../components/help/use-dialer';
 
 export function RecoveryScreen({ onRestart }) {
     const insets = useSafeAreaInsets();
-    const { emergencyNumber, openDialer } = useDialer();
+    const dialer = useDialer();
 
     return (
         <View
@@ -26,12 +27,13 @@ export function RecoveryScreen({ onRestart }) {
                 <View style={styles.buttons}>
                     <Button label="Back to Home" onPress={onRestart} />
                     <Button
-                        label={`Emergency? Call ${emergencyNumber}`}
+                        label={`Emergency? Call ${dialer.emergencyNumber}`}
                         icon="phone"
                         variant="secondary"
                         tone="danger"
-                        onPress={openDialer}
+                        onPress={dialer.openDialer}
                     />
+                    <DialerFailureNotice dialer={dialer} />
                 </View>
             </StateMessage>
         </View>

@@ -6,7 +6,7 @@ import {
     getGuideRoutes,
     HOME_ROUTE,
 } from '../components/navigation/open-guide';
-import { isCapturing } from '../lib/domain/record';
+import { selectOpenRecord } from '../lib/store/selectors';
 import { useServices } from '../lib/store/services-context';
 import { StoreContext } from '../lib/store/store-context';
 
@@ -14,7 +14,7 @@ import { StoreContext } from '../lib/store/store-context';
 export const LAUNCH_TIMEOUT_MS = 3000;
 
 async function getInitialRoutes(store, shortcut) {
-    const { actions, records } = store.getState();
+    const { actions } = store.getState();
 
     if (await shortcut.consumeLaunchAction()) {
         const recordId = actions.startRecord({ isPractice: false });
@@ -22,7 +22,7 @@ async function getInitialRoutes(store, shortcut) {
         return getGuideRoutes({ recordId });
     }
 
-    const openRecord = Object.values(records).find(isCapturing);
+    const openRecord = selectOpenRecord(store.getState());
 
     if (openRecord) {
         return getGuideRoutes({ recordId: openRecord.id, isResumed: true });

@@ -1,5 +1,5 @@
 import { use, useEffect, useEffectEvent } from 'react';
-import { CameraQueueContext } from '../components/camera/camera-queue';
+import { CameraQueueContext } from '../components/camera/camera-scope';
 import { useServices } from '../lib/store/services-context';
 import { useActions } from '../lib/store/store-context';
 

@@ -32,7 +32,7 @@ test('Help does not close its sheet through the backdrop', async ({ app }) => {
     await expect(app.getButton('Call emergency services')).toBeVisible();
 });
 
-test('a closing sheet takes no click', async ({ app }) => {
+test('a closing sheet ignores clicks', async ({ app }) => {
     await app.pressButtons('I had an accident', 'Close');
     const finishButton = await app.getButton('Finish now').elementHandle();
 

@@ -40,7 +40,7 @@ test('a failed read is retried on returning to the app', async () => {
     expect(getButton(/8 Jan 2027/)).toBeVisible();
 });
 
-test('the splash screen stays while the launch state is loading', async () => {
+test('the splash screen is not hidden while the launch state is loading', async () => {
     const phone = createPhone();
 
     interceptStorageCalls(phone, () => new Promise(() => {}));
@@ -49,7 +49,7 @@ test('the splash screen stays while the launch state is loading', async () => {
     expect(phone.splashScreen.hide).not.toHaveBeenCalled();
 });
 
-test('Home says so when the records cannot be listed', async () => {
+test('Home shows a notice when the records cannot be listed', async () => {
     const phone = await createPhoneWithRecords({});
     const error = new Error('EIO');
 
@@ -105,7 +105,7 @@ describe('after a render error', () => {
         expect(reportedErrors).toEqual([new Error('Render failed')]);
     });
 
-    test('the recovery screen leads back to Home', async () => {
+    test('the recovery screen navigates to Home', async () => {
         await renderFailedScreen();
 
         await pressButtons('Back to Home');
@@ -119,6 +119,15 @@ describe('after a render error', () => {
         await triggerShortcut(phone);
 
         expect(screen.getByText('Is anyone hurt?')).toBeVisible();
+    });
+
+    test('the recovery screen reports a dialer that did not open', async () => {
+        const { phone } = await renderFailedScreen();
+        phone.linking.openURL.mockRejectedValue(new Error('No dialer'));
+
+        await pressButtons('Emergency? Call 112');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/dial 112 by hand/);
     });
 
     test('the recovery screen opens the dialer', async () => {

@@ -3,20 +3,12 @@ import {
     StorageTimeoutError,
     StorageWriteError,
 } from '../../lib/domain/errors';
-import {
-    MAX_PHOTOS_PER_RECORD,
-    MAX_PHOTOS_PER_STEP,
-} from '../../lib/domain/photos';
 import { joinNonEmpty } from '../../lib/domain/text-format';
 import { useAppStore } from '../../lib/store/store-context';
 import { Notice } from '../design-system/notice';
 import { useRecord } from '../navigation/record-scope';
+import { getSaveErrorTitle, LIMIT_TITLES } from '../photos/save-messages';
 import { isCameraFailure } from './use-photo-capture';
-
-const LIMIT_TITLES = {
-    step: `This step has its limit of ${MAX_PHOTOS_PER_STEP} photos`,
-    record: `This record has its limit of ${MAX_PHOTOS_PER_RECORD} photos`,
-};
 
 export function LimitNotice({ limit }) {
     return (
@@ -33,31 +25,31 @@ function getFailureTitle(error) {
         return 'The camera took no photo — try again';
     }
 
-    if (error instanceof StorageWriteError) {
-        return 'Photo not saved — free some space';
-    }
-
     if (error instanceof StorageTimeoutError) {
         return 'Photo not saved yet — storage is slow';
     }
 
-    return 'Photo not saved — try again';
+    return getSaveErrorTitle(error);
 }
 
-function getFailureHint({ error, step }, currentStep) {
+function getFailureHint({ error, recordId, step }, currentRecord, currentStep) {
+    const { label } = CAPTURE_STEPS[step];
+
+    if (recordId !== currentRecord.id) {
+        return `It was "${label}" in your previous record.`;
+    }
+
     if (error instanceof StorageTimeoutError) {
         return 'It appears once it is saved.';
     }
 
-    return step === currentStep
-        ? ''
-        : `Return to "${CAPTURE_STEPS[step].label}" to take it again.`;
+    return step === currentStep ? '' : `Return to "${label}" to take it again.`;
 }
 
-function isSavedAfterTimeout(record, { error, step, capturedAt }) {
+function isSavedAfterTimeout(records, { error, recordId, step, capturedAt }) {
     return (
         error instanceof StorageTimeoutError &&
-        record.photos.some(
+        records[recordId]?.photos.some(
             (photo) => photo.step === step && photo.capturedAt === capturedAt,
         )
     );
@@ -69,10 +61,14 @@ export function CaptureNotice({ failure, currentStep }) {
     const recordSaveError = useAppStore(
         (state) => state.recordSaveErrors[record.id],
     );
+    const isPhotoUnsaved = useAppStore(
+        ({ records }) =>
+            failure !== null && !isSavedAfterTimeout(records, failure),
+    );
 
-    if (failure && !isSavedAfterTimeout(record, failure)) {
+    if (isPhotoUnsaved) {
         const sentences = [
-            getFailureHint(failure, currentStep),
+            getFailureHint(failure, record, currentStep),
             recordSaveError &&
                 'This record is not saved yet either, so keep Scenekeep open.',
         ];

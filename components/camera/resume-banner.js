@@ -13,7 +13,7 @@ import { createStylesHook } from '../design-system/use-theme';
 import { openGuide } from '../navigation/open-guide';
 import { useRecord } from '../navigation/record-scope';
 import { useTimeFormat } from '../navigation/region-scope';
-import { CameraQueueContext } from './camera-queue';
+import { CameraQueueContext } from './camera-scope';
 
 export function ResumeBanner({ onDismiss }) {
     const styles = useStyles();

@@ -7,7 +7,8 @@ import {
     reportUnexpectedError,
 } from '../../lib/domain/errors';
 import { useServices } from '../../lib/store/services-context';
-import { CameraQueueContext } from './camera-queue';
+import { useRecord } from '../navigation/record-scope';
+import { CameraQueueContext, CaptureFailureContext } from './camera-scope';
 
 // On Android, takePicture sometimes never settles.
 export const CAPTURE_TIMEOUT_MS = 10_000;
@@ -30,10 +31,11 @@ async function takePicture(viewfinder) {
 export function usePhotoCapture() {
     const services = useServices();
     const navigation = useNavigation();
+    const record = useRecord();
     const enqueueCameraTask = use(CameraQueueContext);
+    const [failure, setFailure] = use(CaptureFailureContext);
     const pendingCaptureRef = useRef(null);
     const [savingStep, setSavingStep] = useState(null);
-    const [failure, setFailure] = useState(null);
     const [cameraFailureCount, setCameraFailureCount] = useState(0);
 
     function confirmSave() {
@@ -43,7 +45,7 @@ export function usePhotoCapture() {
         });
     }
 
-    /** Resolves with 'saved', 'cancelled' or 'failed'. */
+    /** Resolves with 'saved', 'canceled' or 'failed'. */
     async function runCapture({ viewfinder, step, savePhoto, signal }) {
         const capturedAt = services.clock.getTimestamp();
 
@@ -62,10 +64,10 @@ export function usePhotoCapture() {
             }
 
             if (signal?.aborted) {
-                return 'cancelled';
+                return 'canceled';
             }
 
-            setFailure({ error, step, capturedAt });
+            setFailure({ error, recordId: record.id, step, capturedAt });
 
             return 'failed';
         }
@@ -93,6 +95,7 @@ export function usePhotoCapture() {
         const outcome = await pendingCaptureRef.current;
 
         if (outcome !== 'failed' && navigation.isFocused()) {
+            setFailure(null);
             leaveCamera();
         }
     }

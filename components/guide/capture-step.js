@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
     getNextStep,
     getPreviousStep,
@@ -16,28 +16,36 @@ export function CaptureStep({ resumeBanner }) {
     const { finishGuide, setCurrentStep } = useActions();
     const capture = usePhotoCapture();
     const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
+    const targetStepRef = useRef(record.currentStep);
     const step = record.currentStep;
     const hasPhoto =
         capture.savingStep === step || countStepPhotos(record, step) > 0;
 
-    function handleFinish() {
-        setIsExitSheetOpen(false);
-        capture.leaveAfterCapture(() => finishGuide(record.id));
+    // Reads the ref, so that the last of several taps during a save decides.
+    function applyTargetStep() {
+        if (targetStepRef.current === undefined) {
+            finishGuide(record.id);
+        } else {
+            setCurrentStep(record.id, targetStepRef.current);
+        }
     }
 
+    /** An undefined `targetStep` finishes the guide. */
     function openStep(targetStep) {
         resumeBanner.dismiss();
         capture.clearFailure();
+        targetStepRef.current = targetStep;
 
-        if (targetStep === undefined) {
-            handleFinish();
-        } else if (targetStep === SAFETY_STEP) {
-            capture.leaveAfterCapture(() =>
-                setCurrentStep(record.id, targetStep),
-            );
+        if (targetStep === undefined || targetStep === SAFETY_STEP) {
+            capture.leaveAfterCapture(applyTargetStep);
         } else {
-            setCurrentStep(record.id, targetStep);
+            applyTargetStep();
         }
+    }
+
+    function handleFinish() {
+        setIsExitSheetOpen(false);
+        openStep(undefined);
     }
 
     function handleNext() {

@@ -26,7 +26,6 @@ export function SafetyPrompt({ banner, notice, buttons, ...headingProps }) {
                         key={button.label}
                         size="large"
                         variant="secondary"
-
                         style={!isShortScreen && styles.tallButton}
                         {...button}
                     />

@@ -1,6 +1,6 @@
 import { Notice } from '../design-system/notice';
 
-/** Worded as a condition, since iOS also rejects after a cancelled call prompt. */
+/** Worded as a condition, since iOS also rejects after a canceled call prompt. */
 export function DialerFailureNotice({ dialer }) {
     return (
         dialer.hasFailed && (

@@ -48,6 +48,7 @@ function EntryRow({ savedText, ...rowProps }) {
             icon="check"
             tone="success"
             subtitle={savedText}
+            maxLineCount={3}
         />
     ) : (
         <ListRow {...rowProps} />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../../lib/store/services-context';
 import { useAppStore } from '../../lib/store/store-context';
-import { openSystemDialog } from '../navigation/open-system-dialog';
 
 export function useDialer() {
     const { linking } = useServices();
@@ -11,9 +10,10 @@ export function useDialer() {
     // No guard against repeated taps: a pending call must not block a retry.
     function openDialer() {
         setHasFailed(false);
-        openSystemDialog(() => linking.openURL(`tel:${emergencyNumber}`)).catch(
-            () => setHasFailed(true),
-        );
+        linking.openURL(`tel:${emergencyNumber}`).catch(() => {
+            // Expected on a tablet, and after a canceled call prompt on iOS.
+            setHasFailed(true);
+        });
     }
 
     return { emergencyNumber, hasFailed, openDialer };

@@ -48,7 +48,7 @@ export function HomeBanner() {
         ({ profileStatus, settingsStatus }) =>
             isEditableStatus(profileStatus) && settingsStatus === 'loaded',
     );
-    const offer = findRegionalNumber(useRegion().regionCode);
+    const regionalNumber = findRegionalNumber(useRegion().regionCode);
 
     if (!isLoaded) {
         return null;
@@ -69,8 +69,8 @@ export function HomeBanner() {
     }
 
     if (
-        !offer ||
-        offer.emergencyNumber === settings.emergencyNumber ||
+        !regionalNumber ||
+        regionalNumber.emergencyNumber === settings.emergencyNumber ||
         settings.emergencyBannerDismissed
     ) {
         return null;
@@ -80,8 +80,8 @@ export function HomeBanner() {
         <Banner
             key="emergencyNumber"
             icon="phone"
-            title={`Use ${offer.emergencyNumber} for emergencies?`}
-            subtitle={`It is the number in ${offer.countryName}. Yours is set to ${settings.emergencyNumber}.`}
+            title={`Use ${regionalNumber.emergencyNumber} for emergencies?`}
+            subtitle={`It is the number in ${regionalNumber.countryName}. Yours is set to ${settings.emergencyNumber}.`}
             routeName="EmergencyNumber"
             dismissalSettingName="emergencyBannerDismissed"
         />

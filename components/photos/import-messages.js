@@ -2,12 +2,11 @@ import {
     CancellationError,
     ListLimitError,
     StorageTimeoutError,
-    StorageWriteError,
     SystemDialogError,
 } from '../../lib/domain/errors';
 import { MAX_IMPORT_MEGAPIXELS } from '../../lib/domain/photo-import';
-import { MAX_PHOTOS_PER_RECORD } from '../../lib/domain/photos';
 import { formatCount } from '../../lib/domain/text-format';
+import { getSaveErrorTitle, LIMIT_TITLES } from './save-messages';
 
 function countOutcomes({ outcomes }, expectedOutcome) {
     return outcomes.filter((outcome) => outcome === expectedOutcome).length;
@@ -40,7 +39,7 @@ function describeError(error) {
     if (error instanceof ListLimitError) {
         return {
             tone: 'accent',
-            title: `This record has its limit of ${MAX_PHOTOS_PER_RECORD} photos`,
+            title: LIMIT_TITLES.record,
             message: 'Delete one to add another.',
         };
     }
@@ -60,9 +59,7 @@ function describeError(error) {
         };
     }
 
-    return error instanceof StorageWriteError
-        ? { title: 'Photo not saved — free some space' }
-        : { title: 'Photo not saved — try again' };
+    return { title: getSaveErrorTitle(error) };
 }
 
 /** Returns the props of a Notice for each reason that a photo was not added. */

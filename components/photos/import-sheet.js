@@ -1,10 +1,9 @@
 import { ListLimitError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
-import { useServices } from '../../lib/store/services-context';
 import { Button } from '../design-system/button';
 import { Notice } from '../design-system/notice';
-import { ProgressBar } from '../design-system/progress-bar';
 import { Sheet } from '../design-system/sheet';
+import { TaskProgress } from '../design-system/task-progress';
 import { useRecord } from '../navigation/record-scope';
 import { getImportNotices, getImportTitle } from './import-messages';
 import { usePhotoImport } from './use-photo-import';
@@ -58,7 +57,6 @@ function ResultSheet({ result, onRestart, onClose }) {
 
 /** Opens the system picker when it mounts, and stops when it unmounts. */
 export function ImportSheet({ onClose }) {
-    const { KeepAwake } = useServices();
     const { state, restartImport } = usePhotoImport(useRecord().id, onClose);
 
     if (state.phase === 'confirming') {
@@ -100,8 +98,7 @@ export function ImportSheet({ onClose }) {
             message="If you stop, the photos added so far are kept."
             onClose={onStop}
         >
-            <KeepAwake />
-            <ProgressBar
+            <TaskProgress
                 label={`${progress.completedCount} of ${formatCount(progress.totalCount, 'photo')}`}
                 {...progress}
             />

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../design-system/theme';
+import { GUTTER, SPACING } from '../design-system/theme';
 import { ThumbnailButton } from './thumbnail';
 
-const THUMBNAIL_MARGIN = 4;
+const THUMBNAIL_MARGIN = SPACING.xs;
 
 /** With `followsNewest`, the strip scrolls to each photo as it is added. */
 export function PhotoStrip({ photos, size, cameraRouteKey, followsNewest }) {

@@ -41,12 +41,14 @@ export function EmergencyNumberScreen() {
     const settings = useAppStore((state) => state.settings);
     const settingsStatus = useAppStore((state) => state.settingsStatus);
     const { updateSettings } = useActions();
-    const offer = findRegionalNumber(useRegion().regionCode);
+    const regionalNumber = findRegionalNumber(useRegion().regionCode);
 
     // Saving any number answers the offer, so Home does not repeat it.
     function handleSave(values) {
         return updateSettings(
-            offer ? { ...values, emergencyBannerDismissed: true } : values,
+            regionalNumber
+                ? { ...values, emergencyBannerDismissed: true }
+                : values,
         );
     }
 
@@ -66,7 +68,7 @@ export function EmergencyNumberScreen() {
                 label={SETTINGS_LABELS.emergencyNumber}
                 type="digits"
             />
-            {offer && <RegionalNumberOffer {...offer} />}
+            {regionalNumber && <RegionalNumberOffer {...regionalNumber} />}
         </FormScreen>
     );
 }

@@ -86,6 +86,19 @@ test('finishing during a save waits for the photo', async () => {
     expect(screen.getByText('1 photo saved')).toBeVisible();
 });
 
+test("Back during a save cancels the last step's Next", async () => {
+    const phone = await renderApp(
+        await createPhoneWithRecords({ currentStep: 'road_signals' }),
+    );
+    const resumeSave = deferNextCall(phone.imageResizer, 'saveJpeg');
+
+    await pressButtons('Take photo', 'Next', 'Back');
+    resumeSave();
+    await advanceTimers();
+
+    expect(getStoredRecord(phone).currentStep).toBe('damage');
+});
+
 test('one camera view serves every step', async () => {
     const phone = await renderFirstCaptureStep();
 

@@ -9,6 +9,7 @@ import {
     pressButtons,
     queryThumbnails,
     renderFirstCaptureStep,
+    renderRecordDetail,
     returnToApp,
 } from '../../../test/render-app';
 import { CAMERA_START_TIMEOUT_MS } from '../live-viewfinder';
@@ -26,6 +27,17 @@ test('a full disk shows its message and stays on the step', async () => {
         'Photo not saved — free some space',
     );
     expect(screen.getByText('Photograph the whole scene')).toBeVisible();
+});
+
+test('leaving the camera clears its failure', async () => {
+    const phone = await renderRecordDetail();
+    phone.disk.isFull = true;
+    await pressButtons('Add more photos', 'Take photo');
+    phone.disk.isFull = false;
+
+    await pressButtons('Done', 'Add more photos');
+
+    expect(screen.queryByRole('alert')).toBeNull();
 });
 
 describe('with a full disk before the record exists', () => {

@@ -66,7 +66,7 @@ describe('after a photo write times out', () => {
 describe.each([
     ['camera', 'takePicture'],
     ['imageResizer', 'saveJpeg'],
-])('cancelling a retake during %s.%s', (serviceName, methodName) => {
+])('canceling a retake during %s.%s', (serviceName, methodName) => {
     async function cancelPendingRetake() {
         const phone = await renderRecordDetail({ steps: ['damage'] });
 

@@ -121,6 +121,21 @@ test('the shortcut stops the import, and the new record gets no photo', async ()
     ).toEqual([1, 0]);
 });
 
+test('a selection that arrives after the shortcut is not imported', async () => {
+    const phone = await renderRecordDetail();
+    const resumePicker = deferNextCall(phone.photoPicker, 'pickPhotos');
+    await choosePhotos(phone, createPickedPhotos(1));
+
+    await triggerShortcut(phone);
+    resumePicker();
+    await advanceTimers();
+
+    expect(readStoredRecords(phone.disk)).toMatchObject([
+        { photos: [] },
+        { photos: [] },
+    ]);
+});
+
 test('a save that never settles ends with a message', async () => {
     await renderRunningImport();
 
@@ -129,7 +144,7 @@ test('a save that never settles ends with a message', async () => {
     expect(screen.getByText('Storage is slow')).toBeVisible();
 });
 
-test('a full disk asks for space', async () => {
+test('a full disk shows the free-space message', async () => {
     const phone = await renderRecordDetail();
 
     phone.disk.isFull = true;

@@ -65,7 +65,7 @@ test('a retake from the extra-photo camera returns to that camera', async () => 
     expect(screen.getByText('Photograph anything else')).toBeVisible();
 });
 
-test('a cancelled retake keeps the photo', async () => {
+test('a canceled retake keeps the photo', async () => {
     await renderRecordDetail({ steps: ['damage'] });
 
     await pressButtons(

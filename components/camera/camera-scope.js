@@ -7,12 +7,22 @@ import { createContext, useState } from 'react';
  */
 export const CameraQueueContext = createContext(null);
 
-export function CameraQueueScope({ children }) {
+/**
+ * The last photo's failure and its setter. When a new record replaces an open
+ * camera, the new record's camera reports that failure.
+ */
+export const CaptureFailureContext = createContext(null);
+
+/** Provides the state that outlives a camera screen. */
+export function CameraScope({ children }) {
     const [enqueueCameraTask] = useState(() => pLimit(1));
+    const failureState = useState(null);
 
     return (
         <CameraQueueContext value={enqueueCameraTask}>
-            {children}
+            <CaptureFailureContext value={failureState}>
+                {children}
+            </CaptureFailureContext>
         </CameraQueueContext>
     );
 }
