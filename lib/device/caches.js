@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { clearPickedFiles } from './file-picker';
+import { Platform } from 'react-native';
 
 // Each directoryName is fixed in the native code of its library.
 async function removeCacheDirectory(directoryName) {
@@ -8,6 +8,28 @@ async function removeCacheDirectory(directoryName) {
 
     if (directory.exists) {
         await directory.delete();
+    }
+}
+
+/** Keeps the directories, which system frameworks expect to exist. */
+async function removeFilesRecursively(entry) {
+    if (entry instanceof Directory) {
+        await Promise.all((await entry.list()).map(removeFilesRecursively));
+    } else {
+        await entry.delete();
+    }
+}
+
+/** The file picker copies into tmp/, and the share and print dialogs can. */
+async function clearIosTemporaryFiles() {
+    if (Platform.OS !== 'ios') {
+        return;
+    }
+
+    const directory = new Directory(Paths.document.parentDirectory, 'tmp');
+
+    if (directory.exists) {
+        await removeFilesRecursively(directory);
     }
 }
 
@@ -25,7 +47,7 @@ export async function clearCaches() {
         removeCacheDirectory('Camera'),
         removeCacheDirectory('ImageManipulator'),
         clearPhotoPickerCache(),
-        clearPickedFiles(),
+        clearIosTemporaryFiles(),
         clearPrintCache(),
         Image.clearDiskCache(),
         Image.clearMemoryCache(),

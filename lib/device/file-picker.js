@@ -1,23 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { StorageReadError, StorageWriteError } from '../domain/errors';
 import { createParentDirectory, getUri } from './data-directory';
-
-/** Removes the copies that the iOS picker makes in tmp/<bundle id>-Inbox. */
-export async function clearPickedFiles() {
-    if (Platform.OS !== 'ios') {
-        return;
-    }
-
-    const directory = new Directory(Paths.document.parentDirectory, 'tmp');
-    const entries = directory.exists ? await directory.list() : [];
-
-    for (const inbox of entries.filter(({ name }) => name.endsWith('-Inbox'))) {
-        for (const file of await inbox.list()) {
-            await file.delete();
-        }
-    }
-}
 
 // The library has no error code for a full disk, and on Android
 // availableDiskSpace includes blocks that an app cannot use.

@@ -80,8 +80,8 @@ import { createContext, use } from 'react';
  *     Renames a file or a directory atomically. Rejects when targetPath exists.
  * @property {(path: string) => Promise<void>} remove Recursive. Resolves when
  *     the path is missing.
- * @property {() => Promise<void>} clearCaches Removes what the camera, image
- *     and print libraries keep outside the data directory.
+ * @property {() => Promise<void>} clearCaches Removes the copies that the
+ *     native libraries and system dialogs keep outside the data directory.
  */
 
 /**
@@ -154,7 +154,6 @@ import { createContext, use } from 'react';
  * @property {string} html
  * @property {number} width
  * @property {number} height
- * @property {{ top: number, right: number, bottom: number, left: number }} margins
  *
  * @typedef {object} PdfViewerProps The viewer fills its parent.
  * @property {string} uri

@@ -126,7 +126,7 @@ if (Platform.OS === 'android') {
         },
     );
 
-    test('passes on the error of a dialog that cannot open', () => {
+    test('forwards the error of a dialog that cannot open', () => {
         const error = new Error('No current activity');
         render(createPicker());
 

@@ -138,6 +138,21 @@ describe('clearCaches', () => {
         expect(listFileNames(Paths.cache)).toEqual([]);
     });
 
+    test.each(['com.example.app-Inbox/copy.zip', 'a/b/report.pdf'])(
+        'removes tmp/%s on iOS only, and keeps its directory',
+        async (path) => {
+            const file = createFile(
+                Paths.document.parentDirectory,
+                `tmp/${path}`,
+            );
+
+            await fileStorage.clearCaches();
+
+            expect(file.exists).toBe(Platform.OS !== 'ios');
+            expect(file.parentDirectory.exists).toBe(true);
+        },
+    );
+
     test('clears both expo-image caches', async () => {
         await fileStorage.clearCaches();
 
