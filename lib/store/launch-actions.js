@@ -41,19 +41,15 @@ export function createLaunchActions(dependencies) {
         store.setState({ hasLoadedRecentRecords: true, loadStatus });
     }
 
-    function removeObsoleteFiles() {
-        return awaitBestEffort(
-            services,
-            purgeDeletedRecords(),
-            fileStorage.remove(TEMPORARY_DIRECTORY),
-            fileStorage.clearCaches(),
-        );
-    }
-
     /** Precedes the first screen, and reads at most one record. */
     function loadLaunchState() {
+        // Any later, these removals could delete the files of a running import,
+        // restore or export. The first screen does not wait for the caches.
+        awaitBestEffort(services, fileStorage.clearCaches());
+
         return awaitBestEffort(
             services,
+            fileStorage.remove(TEMPORARY_DIRECTORY),
             queue.enqueueTask(fileStorage.prepareDataDirectory),
             loadOpenRecord(),
             drafts.loadDrafts(),
@@ -67,7 +63,7 @@ export function createLaunchActions(dependencies) {
     /** Follows the first screen, and starts with the records that Home lists. */
     async function loadRemainingState() {
         await loadRecentRecords();
-        await queue.enqueueTask(removeObsoleteFiles);
+        await awaitBestEffort(services, queue.enqueueTask(purgeDeletedRecords));
         await loadAllRecords();
     }
 

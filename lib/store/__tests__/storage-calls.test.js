@@ -67,8 +67,8 @@ describe.each([3, 100])('with %d records', (recordCount) => {
         );
     });
 
-    test('the first screen waits for 8 storage calls', () => {
-        expect(launchCalls).toHaveLength(8);
+    test('10 storage calls precede the first screen', () => {
+        expect(launchCalls).toHaveLength(10);
     });
 
     test('the recent records wait for 10 more', () => {
@@ -83,7 +83,7 @@ describe.each([3, 100])('with %d records', (recordCount) => {
     });
 
     test('each record costs 3 calls after the first screen', () => {
-        expect(remainingCalls).toHaveLength(8 + 3 * recordCount);
+        expect(remainingCalls).toHaveLength(6 + 3 * recordCount);
     });
 
     test('a launch writes no value', () => {
