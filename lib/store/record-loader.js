@@ -44,8 +44,15 @@ export function createRecordLoader({ queue, storage, store, writer }) {
         finishOtherGuides(selectOpenRecord(state));
     }
 
+    function isUnrecoverable(recordId) {
+        return store
+            .getState()
+            .unrecoverableRecords.some(({ id }) => id === recordId);
+    }
+
     async function readAndPublishRecords(recordIds) {
         const unloadedIds = recordIds.filter((id) => !writer.findRecord(id));
+        const retriedIds = unloadedIds.filter(isUnrecoverable);
         const hasManyBatches = unloadedIds.length > RECORDS_PER_BATCH;
         const resultsById = new Map();
 
@@ -63,6 +70,10 @@ export function createRecordLoader({ queue, storage, store, writer }) {
             );
         }
 
+        // The user can have deleted an unrecoverable record since its read.
+        retriedIds
+            .filter((id) => !isUnrecoverable(id))
+            .forEach((id) => resultsById.delete(id));
         publishResults(resultsById);
     }
 

@@ -1,3 +1,4 @@
+import { deferNextCall } from '../../../test/deferred-call';
 import { readDiskContents, searchDisk } from '../../../test/fakes/disk';
 import {
     findCopyPath,
@@ -10,6 +11,7 @@ import {
 } from '../../../test/fakes/disk-damage';
 import { failReads } from '../../../test/fakes/storage-faults';
 import { launchStore } from '../../../test/launch-store';
+import { yieldToEventLoop } from '../../domain/event-loop';
 
 /** The record's last write adds its witness. */
 async function createPhoneWithRecord({ steps = ['plate', 'damage'] } = {}) {
@@ -61,7 +63,7 @@ test.each([
     ['key', truncateKey, (_, key) => key],
     ['copy', (disk, key) => truncateCopy(disk, key, 50), findCopyPath],
 ])(
-    'the text of a damaged %s is moved aside',
+    'the text of a damaged %s is moved to a damaged-* file',
     async (_, applyDamage, getName) => {
         const { disk, key, phone, record } = await createPhoneWithRecord();
 
@@ -121,6 +123,27 @@ test('retryFailedReads opens a record whose read failed', async () => {
         records: { [record.id]: record },
         unrecoverableRecords: [],
     });
+});
+
+test('a damaged record that is deleted during a reload is not listed again', async () => {
+    const { disk, key, phone, record } = await createPhoneWithRecord({
+        steps: [],
+    });
+    await (await launchStore(phone)).addRecord({ isPractice: true });
+    truncateKey(disk, key);
+    truncateCopy(disk, key);
+    const restoreReads = failReads(phone, 'records');
+    const { actions, getState } = await launchStore(phone);
+    restoreReads();
+    const resumeRead = deferNextCall(phone.keyValueStorage, 'getItem');
+
+    const reload = actions.retryFailedReads();
+    await yieldToEventLoop();
+    actions.deleteRecord(record.id);
+    resumeRead();
+    await reload;
+
+    expect(getState().unrecoverableRecords).toEqual([]);
 });
 
 describe.each([
