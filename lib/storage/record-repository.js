@@ -95,7 +95,7 @@ export function createRecordRepository(services) {
                 await removeKeys(recordId);
             }
 
-            // The tombstone goes last, since it hides the key until then.
+            // The tombstone is removed last, since it masks the key until then.
             await fileStorage.remove(tombstonePath);
         }
     }

@@ -114,7 +114,7 @@ export function createReplicatedValue(
         await keyValueStorage.setItem(key, json);
     }
 
-    /** The previous copy is removed only once the new one is in place. */
+    /** The previous copy is removed only after the new one is committed. */
     async function writeCopy(value) {
         const names = await fileStorage.listNames(directory);
         const copyName = getCopyName(value);

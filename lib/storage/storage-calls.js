@@ -52,7 +52,7 @@ function wrapStorageMethods(services, wrapCall) {
 
 async function callAndClassify(callMethod, { description, isRead }) {
     try {
-        // The error of a read's second attempt stands for both.
+        // A read that fails twice rejects with its second error.
         return await (isRead ? callMethod().catch(callMethod) : callMethod());
     } catch (cause) {
         if (UNWRAPPED_ERROR_TYPES.some((type) => cause instanceof type)) {

@@ -80,7 +80,7 @@ export function createArchiveActions({
     async function writeArchive(buildZip, { fileName, ...options }) {
         const { record, signal } = options;
 
-        // Before the build, which can need the space.
+        // This precedes the build, which can need the freed space.
         await queue.enqueueTask(removeAllArchives);
 
         return runWithTemporaryPath(services, async (temporaryPath) => {

@@ -25,7 +25,7 @@ function throwPickerError(cause) {
 export function createImportActions({ services, writer }, { importPhoto }) {
     const { photoPicker } = services;
 
-    // That of the newest import, until it ends.
+    // The AbortSignal of the newest import, until that import ends.
     let activeSignal = null;
 
     async function selectPhotos(recordId, { confirmRecovery, signal }) {
@@ -38,7 +38,7 @@ export function createImportActions({ services, writer }, { importPhoto }) {
             );
         }
 
-        // It can have been meant for another record, so the user confirms it.
+        // A recovered selection can be another record's, so the user confirms it.
         const recoveredPhotos = await photoPicker
             .recoverSelection()
             .catch(throwPickerError);

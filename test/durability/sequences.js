@@ -110,7 +110,7 @@ export async function runSequence(launches) {
         // Damage to both replicas of a value is not recoverable.
         if (launch.damageName !== null && !hasUnrepairedDamage) {
             hasUnrepairedDamage = true;
-            damageDisk(launch.damageName, context);
+            await damageDisk(launch.damageName, context);
         }
     }
 

@@ -17,7 +17,7 @@ export function listFilePaths(disk) {
     );
 }
 
-export function readFileText(disk, path) {
+function readFileText(disk, path) {
     return Buffer.from(disk.entries.get(path)).toString();
 }
 

@@ -1,4 +1,5 @@
 import { createFakePhone } from '../../../test/fakes/phone';
+import { failReads } from '../../../test/fakes/storage-faults';
 import { createExportOptions } from '../../../test/launch-store';
 import { launchWithPhotos } from './archive-setup';
 
@@ -80,27 +81,18 @@ test('exports a photo that was taken with the clock in 1970', async () => {
 });
 
 describe.each([
-    ['is missing', (fileStorage, path) => fileStorage.remove(path)],
+    ['is missing', ({ fileStorage }, path) => fileStorage.remove(path)],
     [
         'fails its checksum',
-        (fileStorage, path) => fileStorage.appendBytes(path, Buffer.from('x')),
+        ({ fileStorage }, path) =>
+            fileStorage.appendBytes(path, Buffer.from('x')),
     ],
-    [
-        'cannot be read',
-        (fileStorage, path) => {
-            const { readBytes } = fileStorage;
-
-            fileStorage.readBytes = (requestedPath) =>
-                requestedPath === path
-                    ? Promise.reject(new Error(`EIO: cannot read ${path}`))
-                    : readBytes(requestedPath);
-        },
-    ],
+    ['cannot be read', failReads],
 ])('a photo that %s', (_, injectFault) => {
     async function launchWithFault() {
         const app = await launchWithPhotos(['plate', 'damage']);
 
-        await injectFault(app.phone.fileStorage, app.record.photos[0].filePath);
+        await injectFault(app.phone, app.record.photos[0].filePath);
 
         return app;
     }

@@ -54,7 +54,7 @@ describe('saving', () => {
 });
 
 describe('retaking', () => {
-    test('keeps the caption and the left-out mark, with a new time', async () => {
+    test('keeps caption and isExcluded, with a new capturedAt', async () => {
         const app = await launchStore();
         const { id, photos } = await app.addRecord({ steps: ['plate'] });
         const fields = { caption: 'Rear plate', isExcluded: true };

@@ -72,7 +72,7 @@ describe('settings with a damaged key and copy', () => {
         });
     });
 
-    test('are both moved aside by that save', async () => {
+    test('are both moved to damaged-* files by that save', async () => {
         const { actions, phone } = await launchWithDamagedSettings();
 
         await actions.updateSettings({ emergencyNumber: '999' });
