@@ -10,7 +10,7 @@ export const MANIFEST_FILE_NAME = 'record.json';
 
 const FORMAT_NAME = 'scenekeep.saved-copy';
 
-// Of the file's layout. The record has its own schemaVersion.
+// The version of the ZIP's layout. The record has its own schemaVersion.
 const FORMAT_VERSION = 1;
 
 const manifestSchema = z.strictObject({

@@ -59,7 +59,7 @@ async function readManifest(entries, computeSha256) {
         );
     }
 
-    // First, since a newer format can have other checksums.
+    // Parsed before the checksum test, which a newer format can fail.
     const manifest = parseManifest(json);
     const checksumLine = formatChecksumLine({
         name: MANIFEST_FILE_NAME,

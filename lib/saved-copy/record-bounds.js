@@ -5,10 +5,10 @@ import { timestampSchema } from '../domain/stored-fields';
 import { MAX_PHOTO_EDGE } from './limits';
 
 // The stored schema checks structure only. These are the further bounds that
-// every record keeps when the app itself has made it.
+// every record created by the app satisfies.
 
-// Format 1 had no limit for witnesses.
-const MAX_LIST_LENGTHS = { ...LIST_LIMITS, witnesses: 250 };
+// Above LIST_LIMITS, which storage format 1 did not have.
+const MAX_LIST_LENGTH = 250;
 
 // No time zone has ever been further from UTC.
 const MAX_UTC_OFFSET_MINUTES = 16 * 60;
@@ -42,8 +42,8 @@ function hasUniqueItemIds(record) {
 }
 
 function hasBoundedLists(record) {
-    return Object.entries(MAX_LIST_LENGTHS).every(
-        ([listName, maxLength]) => record[listName].length <= maxLength,
+    return Object.keys(LIST_LIMITS).every(
+        (listName) => record[listName].length <= MAX_LIST_LENGTH,
     );
 }
 

@@ -41,7 +41,7 @@ test('the second record keeps its photos when the first is deleted', async () =>
     );
 });
 
-test('a record of a newer version keeps its id to itself', async () => {
+test('the id of a record of a newer version is not reused', async () => {
     const app = await launchStore();
     await restoreCopy(app, bytes);
     raiseKeyVersion(app.phone.disk, `record:${record.id}`);

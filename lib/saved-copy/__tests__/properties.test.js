@@ -73,7 +73,7 @@ function assertProperty(arbitrary, numRuns, checkValue) {
     });
 }
 
-test('a generated record survives a move to another time zone', () =>
+test('a generated record round-trips to a phone in another time zone', () =>
     assertProperty(recordInputArbitrary, 40, async (input) => {
         const oldApp = await launchStore();
         const record = await addGeneratedRecord(oldApp, input);

@@ -25,7 +25,7 @@ test.each([1])(
     },
 );
 
-test('a record from storage format 1 survives a saved copy', async () => {
+test('a record from storage format 1 round-trips through a saved copy', async () => {
     const app = await launchStore(await createFixturePhone(version1));
     const record = Object.values(app.getState().records).find(
         ({ status }) => status === 'complete',

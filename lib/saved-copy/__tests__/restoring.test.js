@@ -18,6 +18,7 @@ import {
     OperationalError,
     StorageWriteError,
 } from '../../domain/errors';
+import { createAppStore } from '../../store/create-app-store';
 
 let bytes;
 let record;
@@ -26,7 +27,7 @@ beforeAll(async () => {
     ({ bytes, record } = await createSavedCopy());
 });
 
-test('notes when the record was added', async () => {
+test('sets restoredAt when the record is added', async () => {
     const app = await launchStore();
     const stagedCopy = await stageCopy(app, bytes);
     app.phone.clock.setTimestamp('2027-02-21T09:14:02.000Z');
@@ -93,6 +94,20 @@ test('a photo is saved while the read of a copy is pending', async () => {
     expect(app.getRecord(id).photos).toHaveLength(1);
     resumeRead();
     await staging;
+});
+
+test('a slow launch does not remove the photos of a staged copy', async () => {
+    const phone = createFakePhone();
+    const { actions } = createAppStore(phone).getState();
+    await actions.loadLaunchState();
+    const stagedCopy = await stageCopy({ actions, phone }, bytes);
+
+    await actions.loadRemainingState();
+    await actions.addStagedCopy(stagedCopy);
+
+    expect(await readPhotoChecksums({ phone }, record)).toEqual(
+        record.photos.map(({ sha256 }) => sha256),
+    );
 });
 
 test('adding can be repeated after a full disk', async () => {

@@ -98,16 +98,29 @@ describe('a photo that is left out of the report', () => {
         ['extra', null],
         ['damage', 'other_license'],
         ['damage', 'paperwork'],
-    ])('leaves no trace with step %s and subject %s', async (step, subject) => {
-        const { app, photo, recordId } = await launchWithExcludedPhoto(step, {
-            subject,
-        });
+    ])(
+        'has no data in the copy with step %s and subject %s',
+        async (step, subject) => {
+            const { app, photo, recordId } = await launchWithExcludedPhoto(
+                step,
+                {
+                    subject,
+                },
+            );
 
-        const contents = Buffer.from(await saveCopy(app, recordId));
+            const contents = Buffer.from(await saveCopy(app, recordId));
 
-        const traces = ['Private', photo.id, photo.sha256, photo.capturedAt];
-        expect(traces.filter((trace) => contents.includes(trace))).toEqual([]);
-    });
+            const values = [
+                'Private',
+                photo.id,
+                photo.sha256,
+                photo.capturedAt,
+            ];
+            expect(values.filter((value) => contents.includes(value))).toEqual(
+                [],
+            );
+        },
+    );
 
     test('is copied when it cannot show a document', async () => {
         const { app, recordId } = await launchWithExcludedPhoto('damage');
@@ -129,7 +142,7 @@ describe('a photo that is left out of the report', () => {
         expect(record.uncopiedPhotoCount).toBe(1);
     });
 
-    test('is stated to stay behind', async () => {
+    test('is counted as withheld, not as missing', async () => {
         const { app, recordId } = await launchWithExcludedPhoto('extra');
 
         const contents = getCopyContents(

@@ -12,6 +12,7 @@ import {
     restoreCopy,
     restoreOnNewPhone,
 } from '../../../test/saved-copy/transfer';
+import { LIST_LIMITS } from '../../domain/list-limits';
 import { recordSchema } from '../../domain/record-schema';
 
 const UNKNOWN_ID = '0b9f6c1e-53a4-4d0e-9a57-2f1c8e7d6b40';
@@ -50,16 +51,34 @@ test.each([
     });
 });
 
-test('refuses more vehicles than the app allows', async () => {
-    const parties = Array.from({ length: 21 }, () => ({
-        ...record.additionalParties[0],
-        id: crypto.randomUUID(),
-    }));
+describe.each(['additionalParties', 'people', 'witnesses'])(
+    '%s',
+    (listName) => {
+        function restoreWithItems(length) {
+            return restoreWithValue(
+                listName,
+                Array.from({ length }, () => ({
+                    ...record[listName][0],
+                    id: crypto.randomUUID(),
+                })),
+            );
+        }
 
-    await expect(
-        restoreWithValue('additionalParties', parties),
-    ).rejects.toMatchObject({ code: 'invalid_record' });
-});
+        test('can exceed its limit for adding, as in storage format 1', async () => {
+            const length = LIST_LIMITS[listName] + 1;
+
+            expect((await restoreWithItems(length))[listName]).toHaveLength(
+                length,
+            );
+        });
+
+        test('is refused above 250 items', async () => {
+            await expect(restoreWithItems(251)).rejects.toMatchObject({
+                code: 'invalid_record',
+            });
+        });
+    },
+);
 
 // The schema adds each newer field to the fixture's record.
 test('refuses overlong text in every field', async () => {
