@@ -2,6 +2,8 @@ import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
+let activeResizeCount = 0;
+
 // Each directoryName is fixed in the native code of its library.
 async function removeCacheDirectory(directoryName) {
     const directory = new Directory(Paths.cache, directoryName);
@@ -41,11 +43,22 @@ export function clearPhotoPickerCache() {
     return removeCacheDirectory('ImagePicker');
 }
 
-/** Fails a concurrent import, saveJpeg or renderPdf by deleting its files. */
+/** While `resizeImage` runs, that cache can hold a photo's only file. */
+export async function retainResizeCache(resizeImage) {
+    activeResizeCount += 1;
+
+    try {
+        return await resizeImage();
+    } finally {
+        activeResizeCount -= 1;
+    }
+}
+
+/** Fails a concurrent import or renderPdf by deleting its files. */
 export async function clearCaches() {
     await Promise.all([
         removeCacheDirectory('Camera'),
-        removeCacheDirectory('ImageManipulator'),
+        activeResizeCount === 0 && removeCacheDirectory('ImageManipulator'),
         clearPhotoPickerCache(),
         clearIosTemporaryFiles(),
         clearPrintCache(),

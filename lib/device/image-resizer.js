@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { ImageDecodeError } from '../domain/errors';
+import { retainResizeCache } from './caches';
 import { createParentDirectory, getUri } from './data-directory';
 
 // Both edges are explicit because Android truncates a derived edge and iOS
@@ -78,4 +79,6 @@ async function saveJpeg({ maxLongEdge, outputPath, quality, source }) {
     }
 }
 
-export const imageResizer = { saveJpeg };
+export const imageResizer = {
+    saveJpeg: (request) => retainResizeCache(() => saveJpeg(request)),
+};

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { ImageDecodeError } from '../../domain/errors';
+import { clearCaches } from '../caches';
 import { imageResizer } from '../image-resizer';
 import {
     createFile,
@@ -10,6 +11,9 @@ import {
     throwDiskFullError,
 } from './mock-file-system';
 
+jest.mock('expo-image', () => ({
+    Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock('expo-image-manipulator', () => ({
     ...jest.requireActual('expo-image-manipulator'),
     ImageManipulator: { manipulate: jest.fn() },
@@ -124,6 +128,20 @@ test('moves the JPEG from the cache to outputPath', async () => {
 
     expect(await readOutputBytes()).toEqual(JPEG_BYTES);
     expect(listFileNames(Paths.cache)).toEqual([]);
+});
+
+test('keeps its JPEG when the caches are cleared before the move', async () => {
+    writeCacheFile.mockImplementationOnce(() => {
+        const cacheFile = writeCacheFile();
+
+        clearCaches();
+
+        return cacheFile;
+    });
+
+    await savePicture();
+
+    expect(await readOutputBytes()).toEqual(JPEG_BYTES);
 });
 
 test('replaces a file at outputPath', async () => {
