@@ -45,5 +45,15 @@ export function createPendingWrites({ queue, services }) {
         writesByName.forEach((write, name) => scheduleWrite(name, write));
     }
 
-    return { flushWrites, repeatWrites, scheduleWrite };
+    /** Neither runs nor repeats any write whose name contains `namePart`. */
+    function cancelWrites(namePart) {
+        for (const name of writesByName.keys()) {
+            if (name.includes(namePart)) {
+                writesByName.delete(name);
+                pendingNames.delete(name);
+            }
+        }
+    }
+
+    return { cancelWrites, flushWrites, repeatWrites, scheduleWrite };
 }

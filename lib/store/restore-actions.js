@@ -135,6 +135,8 @@ export function createRestoreActions({
                 return;
             }
 
+            // The writes of a deleted record with this id remove its files.
+            pendingWrites.cancelWrites(record.id);
             await recordRepository
                 .getReplicatedValue(record.id)
                 .stageCopy(record, directory);

@@ -1,8 +1,9 @@
-import { deferAllCalls, deferNextCall } from '../../../test/deferred-call';
+import { deferAllCalls } from '../../../test/deferred-call';
 import { readStoredRecords, searchDisk } from '../../../test/fakes/disk';
 import { launchStore } from '../../../test/launch-store';
 import { StorageTimeoutError } from '../../domain/errors';
 import { STORAGE_TIMEOUT_MS } from '../../storage/storage-timeout';
+import { runUntilTimeout } from './timeout-setup';
 
 let app;
 let record;
@@ -12,25 +13,6 @@ beforeEach(async () => {
     app = await launchStore();
     record = await app.addRecord({ steps: ['scene_wide'] });
 });
-
-/**
- * Defers the next call of `callName`, such as 'fileStorage.move', until the
- * action has timed out. Resolves with a function that completes that call.
- */
-async function runUntilTimeout(callName, runAction) {
-    const [serviceName, methodName] = callName.split('.');
-    const resumeCall = deferNextCall(app.phone[serviceName], methodName);
-
-    await Promise.all([
-        expect(runAction()).rejects.toThrow(StorageTimeoutError),
-        jest.advanceTimersByTimeAsync(STORAGE_TIMEOUT_MS),
-    ]);
-
-    return async function completeCall() {
-        resumeCall();
-        await jest.advanceTimersByTimeAsync(0);
-    };
-}
 
 function listSteps({ getRecord }) {
     return getRecord(record.id).photos.map(({ step }) => step);
@@ -42,7 +24,7 @@ describe.each([
     'fileStorage.move',
 ])('when %s of a photo times out', (callName) => {
     function takePhotoUntilTimeout() {
-        return runUntilTimeout(callName, () =>
+        return runUntilTimeout(app, callName, () =>
             app.takePhoto(record.id, 'plate'),
         );
     }
@@ -76,7 +58,7 @@ describe.each([
 });
 
 test('a retake that completes late keeps the old photo too', async () => {
-    const completeCall = await runUntilTimeout('fileStorage.move', () =>
+    const completeCall = await runUntilTimeout(app, 'fileStorage.move', () =>
         app.actions.retakePhoto(record.photos[0], app.createShot()),
     );
 
@@ -96,6 +78,7 @@ test.each([
     'a deletion of a %s that completes late is finished',
     async (_, getId, runAction) => {
         const completeCall = await runUntilTimeout(
+            app,
             'fileStorage.move',
             runAction,
         );
@@ -125,7 +108,7 @@ test('a late sidecar write does not restore a deleted photo', async () => {
 
 describe('a save whose setItem completes late', () => {
     function saveNotesUntilTimeout() {
-        return runUntilTimeout('keyValueStorage.setItem', () =>
+        return runUntilTimeout(app, 'keyValueStorage.setItem', () =>
             app.actions.updateRecord(record.id, { notes: 'Older' }),
         );
     }
@@ -152,6 +135,7 @@ describe('a save whose setItem completes late', () => {
 
     test('does not replace later settings', async () => {
         const completeCall = await runUntilTimeout(
+            app,
             'keyValueStorage.setItem',
             () => app.actions.updateSettings({ emergencyNumber: '000' }),
         );
