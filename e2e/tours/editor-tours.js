@@ -1,3 +1,5 @@
+import { pauseService } from '../support/stand-in-access';
+
 const EDITOR_BUTTON_NAMES = {
     safety: 'Edit safety answers',
     caption: /after accident Damage/,
@@ -8,7 +10,6 @@ const EDITOR_BUTTON_NAMES = {
     'my-vehicle': 'Edit my vehicle',
     'another-vehicle': 'Another vehicle',
     police: 'Police',
-    person: 'Passenger or other person',
 };
 
 async function visitEditors(app, inspectScreen) {
@@ -23,17 +24,31 @@ async function visitEditors(app, inspectScreen) {
         await app.pressButtons('Back');
     }
 
-    await app.pressButtons('Edit other vehicle');
+    await app.saveForm('Another vehicle', { Plate: 'AB 123' });
+    await app.pressButtons('Passenger or other person');
+    await app.chooseOptions('In another car', 'Other vehicle 2', 'Yes');
+    await inspectScreen('person');
+    await app.pressButtons('Save', 'Edit other vehicle');
     await app.fillFields({ Plate: '@@@' });
     await app.pressButtons('Save');
     await inspectScreen('invalid');
     await app.fillFields({ Plate: 'AB 123' });
     await app.setFault('Disk full');
-    await app.pressButtons('Save');
+
+    const resumeWrites = await pauseService(app, 'keyValueStorage', 'setItem');
+
+    await app.pressButtons('Save', 'Back');
+    await inspectScreen('saving');
+    await resumeWrites();
+    await inspectScreen('discard', 'Discard your changes?');
+    await app.pressButtons('Keep editing');
     await inspectScreen('save-failed');
-    await app.pressButtons('Back');
-    await inspectScreen('discard');
-    await app.pressButtons('Discard changes', 'Edit accident time', /^Date/);
+    await app.pressButtons(
+        'Back',
+        'Discard changes',
+        'Edit accident time',
+        /^Date/,
+    );
     await app.fillFields({
         Date: '2026-12-01',
         Reason: 'I started the record later.',
@@ -71,4 +86,31 @@ async function visitDrafts(app, inspectScreen) {
     await inspectScreen('replace-details');
 }
 
-export const EDITOR_TOURS = { editors: visitEditors, drafts: visitDrafts };
+/** Reads stay pending until the returned function rejects them. */
+async function deferReadFailure({ page }) {
+    await page.evaluate(() => {
+        const { promise, reject } = Promise.withResolvers();
+
+        window.scenekeepServices.keyValueStorage.getItem = () => promise;
+        window.rejectReads = () => reject(new Error('Simulated read failure'));
+    });
+
+    return () => page.evaluate(() => window.rejectReads());
+}
+
+async function visitSlowRead(app, inspectScreen) {
+    const rejectReads = await deferReadFailure(app);
+
+    await app.pressControl('Launch from shortcut');
+    await app.pressButtons('Close', 'Finish now', 'Done for now');
+    await app.pressButtons('My vehicle and policy');
+    await inspectScreen('loading');
+    await rejectReads();
+    await inspectScreen('failed', 'This could not be opened');
+}
+
+export const EDITOR_TOURS = {
+    editors: visitEditors,
+    drafts: visitDrafts,
+    'editor-read': visitSlowRead,
+};

@@ -11,8 +11,13 @@ async function visitRecords(app, inspectScreen) {
     await inspectScreen('delete');
     await app.pressButtons('Cancel', /Complete/);
     await inspectScreen('detail');
+    await app.scrollToSection('What happened');
+    await inspectScreen('detail-what-happened');
     await app.scrollToSection('Other driver');
     await inspectScreen('detail-middle');
+    await app.pressButtons('All details of witnesses');
+    await app.scrollToSection('Witnesses');
+    await inspectScreen('detail-expanded');
     await app.scrollToSection('Add more');
     await inspectScreen('detail-end');
     await app.pressButtons('Add more photos');

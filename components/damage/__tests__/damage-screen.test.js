@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { ClipPath } from 'react-native-svg';
 import {
     chooseOptions,
     fillFields,
@@ -86,4 +87,29 @@ test('unsaved marks are restored after a relaunch', async () => {
     await pressButtons(/Unsaved/);
 
     expect(screen.getByRole('checkbox', { name: 'Windshield' })).toBeChecked();
+});
+
+test('unsaved marks of the other car remain after "No other vehicle"', async () => {
+    await renderDamageEditor();
+    await chooseOptions('Other car');
+    await pressZones('Roof');
+    await pressButtons('Back', 'Go back and finish later', /^Describe it/);
+
+    await chooseOptions('No other vehicle');
+    await pressButtons('Save', /^Mark the damage/);
+    await chooseOptions('Other car');
+
+    expect(screen.getByRole('checkbox', { name: 'Roof' })).toBeChecked();
+});
+
+// A reused native node keeps its transform on iOS and its clip path on Android.
+test("a zone does not reuse another zone's SVG node", async () => {
+    await renderDamageEditor();
+    await pressZones('Roof');
+    const roofClipId = screen.UNSAFE_getByType(ClipPath).props.id;
+
+    await pressZones('Front');
+
+    const [frontClipPath] = screen.UNSAFE_getAllByType(ClipPath);
+    expect(frontClipPath.props.id).not.toBe(roofClipId);
 });
