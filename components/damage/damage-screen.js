@@ -9,21 +9,16 @@ import {
     toggleZone,
     ZONE_CHOICES,
 } from '../../lib/domain/damage';
-import {
-    getAllVehicles,
-    getInvolvedVehicles,
-    getVehicleChoices,
-} from '../../lib/domain/involved-vehicles';
-import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
+import { getAllVehicles } from '../../lib/domain/involved-vehicles';
 import { MY_VEHICLE_ID, vehicleIdSchema } from '../../lib/domain/vehicle-ids';
 import { useActions } from '../../lib/store/store-context';
-import { ChoiceChips } from '../design-system/choice-chips';
 import { Text } from '../design-system/text';
 import { ChoiceField } from '../forms/choice-field';
 import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
 import { useRecord } from '../navigation/record-scope';
 import { DamageDiagram } from './damage-diagram';
+import { VehiclePicker } from './vehicle-picker';
 
 const formSchema = z.record(vehicleIdSchema, damageFormSchema);
 
@@ -72,27 +67,6 @@ function DamageFields({ vehicleId }) {
     );
 }
 
-function VehicleChips({ vehicleId, onChange }) {
-    const record = useRecord();
-    const { getValues } = useFormContext();
-    // From the form, because a draft can hold damage of an omitted other car.
-    // Evaluated once, so that clearing that damage does not remove its chip.
-    const [vehicles] = useState(() =>
-        getInvolvedVehicles({ ...record, damage: getValues() }),
-    );
-
-    return (
-        vehicles.length > 1 && (
-            <ChoiceChips
-                label={VEHICLE_TITLE}
-                choices={getVehicleChoices(vehicles)}
-                value={vehicleId}
-                onChange={onChange}
-            />
-        )
-    );
-}
-
 /** Edits every vehicle's damage, starting at the optional vehicleId param. */
 export function DamageScreen({ route }) {
     const record = useRecord();
@@ -111,7 +85,7 @@ export function DamageScreen({ route }) {
             onInvalid={(errors) => setVehicleId(Object.keys(errors)[0])}
             onSave={(damage) => updateRecord(record.id, { damage })}
         >
-            <VehicleChips vehicleId={vehicleId} onChange={setVehicleId} />
+            <VehiclePicker vehicleId={vehicleId} onChange={setVehicleId} />
             <DamageFields key={vehicleId} vehicleId={vehicleId} />
         </FormScreen>
     );
