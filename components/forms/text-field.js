@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '../../lib/domain/normalization';
+import { useTapGuard } from '../design-system/tap-guard';
 import { MAX_FONT_SCALE, Text } from '../design-system/text';
 import { TYPOGRAPHY } from '../design-system/theme';
 import { useColors } from '../design-system/use-theme';
@@ -58,6 +59,8 @@ export function ControlledTextField({
     const colors = useColors();
     const { setFocus } = useFormContext();
     const [isFocused, setIsFocused] = useState(false);
+    // The keyboard can move Save under the second tap of a double tap.
+    const touchProps = useTapGuard();
 
     return (
         <FormField
@@ -94,6 +97,7 @@ export function ControlledTextField({
                 onSubmitEditing={
                     nextFieldName && (() => setFocus(nextFieldName))
                 }
+                {...touchProps}
                 {...KEYBOARD_PROPS[type]}
                 {...inputProps}
             />

@@ -9,7 +9,7 @@ import { useRequestConfirmation } from './confirmation-context';
 
 export const DRAFT_TITLE = 'Unsaved changes';
 export const IN_MEMORY_DRAFT_MESSAGE =
-    'Your changes are kept only while Scenekeep stays open.';
+    'Changes last only while Scenekeep is open.';
 
 const DISCARD_CONFIRMATION = {
     icon: 'draft',

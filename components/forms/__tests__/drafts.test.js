@@ -143,9 +143,7 @@ test.each([[[]], [['Back']], [['Back', 'Go back and finish later']]])(
 
         await pressButtons(...buttonNames);
 
-        expect(
-            screen.getByText(/only while Scenekeep stays open/),
-        ).toBeVisible();
+        expect(screen.getByText(/only while Scenekeep is open/)).toBeVisible();
     },
 );
 
