@@ -56,7 +56,7 @@ export function PhotoScreen({ route }) {
             <ToggleField
                 name="isExcluded"
                 label={PHOTO_LABELS.isExcluded}
-                description="The photo stays on this phone. The report says how many were left out."
+                description="The photo stays in this record. The report says how many were left out."
             />
         </FormScreen>
     );
