@@ -23,11 +23,7 @@ import { useArchiveCheck } from './use-archive-check';
 import { useArchiveSharing } from './use-archive-sharing';
 
 function describeFile(contents) {
-    if (contents === null) {
-        return 'Checking the photos';
-    }
-
-    return contents.photoCount === 0
+    return contents?.photoCount === 0
         ? 'Turn on extra photos to share them'
         : describeZipFile(contents);
 }

@@ -4,8 +4,11 @@ import { Notice } from '../design-system/notice';
 import { TaskProgress } from '../design-system/task-progress';
 import { formatFileSize, SHARE_FAILURE_TITLE } from './report-labels';
 
-export function describeZipFile({ byteCount }) {
-    return `ZIP file · about ${formatFileSize(byteCount)}`;
+/** `contents` is null until the photos have been checked. */
+export function describeZipFile(contents) {
+    return contents === null
+        ? 'Checking the photos'
+        : `ZIP file · about ${formatFileSize(contents.byteCount)}`;
 }
 
 /** `outcome` is a sentence without its period, such as "Photos not shared". */

@@ -16,7 +16,10 @@ import {
     ArchiveProgress,
     describeZipFile,
 } from '../report/archive-status';
-import { describeMissingPhotos } from '../report/report-labels';
+import {
+    describeMissingPhotos,
+    REPORT_BUILD_TITLE,
+} from '../report/report-labels';
 import { useArchiveCheck } from '../report/use-archive-check';
 import { useArchiveSharing } from '../report/use-archive-sharing';
 import { useReportBuild } from '../report/use-report-build';
@@ -76,7 +79,7 @@ function CopyStatus({ contents, reportProgress, zipProgress }) {
         // The layout counts as one more step.
         return (
             <TaskProgress
-                label="Building your report"
+                label={REPORT_BUILD_TITLE}
                 completedCount={reportProgress.completedCount}
                 totalCount={reportProgress.totalCount + 1}
             />
@@ -89,7 +92,7 @@ function CopyStatus({ contents, reportProgress, zipProgress }) {
 
     return (
         <Text variant="mono" tone="muted" isCentered>
-            {contents ? describeZipFile(contents) : 'Checking the photos'}
+            {describeZipFile(contents)}
         </Text>
     );
 }

@@ -29,7 +29,7 @@ async function visitLargestRecord(app, inspectScreen) {
     await app.pressButtons('Back', 'Add more photos');
     await inspectScreen('limit');
     await app.pressButtons('Done', /^Add from my photos/);
-    await inspectScreen('import-limit');
+    await inspectScreen('import-limit', 'Delete one to add another');
 }
 
 async function visitDamagedData(app, inspectScreen) {
@@ -78,7 +78,7 @@ async function visitListLimits(app, inspectScreen) {
     await app.pressButtons('Back', /^My car Front/);
     await inspectScreen('damage');
     await app.pressButtons('Back', 'Edit sketch');
-    await app.getText('limit of 40 items').scrollIntoViewIfNeeded();
+    await app.getText('Delete one to add another').scrollIntoViewIfNeeded();
     await inspectScreen('sketch');
 }
 

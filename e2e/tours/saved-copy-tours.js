@@ -57,17 +57,22 @@ async function visitSaveSheet(app, inspectScreen) {
     await removeStoredFile(app, photos[0].filePath);
     await app.pressButtons('Cancel', /Tow receipt/);
     await app.press(app.phone.getByRole('switch', { name: /^Leave out/ }));
-    await app.pressButtons('Save', SAVE_LABEL);
-    await inspectScreen('photos-stay-behind', '1 photo will stay behind');
+    await app.pressButtons('Save', 'Edit notes');
+    await app.fillFields({ Notes: 'Wet road' });
+    await app.pressButtons('Back', 'Go back and finish later', SAVE_LABEL);
+    await inspectScreen('exclusions', '1 photo will stay behind');
 }
 
 async function visitOpenSheet(app, inspectScreen) {
     const bytes = readSavedCopyFixture(1);
 
     await app.pressButtons('All records');
-    await inspectScreen('empty-records', 'Open a saved copy');
     await chooseFile(app, OPEN_LABEL, bytes.subarray(0, 1000));
     await inspectScreen('refused', 'incomplete or damaged');
+    await app.setFault('Disk full');
+    await chooseFile(app, 'Choose a file', bytes);
+    await inspectScreen('disk-full', 'Not enough space');
+    await app.setFault('Disk full', false);
 
     const resumeCheck = await pauseService(app, 'crypto', 'computeSha256');
 

@@ -88,6 +88,7 @@ test('unused additions share one group instead of a section each', async () => {
         'Notes',
         'My vehicle',
         'Add more',
+        'Saved copy',
     ]);
 });
 

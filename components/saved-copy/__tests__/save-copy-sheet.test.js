@@ -29,18 +29,33 @@ test('states the photos and the size', async () => {
     expect(screen.getByText(/^ZIP file · about \d+ KB$/)).toBeVisible();
 });
 
-test('states what stays behind', async () => {
-    await renderSheet(async (app, { id, photos }) => {
-        await app.editPhoto(photos[0], { isExcluded: true });
-        await app.phone.fileStorage.remove(photos[1].filePath);
-        app.actions.saveDraft(
-            { editorName: 'NotesEditor', recordId: id, itemId: null },
-            { title: 'Notes', changes: [] },
-        );
-    });
+test('counts a document photo that is excluded from the copy', async () => {
+    await renderSheet((app, { photos }) =>
+        app.editPhoto(photos[0], { isExcluded: true }),
+    );
 
     expect(screen.getByText('1 photo will stay behind')).toBeVisible();
-    expect(screen.getByText('Photo 1 is missing or damaged')).toBeVisible();
+});
+
+test('names a photo whose file is missing', async () => {
+    await renderSheet(({ phone }, { photos }) =>
+        phone.fileStorage.remove(photos[1].filePath),
+    );
+
+    expect(screen.getByText('Photo 2 is missing or damaged')).toBeVisible();
+});
+
+test('states that a draft is excluded from the copy', async () => {
+    await renderSheet(({ actions }, { id }) =>
+        actions.saveDraft(
+            { editorName: 'NotesEditor', recordId: id, itemId: null },
+            {
+                title: 'Notes',
+                changes: [{ path: ['notes'], savedValue: '', value: 'Wet' }],
+            },
+        ),
+    );
+
     expect(screen.getByText('Unsaved changes will stay behind')).toBeVisible();
 });
 

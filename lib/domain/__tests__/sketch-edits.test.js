@@ -67,6 +67,6 @@ test('a label without text is not saved', () => {
     expect(sketchFormSchema.parse(sketch).items).toEqual([]);
 });
 
-test('a new sketch takes its layout from the kind of place', () => {
+test('a new sketch takes its layout from locationType', () => {
     expect(createSketch(['mine'], 'parking_lot').layout).toBe('parking');
 });
