@@ -7,8 +7,10 @@ import { runTour, TOUR_NAMES } from './tours/run-tour';
 const CONTROL_SELECTOR =
     'button, input, textarea, [role=switch], [role=radio], [role=checkbox]';
 
-async function findSeriousViolations({ page }) {
-    const { violations } = await new AxeBuilder({ page })
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+
+async function findSeriousViolations(axeBuilder) {
+    const { violations } = await axeBuilder
         .include('main')
         .setLegacyMode()
         .analyze();
@@ -34,15 +36,28 @@ function findSmallControls({ phone }) {
         );
 }
 
+async function findAllProblems(app) {
+    return [
+        ...(await findSeriousViolations(new AxeBuilder({ page: app.page }))),
+        ...(await findSmallControls(app)),
+    ];
+}
+
+function findColorProblems({ page }) {
+    return findSeriousViolations(
+        new AxeBuilder({ page }).withRules(COLOR_RULE_IDS),
+    );
+}
+
 for (const tourName of TOUR_NAMES) {
     test(`the ${tourName} screens are accessible in both themes`, async ({
         app,
     }) => {
-        async function checkScreen(screenName, colorScheme) {
-            const problems = [
-                ...(await findSeriousViolations(app)),
-                ...(await findSmallControls(app)),
-            ];
+        async function checkScreen({ screenName, colorScheme, isFirstScheme }) {
+            // The themes differ only in their colors.
+            const problems = isFirstScheme
+                ? await findAllProblems(app)
+                : await findColorProblems(app);
 
             expect.soft(problems, `${screenName}, ${colorScheme}`).toEqual([]);
         }

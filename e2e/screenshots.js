@@ -12,7 +12,7 @@ const VARIANTS = [
 for (const { directory, phoneName, hasLargeText } of VARIANTS) {
     for (const tourName of TOUR_NAMES) {
         test(`${directory} ${tourName}`, async ({ app }) => {
-            async function saveScreenshot(screenName, colorScheme) {
+            async function saveScreenshot({ screenName, colorScheme }) {
                 if (hasLargeText) {
                     await enlargeText(app);
                 }

@@ -1,3 +1,4 @@
+import { UNREADABLE_FILE } from '../support/photo-files';
 import { pauseService, rejectDialerCalls } from '../support/stand-in-access';
 
 async function visitSafetyCheck(app, inspectScreen) {
@@ -79,6 +80,13 @@ async function visitCameraFaults(app, inspectScreen) {
     await inspectScreen('my-details-empty');
     await app.pressButtons('Back', 'Add details now');
     await inspectScreen('detail-empty');
+    await app.pressButtons('Add more photos');
+    await app.panel.getByLabel('Camera photos').setInputFiles(UNREADABLE_FILE);
+    await app.pressButtons('Take photo');
+    await inspectScreen('no-photo', 'The camera took no photo');
+    await app.pressControl('Shortcut while running');
+    await app.pressButtons('No', "Yes, I'm safe");
+    await inspectScreen('previous-record', 'in your previous record');
 }
 
 async function visitHelp(app, inspectScreen) {

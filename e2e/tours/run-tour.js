@@ -28,17 +28,27 @@ const TOURS = {
 
 export const TOUR_NAMES = Object.keys(TOURS);
 
-/** Calls `onScreen(screenName, colorScheme)` for each state, in each scheme. */
+/**
+ * Calls `onScreen({ screenName, colorScheme, isFirstScheme })` for each state,
+ * in each scheme. The active scheme is first, so a state needs one switch.
+ */
 export async function runTour(app, { tourName, phoneName, onScreen }) {
-    await app.page.emulateMedia({ reducedMotion: 'reduce' });
-    await app.open(phoneName);
-    await TOURS[tourName](app, async (screenName, expectedText = /./) => {
-        await app.getText(expectedText).waitFor();
+    let colorScheme = 'light';
 
-        for (const colorScheme of ['light', 'dark']) {
-            await app.page.emulateMedia({ colorScheme });
-            await app.page.waitForTimeout(SETTLE_MS);
-            await onScreen(`${tourName}-${screenName}`, colorScheme);
-        }
-    });
+    async function inspectScreen(stateName, expectedText = /./) {
+        const screenName = `${tourName}-${stateName}`;
+
+        await app.getText(expectedText).waitFor();
+        await app.page.waitForTimeout(SETTLE_MS);
+        await onScreen({ screenName, colorScheme, isFirstScheme: true });
+
+        colorScheme = colorScheme === 'light' ? 'dark' : 'light';
+        await app.page.emulateMedia({ colorScheme });
+        await app.page.waitForTimeout(SETTLE_MS);
+        await onScreen({ screenName, colorScheme, isFirstScheme: false });
+    }
+
+    await app.page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await app.open(phoneName);
+    await TOURS[tourName](app, inspectScreen);
 }

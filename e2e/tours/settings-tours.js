@@ -1,6 +1,8 @@
 async function visitSettings(app, inspectScreen) {
     await app.pressButtons('Settings');
     await inspectScreen('empty');
+    await app.scrollToSection('About');
+    await inspectScreen('about');
     await app.pressButtons(/^Privacy/);
     await inspectScreen('privacy');
     await app.pressButtons('Back', /My vehicle and policy/);
