@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../design-system/text';
+import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { Thumbnail } from '../photos/thumbnail';
 
@@ -7,7 +7,11 @@ export function RetakeHint({ photo, size }) {
     return (
         <View style={styles.hint}>
             <Thumbnail photo={photo} size={size} />
-            <Text variant="small" tone="muted">
+            <Text
+                variant="small"
+                tone="muted"
+                maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            >
                 This photo stays until the new one is saved.
             </Text>
         </View>

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../design-system/button';
 import { Icon } from '../design-system/icon';
 import { useBottomPadding } from '../design-system/screen';
-import { Text } from '../design-system/text';
+import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { NEAR_BLACK, RADIUS, SPACING, WHITE } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 
@@ -61,6 +61,7 @@ export function ShutterBar({
                 variant="smallStrong"
                 tone={isDisabled ? 'muted' : 'text'}
                 isCentered
+                maxFontSizeMultiplier={HEADER_FONT_SCALE}
             >
                 {isSaving ? 'Saving photo' : label}
             </Text>

@@ -7,6 +7,7 @@ import { Button, LinkButton } from '../design-system/button';
 import { ListCard } from '../design-system/card';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
 import { Section } from '../design-system/section';
+import { LimitedFontScale } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { SceneActions } from '../help/scene-actions';
 import { useEmergencyCall } from '../help/use-emergency-call';
@@ -48,14 +49,14 @@ export function GuideFinished() {
                 style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
             >
                 {record.isPractice && (
-                    <>
+                    <LimitedFontScale>
                         <PracticeBadge />
                         <LinkButton
                             label="Delete this practice run"
                             tone="danger"
                             onPress={() => setIsDeleting(true)}
                         />
-                    </>
+                    </LimitedFontScale>
                 )}
             </View>
             <ScreenScrollView>

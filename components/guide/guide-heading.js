@@ -24,18 +24,26 @@ export function GuideHeading({ icon, tone, title, message, children }) {
     );
 }
 
+/** The icon is beside the title, which leaves room for content below. */
 export function CompactGuideHeading({ icon, tone, title, message }) {
+    const isShortScreen = useIsShortScreen();
+
     useAnnouncement(title);
 
     return (
         <View style={styles.heading}>
             <View style={styles.titleRow}>
                 <IconTile name={icon} tone={tone} />
-                <Text role="heading" variant="title">
+                <Text
+                    role="heading"
+                    variant={isShortScreen ? 'title' : 'display'}
+                >
                     {title}
                 </Text>
             </View>
-            <Text tone="muted">{message}</Text>
+            <Text variant={isShortScreen ? 'body' : 'lead'} tone="muted">
+                {message}
+            </Text>
         </View>
     );
 }

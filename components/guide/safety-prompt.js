@@ -5,6 +5,7 @@ import {
     useBottomPadding,
     useIsShortScreen,
 } from '../design-system/screen';
+import { LimitedFontScale } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { GuideHeading } from './guide-heading';
 
@@ -16,7 +17,7 @@ export function SafetyPrompt({ banner, notice, buttons, ...headingProps }) {
     return (
         <>
             <ScreenScrollView style={styles.content}>
-                {banner}
+                <LimitedFontScale>{banner}</LimitedFontScale>
                 <GuideHeading {...headingProps} />
             </ScreenScrollView>
             <View style={[styles.buttons, { paddingBottom }]}>

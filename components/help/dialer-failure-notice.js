@@ -5,7 +5,7 @@ export function DialerFailureNotice({ dialer }) {
     return (
         dialer.hasFailed && (
             <Notice
-                title={`If the dialer did not open, dial ${dialer.emergencyNumber} by hand`}
+                title={`If nothing opened, dial ${dialer.emergencyNumber} by hand`}
             />
         )
     );

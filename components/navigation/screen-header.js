@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../design-system/icon-button';
-import { HEADER_FONT_SCALE, Text } from '../design-system/text';
+import { LimitedFontScale, Text } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 import { PracticeBand } from './practice-marks';
@@ -15,7 +15,7 @@ export function ScreenHeader({ title, subtitle, accessory, isModal }) {
     const record = useRecord();
 
     return (
-        <View>
+        <LimitedFontScale>
             <View
                 style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
             >
@@ -26,19 +26,11 @@ export function ScreenHeader({ title, subtitle, accessory, isModal }) {
                 />
                 <View style={styles.content}>
                     <View style={styles.titles}>
-                        <Text
-                            role="heading"
-                            variant="heading"
-                            maxFontSizeMultiplier={HEADER_FONT_SCALE}
-                        >
+                        <Text role="heading" variant="heading">
                             {title}
                         </Text>
                         {Boolean(subtitle) && (
-                            <Text
-                                variant="mono"
-                                tone="muted"
-                                maxFontSizeMultiplier={HEADER_FONT_SCALE}
-                            >
+                            <Text variant="mono" tone="muted">
                                 {subtitle}
                             </Text>
                         )}
@@ -47,7 +39,7 @@ export function ScreenHeader({ title, subtitle, accessory, isModal }) {
                 </View>
             </View>
             {record?.isPractice && <PracticeBand />}
-        </View>
+        </LimitedFontScale>
     );
 }
 
