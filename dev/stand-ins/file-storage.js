@@ -5,6 +5,7 @@ import {
     promisifyRequest,
     set,
 } from 'idb-keyval';
+import { crypto as cryptoService } from '../../lib/device/crypto';
 import { throwIfDiskFull } from '../controls';
 
 // A path maps to its file's chunk ids, or to null for a directory. Contents
@@ -151,6 +152,9 @@ export const fileStorage = {
     remove,
     writeBytes,
     exists: async (path) => chunkIdsByPath.has(path),
+    getAvailableByteCount: async () => Infinity,
+    computeFileSha256: async (path) =>
+        cryptoService.computeSha256(await readBlob(getBlob(path))),
     getByteCount: async (path) => getBlob(path).size,
     readBytes: async (path) => readBlob(getBlob(path)),
     readByteRange: async (path, offset, byteCount) =>

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 import { yieldToEventLoop } from '../domain/event-loop';
 import { clearCaches } from './caches';
 import {
@@ -39,6 +40,18 @@ async function getByteCount(path) {
     }
 
     return byteCount;
+}
+
+async function getAvailableByteCount() {
+    // iOS returns null for every failure.
+    return Paths.availableDiskSpace ?? 0;
+}
+
+// expo-crypto hashes only bytes in memory, and blocks the JavaScript thread.
+async function computeFileSha256(path) {
+    const nativePath = decodeURIComponent(getUri(path).replace('file://', ''));
+
+    return ReactNativeBlobUtil.fs.hash(nativePath, 'sha256');
 }
 
 async function readBytes(path) {
@@ -124,7 +137,9 @@ async function remove(path) {
 export const fileStorage = {
     appendBytes,
     clearCaches,
+    computeFileSha256,
     exists,
+    getAvailableByteCount,
     getByteCount,
     getUri,
     listNames,

@@ -20,10 +20,22 @@ export function createPhotoRepository({ crypto, fileStorage }) {
         return isIntact ? bytes : null;
     }
 
+    async function isOriginalIntact({ filePath, sha256 }) {
+        return (
+            (await fileStorage.exists(filePath)) &&
+            (await fileStorage.computeFileSha256(filePath)) === sha256
+        );
+    }
+
     /** The empty tombstone stays until a launch finds the record up to date. */
     function purgeDeletedPhoto(photo) {
         return emptyDirectory(fileStorage, getPhotoTombstonePath(photo));
     }
 
-    return { purgeDeletedPhoto, readExistingBytes, readOriginal };
+    return {
+        isOriginalIntact,
+        purgeDeletedPhoto,
+        readExistingBytes,
+        readOriginal,
+    };
 }

@@ -9,7 +9,9 @@ const ACCESS_TYPES = {
     fileStorage: {
         appendBytes: 'write',
         clearCaches: 'write',
+        computeFileSha256: 'read',
         exists: 'read',
+        getAvailableByteCount: 'read',
         getByteCount: 'read',
         listNames: 'read',
         move: 'write',

@@ -69,6 +69,9 @@ import { createContext, use } from 'react';
  *     directory; empty when the directory is missing.
  * @property {(path: string) => Promise<number>} getByteCount Rejects when the
  *     file is missing.
+ * @property {() => Promise<number>} getAvailableByteCount An estimate.
+ * @property {(path: string) => Promise<string>} computeFileSha256 Lowercase
+ *     hexadecimal. The file's bytes do not enter the JavaScript heap.
  * @property {(path: string) => Promise<Uint8Array>} readBytes
  * @property {(path: string, offset: number, byteCount: number) => Promise<Uint8Array>} readByteRange
  *     Reads only that range. Resolves with fewer bytes at the end of the file.

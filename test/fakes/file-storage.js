@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { basename, dirname } from 'node:path/posix';
 import { throwIfFull } from './disk';
 
@@ -40,6 +41,9 @@ export function createFakeFileStorage(disk) {
         clearCaches: async () => {},
         getUri: (path) => `${disk.rootUri}/${path}`,
         exists: async (path) => entries.has(path),
+        getAvailableByteCount: async () => (disk.isFull ? 0 : Infinity),
+        computeFileSha256: async (path) =>
+            createHash('sha256').update(getFileBytes(path)).digest('hex'),
         getByteCount: async (path) => getFileBytes(path).length,
         readBytes: async (path) => getFileBytes(path),
         readByteRange: async (path, offset, byteCount) =>

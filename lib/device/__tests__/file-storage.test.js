@@ -16,6 +16,7 @@ jest.mock('expo-image', () => ({
     Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
 jest.mock('react-native-blob-util', () => ({
+    fs: { hash: jest.fn() },
     ios: { excludeFromBackupKey: jest.fn() },
 }));
 
@@ -63,6 +64,15 @@ describe('data directory', () => {
 
 describe('reading', () => {
     beforeEach(() => fileStorage.writeBytes('file', BYTES));
+
+    test('computeFileSha256 passes a decoded path with no scheme', async () => {
+        await fileStorage.computeFileSha256('a b.jpg');
+
+        expect(ReactNativeBlobUtil.fs.hash).toHaveBeenCalledWith(
+            '/mock/document/data/a b.jpg',
+            'sha256',
+        );
+    });
 
     test('getByteCount rejects when the native size is null', async () => {
         jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(null);
