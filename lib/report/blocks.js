@@ -6,7 +6,7 @@ import { renderValue } from './template-parts';
 import { estimateLineCount } from './text-size';
 
 // A list item with more lines than this can continue on the next page.
-const MAX_UNBROKEN_LINE_COUNT = 16;
+const MAX_KEEP_TOGETHER_LINE_COUNT = 16;
 
 export function renderHeading(title) {
     return html`<h2>${title}</h2>`;
@@ -136,7 +136,7 @@ export function renderList({ heading, widths, headerCells, items }) {
             100 - labelWidth,
         );
 
-        return lineCount > MAX_UNBROKEN_LINE_COUNT
+        return lineCount > MAX_KEEP_TOGETHER_LINE_COUNT
             ? [keepWithNext(firstRows), textRows]
             : keepTogether([firstRows, textRows]);
     }

@@ -2,8 +2,8 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { APP_NAME } from '../domain/brand';
 import { findCoverPhoto, getReportPhotos } from '../domain/photos';
 import { yieldAndCheckSignal } from './cancellation';
-import { embedJpeg } from './embed-jpeg';
 import { embedFonts, stampPages } from './pdf-drawing';
+import { createPdfWriter } from './pdf-writer';
 import { selectPhotoFormat } from './photo-formats';
 import { groupPhotosByPage } from './photo-page';
 import { printFixedPages, printSections } from './print-pages';
@@ -20,7 +20,13 @@ async function createDocument() {
 }
 
 /** Resolves with a Map from each photo to its PDFImage, or to null. */
-async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
+async function writePhotos({
+    pdfWriter,
+    photos,
+    loadPhoto,
+    onProgress,
+    signal,
+}) {
     const photoGroups = groupPhotosByPage(photos);
     const totalCount = photoGroups.length;
     const images = new Map();
@@ -30,10 +36,13 @@ async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
     for (const [pageIndex, group] of photoGroups.entries()) {
         // One photo at a time: a decoded one takes 20 MB.
         for (const photo of group) {
-            const format = selectPhotoFormat(photo, photos.length);
+            const format = selectPhotoFormat(photo, photos);
             const jpegBytes = await loadPhoto(photo, format);
 
-            images.set(photo, jpegBytes && (await embedJpeg(pdf, jpegBytes)));
+            images.set(
+                photo,
+                jpegBytes && (await pdfWriter.writeJpeg(jpegBytes)),
+            );
         }
 
         onProgress({ completedCount: pageIndex + 1, totalCount });
@@ -44,6 +53,8 @@ async function embedPhotos({ pdf, photos, loadPhoto, onProgress, signal }) {
 }
 
 /**
+ * Streams the PDF to `writeChunk(bytes)`, and resolves with its summary.
+ *
  * The printer lays out the text, and the JPEGs are then placed as bytes.
  * As base64 in the HTML they would exceed Android's 20 MiB data URL limit.
  *
@@ -56,14 +67,16 @@ export async function buildReport({
     paperSize,
     loadPhoto,
     renderPdf,
+    writeChunk,
     onProgress,
     signal,
 }) {
     const photos = getReportPhotos(record);
     const pdf = await createDocument();
     const fonts = await embedFonts(pdf);
-    const images = await embedPhotos({
-        pdf,
+    const pdfWriter = createPdfWriter(pdf, writeChunk);
+    const images = await writePhotos({
+        pdfWriter,
         photos,
         loadPhoto,
         onProgress,
@@ -90,12 +103,8 @@ export async function buildReport({
 
     stampPages({ pdf, record, fonts });
 
-    // pdf-lib compresses object streams in JavaScript, which is slow on Hermes.
-    const bytes = await pdf.save({ useObjectStreams: false });
-
     return {
-        bytes,
-        byteCount: bytes.length,
+        byteCount: await pdfWriter.closeDocument(),
         pageCount: pdf.getPageCount(),
         missingPhotoNumbers: photos
             .filter((photo) => images.get(photo) === null)

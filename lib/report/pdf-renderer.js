@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 import { PrintError } from '../domain/errors';
-import { throwIfAborted } from './cancellation';
+import { rejectOnAbort, throwIfAborted } from './cancellation';
 import { CONTENT_SIZE } from './page-layout';
 import { retryOnce } from './retry';
 
@@ -24,6 +24,11 @@ export function createPdfRenderer(printer, runExclusively) {
 
     return function renderPdf(html, signal) {
         // Android can garbage-collect the WebView of a print in progress.
-        return runExclusively(() => retryOnce(() => printHtml(html, signal)));
+        const printJob = runExclusively(() =>
+            retryOnce(() => printHtml(html, signal)),
+        );
+
+        // A canceled build must remove its partial PDF without waiting.
+        return rejectOnAbort(printJob, signal);
     };
 }

@@ -15,7 +15,7 @@ function getCopyPath(photo, { maxLongEdge, quality }) {
  */
 export function createReducedCopyRepository(services, { photoRepository }) {
     const { fileStorage } = services;
-    const { readExistingBytes, readOriginal } = photoRepository;
+    const { isOriginalIntact, readExistingBytes } = photoRepository;
 
     function hasCopy(photo, format) {
         return fileStorage.exists(getCopyPath(photo, format));
@@ -53,7 +53,7 @@ export function createReducedCopyRepository(services, { photoRepository }) {
      */
     async function createCopy(photo, format, enqueueTask) {
         // Decoders accept a damaged JPEG and fill the lost part with gray.
-        if ((await readOriginal(photo)) === null) {
+        if (!(await isOriginalIntact(photo))) {
             return null;
         }
 

@@ -61,56 +61,57 @@ export function createReportActions({
         );
     }
 
-    function writePdf(record, bytes) {
-        return runWithTemporaryPath(services, async (temporaryPath) => {
-            await fileStorage.writeBytes(temporaryPath, bytes);
+    async function commitPdf(record, { pdfBuiltAt, summary, temporaryPath }) {
+        // A stale PDF could hold a deleted photo.
+        if (writer.getRecord(record.id).revision !== record.revision) {
+            await fileStorage.remove(temporaryPath);
 
-            return exportRepository.addExport({
-                recordId: record.id,
-                type: 'report',
-                fileName: getReportFileName(record),
-                temporaryPath,
-            });
+            return;
+        }
+
+        const pdfPath = await exportRepository.addExport({
+            recordId: record.id,
+            type: 'report',
+            fileName: getReportFileName(record),
+            temporaryPath,
         });
-    }
-
-    async function commitPdf(record, pdfBuiltAt, { bytes, ...summary }) {
-        const pdfFields = {
-            pdfPath: await writePdf(record, bytes),
-            pdfBuiltAt,
-            pdfSummary: { revision: record.revision, ...summary },
-        };
 
         try {
-            await writer.commitPdfFields(record.id, pdfFields);
+            await writer.commitPdfFields(record.id, {
+                pdfPath,
+                pdfBuiltAt,
+                pdfSummary: { revision: record.revision, ...summary },
+            });
         } catch (error) {
-            await awaitBestEffort(
-                services,
-                fileStorage.remove(pdfFields.pdfPath),
-            );
+            await awaitBestEffort(services, fileStorage.remove(pdfPath));
             throw error;
         }
     }
 
-    async function rebuildPdf(record, { onProgress, signal }) {
-        const builtAt = clock.getTimestamp();
-        const report = await buildReport({
-            record,
-            builtAt,
-            paperSize: getPaperSize(region.getRegionCode()),
-            loadPhoto: loadCopy,
-            renderPdf,
-            onProgress,
-            signal,
-        });
+    function rebuildPdf(record, { onProgress, signal }) {
+        return runWithTemporaryPath(services, async (temporaryPath) => {
+            const pdfBuiltAt = clock.getTimestamp();
+            const summary = await buildReport({
+                record,
+                builtAt: pdfBuiltAt,
+                paperSize: getPaperSize(region.getRegionCode()),
+                loadPhoto: loadCopy,
+                renderPdf,
+                writeChunk: (chunk) =>
+                    fileStorage.appendBytes(temporaryPath, chunk),
+                onProgress,
+                signal,
+            });
 
-        await queue.enqueueTask(async () => {
-            throwIfAborted(signal);
+            await queue.enqueueTask(() => {
+                throwIfAborted(signal);
 
-            // A stale PDF is never written: it could hold a deleted photo.
-            if (writer.getRecord(record.id).revision === record.revision) {
-                await commitPdf(record, builtAt, report);
-            }
+                return commitPdf(record, {
+                    pdfBuiltAt,
+                    summary,
+                    temporaryPath,
+                });
+            });
         });
     }
 

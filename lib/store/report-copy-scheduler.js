@@ -6,18 +6,31 @@ import { selectPhotoFormat } from '../report/photo-formats';
 // Lets the next screen's transition end before the first resize.
 export const IDLE_DELAY_MS = 2000;
 
+// Idle copies leave this much space, enough for a record of 200 photos.
+export const RESERVED_DISK_BYTES = 500_000_000;
+
 /** Makes reduced copies in idle time, so that a first build resizes nothing. */
 export function createReportCopyScheduler({ prepareCopy, services, store }) {
     const pendingRecordIds = new Set();
     let pauseCount = 0;
     let cancelRun = null;
 
+    async function isDiskSpaceLow() {
+        const byteCount = await services.fileStorage.getAvailableByteCount();
+
+        return byteCount < RESERVED_DISK_BYTES;
+    }
+
     async function prepareRecordCopies(record, signal) {
         const photos = getReportPhotos(record);
 
         for (const photo of photos) {
+            if (await isDiskSpaceLow()) {
+                return;
+            }
+
             await yieldAndCheckSignal(signal);
-            await prepareCopy(photo, selectPhotoFormat(photo, photos.length));
+            await prepareCopy(photo, selectPhotoFormat(photo, photos));
         }
     }
 

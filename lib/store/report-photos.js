@@ -43,11 +43,11 @@ export function createReportPhotos({ queue, runExclusively, storage }) {
         for (const photo of photos) {
             await yieldAndCheckSignal(signal);
 
-            const bytes = await skipUnreadablePhoto(
-                photoRepository.readOriginal(photo),
+            const isIntact = await skipUnreadablePhoto(
+                photoRepository.isOriginalIntact(photo),
             );
 
-            if (bytes === null) {
+            if (!isIntact) {
                 lostPhotos.push(photo);
             }
         }

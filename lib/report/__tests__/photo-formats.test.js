@@ -11,8 +11,25 @@ test.each([
 ])(
     'the photo %j among %d has a long edge of %d px',
     (photo, photoCount, expectedEdge) => {
-        expect(selectPhotoFormat(photo, photoCount).maxLongEdge).toBe(
-            expectedEdge,
-        );
+        const photos = [
+            photo,
+            ...Array(photoCount - 1).fill({ step: 'extra' }),
+        ];
+
+        expect(selectPhotoFormat(photo, photos).maxLongEdge).toBe(expectedEdge);
+    },
+);
+
+test.each([
+    [20, 2200],
+    [21, 1600],
+    [200, 1280],
+])(
+    '%d photos of paperwork have a long edge of %d px',
+    (photoCount, expectedEdge) => {
+        const photo = { step: 'extra', subject: 'paperwork' };
+        const photos = Array(photoCount).fill(photo);
+
+        expect(selectPhotoFormat(photo, photos).maxLongEdge).toBe(expectedEdge);
     },
 );

@@ -122,7 +122,7 @@ describe('addEntry', () => {
         expect(Buffer.concat(chunks).includes(ENTRY.bytes)).toBe(true);
     });
 
-    test('can be cancelled from a timer while it runs', async () => {
+    test('can be canceled from a timer while it runs', async () => {
         const { addEntry, controller } = createWriter();
 
         const addition = addEntry(LARGE_ENTRY);

@@ -1,7 +1,7 @@
 import { deferNextCall } from '../../../test/deferred-call';
 import { listFilePaths } from '../../../test/fakes/disk';
 import { launchStore, repeatStep } from '../../../test/launch-store';
-import { IDLE_DELAY_MS } from '../report-copy-scheduler';
+import { IDLE_DELAY_MS, RESERVED_DISK_BYTES } from '../report-copy-scheduler';
 
 jest.useFakeTimers();
 
@@ -61,6 +61,16 @@ test('no copy is made while one of two pauses remains', async () => {
 
     app.actions.pauseReportCopies(record.id);
     resumeCopies();
+    await waitForIdleWork();
+
+    expect(countFiles(app, 'reduced-')).toBe(0);
+});
+
+test('no idle copy uses the disk space reserved for photos', async () => {
+    const { app } = await launchAfterCamera();
+
+    app.phone.fileStorage.getAvailableByteCount = async () =>
+        RESERVED_DISK_BYTES - 1;
     await waitForIdleWork();
 
     expect(countFiles(app, 'reduced-')).toBe(0);

@@ -14,18 +14,19 @@ async function truncateFile({ fileStorage }, path, byteCount) {
     await fileStorage.writeBytes(path, bytes.slice(0, byteCount));
 }
 
-/** Returns the spy. Reads of a matching path reject `failureCount` times. */
+/** Reads of a matching path reject `failureCount` times. */
 function failReads({ fileStorage }, pathFragment, failureCount = Infinity) {
-    const { readBytes } = fileStorage;
     let readCount = 0;
 
-    return jest
-        .spyOn(fileStorage, 'readBytes')
-        .mockImplementation((path) =>
+    for (const methodName of ['computeFileSha256', 'readBytes']) {
+        const readFile = fileStorage[methodName];
+
+        jest.spyOn(fileStorage, methodName).mockImplementation((path) =>
             path.includes(pathFragment) && readCount++ < failureCount
                 ? Promise.reject(new Error(`EIO: cannot read path ${path}`))
-                : readBytes(path),
+                : readFile(path),
         );
+    }
 }
 
 async function buildMissingPhotoNumbers(app, recordId) {
@@ -72,10 +73,10 @@ test('a photo whose decoding fails once is printed', async () => {
 
 test('a PDF is rebuilt once its missing photo is readable again', async () => {
     const { app, recordId, secondPhoto } = await launchWithRecord();
-    const readBytes = failReads(app.phone, secondPhoto.filePath);
 
+    failReads(app.phone, secondPhoto.filePath);
     await app.buildReport(recordId);
-    readBytes.mockRestore();
+    jest.restoreAllMocks();
 
     expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listFilePaths } from '../../../test/fakes/disk';
 import { createFakeJpeg } from '../../../test/fakes/image-resizer';
 import { launchStore, repeatStep } from '../../../test/launch-store';
+import { CancellationError } from '../../domain/errors';
 import { isPdfCurrent } from '../../domain/record';
 
 async function launchWithRecord(options) {
@@ -147,7 +148,7 @@ test('progress counts the photo pages', async () => {
 });
 
 test.each([
-    ['is cancelled', ({ controller }) => controller.abort()],
+    ['is canceled', ({ controller }) => controller.abort()],
     ['runs out of space', ({ disk }) => Object.assign(disk, { isFull: true })],
 ])(
     'a build that %s leaves no file and no current PDF',
@@ -166,6 +167,34 @@ test.each([
         expect(isPdfCurrent(app.getRecord(record.id))).toBe(false);
     },
 );
+
+test('a build that is canceled during a pending print leaves no file', async () => {
+    const { app, record } = await launchWithRecord();
+    const controller = new AbortController();
+    let finishPrint;
+
+    app.phone.printer.renderPdf = () =>
+        new Promise((resolve) => {
+            finishPrint = resolve;
+            controller.abort();
+        });
+
+    const build = app.buildReport(record.id, { signal: controller.signal });
+
+    await expect(build).rejects.toThrow(CancellationError);
+    expect(listOutputPaths(app)).toEqual([]);
+
+    finishPrint();
+});
+
+test('a build reads no original into memory', async () => {
+    const { app, record } = await launchWithRecord();
+    const readBytes = jest.spyOn(app.phone.fileStorage, 'readBytes');
+
+    await app.buildReport(record.id);
+
+    expect(readBytes).not.toHaveBeenCalledWith(record.photos[0].filePath);
+});
 
 test('a build fails when the printer adds a page', async () => {
     const { app, record } = await launchWithRecord();
