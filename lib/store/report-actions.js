@@ -56,6 +56,8 @@ export function createReportActions({
     async function canReusePdf(record, signal) {
         return (
             isPdfCurrent(record) &&
+            // Version 1.0 used another file name, and a layout with defects.
+            record.pdfPath.endsWith(getReportFileName(record)) &&
             (await isPdfFileComplete(record)) &&
             !(await hasRecoveredPhoto(record, signal))
         );

@@ -1,5 +1,8 @@
+import { createFixturePhone } from '../../../test/fixtures/fixture-phone';
+import version1 from '../../../test/fixtures/schema-version-1.json';
 import { createExportOptions, launchStore } from '../../../test/launch-store';
 import { ImageDecodeError } from '../../domain/errors';
+import { isPdfCurrent } from '../../domain/record';
 
 async function launchWithRecord() {
     const app = await launchStore();
@@ -44,6 +47,15 @@ test.each([0, 100])(
         expect((await app.buildReport(recordId)).pdfPath).not.toBe(pdfPath);
     },
 );
+
+test('a PDF of version 1.0 is rebuilt', async () => {
+    const app = await launchStore(await createFixturePhone(version1));
+    const record = Object.values(app.getState().records).find(isPdfCurrent);
+
+    const { pdfPath } = await app.buildReport(record.id);
+
+    expect(pdfPath).not.toBe(record.pdfPath);
+});
 
 test('a photo whose read fails once is printed', async () => {
     const { app, recordId, secondPhoto } = await launchWithRecord();
