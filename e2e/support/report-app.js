@@ -71,11 +71,7 @@ export const test = baseTest.extend({
 
         async function addListItems(listName, recordId, items) {
             for (const fields of items) {
-                await app.actions.saveListItem(
-                    listName,
-                    { recordId, id: phone.crypto.createId() },
-                    fields,
-                );
+                await app.addListItem(listName, recordId, fields);
             }
         }
 

@@ -1,6 +1,10 @@
 import { ACCIDENT_TIME_TITLE } from '../domain/accident-time';
 import { CLAIM_LABELS } from '../domain/claim';
-import { INJURIES_TITLE, summarizeInjuries } from '../domain/injuries';
+import {
+    INJURIES_TITLE,
+    listInjuries,
+    summarizeInjuries,
+} from '../domain/injuries';
 import {
     formatDateTime,
     formatLongDate,
@@ -11,7 +15,12 @@ import {
 } from '../domain/local-time';
 import { LOCATION_LABEL } from '../domain/location';
 import { applyTextDirection } from '../domain/text-direction';
-import { renderCoverLine, renderCoverParagraph } from './cover-values';
+import { joinNonEmpty } from '../domain/text-format';
+import {
+    renderClampedValue,
+    renderCoverLine,
+    renderCoverParagraph,
+} from './cover-values';
 import { html } from './html';
 import { renderValue } from './template-parts';
 
@@ -19,7 +28,7 @@ function renderFact(label, content, notes = []) {
     return html`<div class="fact">
         <p class="fact-label">${label}</p>
         <div class="fact-value">${content}</div>
-        ${notes.map((note) => html`<p class="fact-note">${note}</p>`)}
+        ${notes.map((note) => html`<div class="fact-note">${note}</div>`)}
     </div>`;
 }
 
@@ -51,17 +60,28 @@ function renderReference(label, number) {
     return number !== '' && renderFact(label, renderCoverLine(number));
 }
 
+// The count includes a typed denial in another language, such as "Keine", so the
+// typed words are printed with it.
+function renderInjuries(record) {
+    const { value, note } = summarizeInjuries(record);
+    const descriptions = joinNonEmpty(
+        listInjuries(record).map(({ description }) => description),
+        '; ',
+    );
+
+    return renderFact(INJURIES_TITLE, renderValue(value), [
+        descriptions && renderClampedValue(descriptions, 'one-line'),
+        note,
+    ]);
+}
+
 /** The facts beside the cover's photo. */
 export function renderCoverFacts(record) {
-    const injuries = summarizeInjuries(record);
-
     return [
         renderAccidentTime(record),
         renderFact(LOCATION_LABEL, renderCoverParagraph(record.locationText)),
         renderReference(CLAIM_LABELS.number, record.claim.number),
         renderReference('Police report number', record.police.reportNumber),
-        renderFact(INJURIES_TITLE, renderValue(injuries.value), [
-            injuries.note,
-        ]),
+        renderInjuries(record),
     ];
 }

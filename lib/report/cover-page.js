@@ -101,12 +101,16 @@ function renderFrameSpacer({ photo, box: { width, height } }) {
 /** Returns a FixedPage. `photo` is undefined for a cover without one. */
 export function createCoverPage({ record, builtAt, photoCount, photo }) {
     const frames = photo ? [createFrame(photo, record)] : [];
-    const body = html`<div class="cover-summary">
+    // The notes of a time edit take up to seven lines.
+    const factsClassName = record.accidentAtEdited && 'compact';
+    const body = html`<div class="cover-body">
+        <div class="cover-summary">
             ${frames.map(renderFrameSpacer)}
-            <div>${renderCoverFacts(record)}</div>
+            <div class="${factsClassName}">${renderCoverFacts(record)}</div>
         </div>
         ${renderCoverParties(record)}
-        ${renderReportFacts({ record, builtAt, photoCount })}`;
+        ${renderReportFacts({ record, builtAt, photoCount })}
+    </div>`;
 
     return {
         frames,

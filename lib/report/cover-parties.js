@@ -6,9 +6,12 @@ import { getProfileFacts } from '../domain/profile';
 import { formatCount, joinNonEmpty } from '../domain/text-format';
 import { getAbsenceText } from './absent-party';
 import { renderRow, renderTable } from './blocks';
-import { renderCoverLine, renderCoverParagraph } from './cover-values';
+import {
+    renderClampedValue,
+    renderCoverLine,
+    renderCoverParagraph,
+} from './cover-values';
 import { html } from './html';
-import { renderValue } from './template-parts';
 
 const FACT_NAMES = ['name', 'phone', 'plate', 'insurer', 'policyNumber'];
 
@@ -80,9 +83,7 @@ function renderAdditionalParties(parties) {
     return renderRow(
         [
             formatCount(parties.length, 'more vehicle'),
-            html`<div class="clamped">
-                ${renderValue(joinNonEmpty(summaries, '; '))}
-            </div>`,
+            renderClampedValue(joinNonEmpty(summaries, '; ')),
         ],
         [20, 80],
     );

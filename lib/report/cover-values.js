@@ -12,6 +12,11 @@ export function isTooLongForCover(value) {
     return getDisplayLength(value) > MAX_FULL_VALUE_LENGTH;
 }
 
+/** At most two lines, unless `className` is 'one-line' or 'three-lines'. */
+export function renderClampedValue(value, className) {
+    return html`<div class="clamped ${className}">${renderValue(value)}</div>`;
+}
+
 /** One line, or two smaller ones. */
 export function renderCoverLine(value) {
     const className =
@@ -19,12 +24,12 @@ export function renderCoverLine(value) {
             ? 'two-lines'
             : 'one-line';
 
-    return html`<div class="clamped ${className}">${renderValue(value)}</div>`;
+    return renderClampedValue(value, className);
 }
 
 /** The whole value, or three smaller lines if it is too long for the cover. */
 export function renderCoverParagraph(value) {
     return isTooLongForCover(value)
-        ? html`<div class="clamped three-lines">${renderValue(value)}</div>`
+        ? renderClampedValue(value, 'three-lines')
         : renderValue(value);
 }

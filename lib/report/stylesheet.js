@@ -85,7 +85,9 @@ section + .fixed-page { page-break-before: always; }
 .brand svg { width: 26pt; height: 26pt; margin-right: 8pt; }
 .statement { padding-top: 6pt; font-size: 11pt; font-weight: 700; }
 .accent-rule { width: 60pt; margin-top: 9pt; border-top: 3pt solid #FFB81F; }
-.cover-summary { display: flex; padding-bottom: 11pt; }
+/* Only the summary can shrink, so no font can move the tables off the page. */
+.cover-body { display: flex; flex-direction: column; height: 99%; }
+.cover-summary { display: flex; overflow: hidden; margin-bottom: 11pt; }
 .cover-parties { padding-bottom: 11pt; }
 .cover-parties .row { align-items: center; }
 .cover-parties > .row p { line-height: 11pt; }
@@ -97,6 +99,8 @@ section + .fixed-page { page-break-before: always; }
 .fact-value { padding: 1pt 0; font-size: 13pt; font-weight: 700; line-height: 1.25; }
 .fact-value .muted, strong .muted { font-weight: 400; }
 .fact-note { color: #4B5664; font-size: 8.5pt; line-height: 10pt; }
+.compact .fact + .fact { padding-top: 6pt; }
+.compact .fact-value { font-size: 11pt; }
 .clamped p { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
 .one-line p { -webkit-line-clamp: 1; }
 .two-lines p { font-size: 9pt; line-height: 10pt; }
