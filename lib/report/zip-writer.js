@@ -28,20 +28,11 @@ const ZIP_OPTIONS = {
 
 configure({ chunkSize: OUTPUT_CHUNK_BYTES, useWebWorkers: false });
 
-/**
- * zip.js reads a date through its local getters. The phone's zone must not
- * apply, because it can skip localTime when daylight saving time starts.
- */
+/** zip.js reads a Date in the phone's time zone. */
 function createEntryDate(localTime) {
-    const date = new Date(`${localTime}Z`);
+    const [year, month, ...dayAndTime] = localTime.split(/\D/).map(Number);
 
-    return Object.assign(date, {
-        getFullYear: date.getUTCFullYear,
-        getMonth: date.getUTCMonth,
-        getDate: date.getUTCDate,
-        getHours: date.getUTCHours,
-        getMinutes: date.getUTCMinutes,
-    });
+    return new Date(year, month - 1, ...dayAndTime);
 }
 
 async function computeCrc32InChunks(bytes, signal) {
