@@ -5,7 +5,7 @@ import { skipUnreadablePhoto } from './unreadable-photos';
 export function createReportPhotos({ queue, runExclusively, storage }) {
     const { photoRepository, reducedCopyRepository } = storage;
 
-    // Deleting any photo clears the caches, which can fail a resize in progress.
+    // Decoding can fail temporarily when memory is low.
     function createCopy(photo, format) {
         return retryOnce(() =>
             runExclusively(() =>
