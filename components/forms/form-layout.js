@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/button';
 import { ActionBar, useIsShortScreen } from '../design-system/screen';
+import { LimitedFontScale } from '../design-system/text';
 import { GUTTER, SPACING } from '../design-system/theme';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { SaveErrorNotice } from './save-error-notice';
@@ -126,17 +127,21 @@ export function FormLayout({
                         setActionBarHeight(event.nativeEvent.layout.height)
                     }
                 >
-                    {submission.error ? (
-                        <SaveErrorNotice
-                            error={submission.error}
-                            message={IN_MEMORY_DRAFT_MESSAGE}
-                        />
-                    ) : (
-                        notice
-                    )}
+                    <LimitedFontScale>
+                        {submission.error ? (
+                            <SaveErrorNotice
+                                error={submission.error}
+                                message={IN_MEMORY_DRAFT_MESSAGE}
+                            />
+                        ) : (
+                            notice
+                        )}
+                    </LimitedFontScale>
                     {saveButton}
                     {submission.error && (
-                        <KeepDraftButton onPress={onKeepDraft} />
+                        <LimitedFontScale>
+                            <KeepDraftButton onPress={onKeepDraft} />
+                        </LimitedFontScale>
                     )}
                 </ActionBar>
             </KeyboardStickyView>

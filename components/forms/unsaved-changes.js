@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { LinkButton } from '../design-system/button';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { Notice } from '../design-system/notice';
-import { HEADER_FONT_SCALE, Text } from '../design-system/text';
+import { Text } from '../design-system/text';
 import { RADIUS, SPACING } from '../design-system/theme';
 import { createStylesHook } from '../design-system/use-theme';
 import { useRequestConfirmation } from './confirmation-context';
@@ -26,12 +26,7 @@ export function KeepDraftButton({ onPress }) {
 // Not a Notice, which would leave no space for the field above the keyboard.
 function InMemoryDraftWarning() {
     return (
-        <Text
-            variant="smallStrong"
-            tone="danger"
-            isCentered
-            maxFontSizeMultiplier={HEADER_FONT_SCALE}
-        >
+        <Text variant="smallStrong" tone="danger" isCentered>
             {IN_MEMORY_DRAFT_MESSAGE}
         </Text>
     );

@@ -9,6 +9,7 @@ import { Notice } from '../design-system/notice';
 import { PrivacyNote } from '../design-system/privacy-note';
 import { ActionBar, Screen, useIsShortScreen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
+import { LimitedFontScale } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { useAnnouncement } from '../design-system/use-announcement';
 import { createStylesHook } from '../design-system/use-theme';
@@ -80,11 +81,13 @@ export function ReportPreview() {
                 <ReportPages pdfPath={record.pdfPath} />
             </View>
             <ActionBar>
-                <LostPhotosNotice />
-                {print.error && (
-                    <Notice title="Printing did not start. Try again." />
-                )}
-                {share.error && <Notice title={SHARE_FAILURE_TITLE} />}
+                <LimitedFontScale>
+                    <LostPhotosNotice />
+                    {print.error && (
+                        <Notice title="Printing did not start. Try again." />
+                    )}
+                    {share.error && <Notice title={SHARE_FAILURE_TITLE} />}
+                </LimitedFontScale>
                 <View>
                     <ButtonRow>
                         <Button
