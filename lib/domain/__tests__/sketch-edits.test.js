@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CANVAS_SIZE, sketchFormSchema, SYMBOL_CHOICES } from '../sketch';
 import {
     addItem,
