@@ -15,6 +15,8 @@ module.exports = defineConfig({
     testDir: 'e2e',
     outputDir: 'output/e2e',
     fullyParallel: true,
+    // The tours spend much of their time waiting for transitions.
+    workers: '100%',
     forbidOnly: true,
     reporter: 'list',
     // The first page load waits for Metro's first bundle.

@@ -4,7 +4,7 @@ import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { Icon } from '../design-system/icon';
 import { IconButton } from '../design-system/icon-button';
 import { useIsShortScreen } from '../design-system/screen';
-import { Text } from '../design-system/text';
+import { HEADER_FONT_SCALE, Text } from '../design-system/text';
 import { DARK_COLORS, SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 import { DarkThemeContext } from '../design-system/use-theme';
@@ -25,7 +25,10 @@ function NextPhotoButton({ position, photoCount, onPress }) {
             onPress={onPress}
         >
             <Icon name="images" size={20} />
-            <Text variant="mono">{`${position}/${photoCount}`}</Text>
+            <Text
+                variant="mono"
+                maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            >{`${position}/${photoCount}`}</Text>
         </TouchTarget>
     );
 }

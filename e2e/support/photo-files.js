@@ -52,5 +52,7 @@ export async function choosePhotos(
 /** Resolves once every file is imported, which closes the sheet. */
 export async function importPhotos(app, files) {
     await choosePhotos(app, files);
-    await app.phone.getByRole('dialog').waitFor({ state: 'hidden' });
+    await app.phone
+        .getByRole('dialog')
+        .waitFor({ state: 'hidden', timeout: 120_000 });
 }

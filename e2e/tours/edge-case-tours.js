@@ -83,6 +83,10 @@ async function visitListLimits(app, inspectScreen) {
 }
 
 async function visitAppFailures(app, inspectScreen) {
+    // Without this index, Home waits for the list of all keys.
+    await app.getText('No records yet').waitFor();
+    await app.page.evaluate(() => localStorage.removeItem('recent-records'));
+
     const resumeListing = await pauseService(
         app,
         'keyValueStorage',

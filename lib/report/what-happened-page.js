@@ -5,6 +5,7 @@ import {
 import { omitEmptyFacts } from '../domain/facts';
 import { INJURIES_TITLE, listInjuries } from '../domain/injuries';
 import { getInvolvedVehicles } from '../domain/involved-vehicles';
+import { PERSON_LABELS } from '../domain/person';
 import { joinNonEmpty } from '../domain/text-format';
 import {
     renderBlock,
@@ -49,7 +50,7 @@ function renderInjuries(record) {
     return renderList({
         heading: renderHeading(INJURIES_TITLE),
         widths: [26, 26, 48],
-        headerCells: ['Who', 'Where they were', 'Description'],
+        headerCells: ['Who', PERSON_LABELS.position, 'Description'],
         items: listInjuries(record).map(toInjuryItem),
     });
 }
