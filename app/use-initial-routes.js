@@ -6,6 +6,7 @@ import {
     getGuideRoutes,
     HOME_ROUTE,
 } from '../components/navigation/open-guide';
+import { yieldToEventLoop } from '../lib/domain/event-loop';
 import { selectOpenRecord } from '../lib/store/selectors';
 import { useServices } from '../lib/store/services-context';
 import { StoreContext } from '../lib/store/store-context';
@@ -29,6 +30,19 @@ async function getInitialRoutes(store, shortcut) {
     }
 
     return [HOME_ROUTE];
+}
+
+async function waitUntilDrawn() {
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    await yieldToEventLoop();
+}
+
+/** Directory listings are synchronous, so each stage would delay a pending frame. */
+async function loadRecordsInStages({ loadRecentRecords, loadRemainingState }) {
+    await waitUntilDrawn();
+    await loadRecentRecords();
+    await waitUntilDrawn();
+    await loadRemainingState();
 }
 
 /** Returns null until the first screen can show. */
@@ -58,11 +72,7 @@ export function useInitialRoutes() {
     useEffect(() => {
         if (initialRoutes !== null) {
             splashScreen.hide();
-
-            // After the next frame, so that the first screen is drawn before it.
-            requestAnimationFrame(() =>
-                setTimeout(store.getState().actions.loadRemainingState),
-            );
+            loadRecordsInStages(store.getState().actions);
         }
     }, [initialRoutes, splashScreen, store]);
 

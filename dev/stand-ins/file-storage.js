@@ -86,12 +86,12 @@ function getUri(path) {
 }
 
 async function listNames(directory) {
+    const prefix = directory === '' ? '' : `${directory}/`;
+
     return [...chunkIdsByPath.keys()]
-        .filter(
-            (path) =>
-                path.startsWith(directory) && getParentPath(path) === directory,
-        )
-        .map((path) => path.split('/').at(-1));
+        .filter((path) => !path.includes('/', prefix.length))
+        .filter((path) => path.startsWith(prefix))
+        .map((path) => path.slice(prefix.length));
 }
 
 async function appendBytes(path, bytes) {

@@ -17,6 +17,7 @@ export function createLaunchActions(dependencies) {
         await loadRecords(recordIds ?? (await listRecordIds()));
     }
 
+    /** Loads only the records that Home lists. */
     async function loadRecentRecords() {
         const recordIds = await storage.recentRecordsIndex.readRecordIds();
 
@@ -60,9 +61,7 @@ export function createLaunchActions(dependencies) {
         );
     }
 
-    /** Follows the first screen, and starts with the records that Home lists. */
     async function loadRemainingState() {
-        await loadRecentRecords();
         await awaitBestEffort(services, queue.enqueueTask(purgeDeletedRecords));
         await loadAllRecords();
     }
@@ -83,5 +82,10 @@ export function createLaunchActions(dependencies) {
         ]);
     }
 
-    return { loadLaunchState, loadRemainingState, retryFailedReads };
+    return {
+        loadLaunchState,
+        loadRecentRecords,
+        loadRemainingState,
+        retryFailedReads,
+    };
 }

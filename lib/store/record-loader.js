@@ -3,7 +3,7 @@ import { yieldToEventLoop } from '../domain/event-loop';
 import { isCapturing, sortNewestFirst } from '../domain/record';
 import { selectOpenRecord } from './selectors';
 
-// Renders and taps are handled before each batch of a long list.
+// Renders and taps are handled between two batches.
 const RECORDS_PER_BATCH = 5;
 
 export function createRecordLoader({ queue, storage, store, writer }) {
@@ -53,11 +53,10 @@ export function createRecordLoader({ queue, storage, store, writer }) {
     async function readAndPublishRecords(recordIds) {
         const unloadedIds = recordIds.filter((id) => !writer.findRecord(id));
         const retriedIds = unloadedIds.filter(isUnrecoverable);
-        const hasManyBatches = unloadedIds.length > RECORDS_PER_BATCH;
         const resultsById = new Map();
 
         for (const [index, id] of unloadedIds.entries()) {
-            if (hasManyBatches && index % RECORDS_PER_BATCH === 0) {
+            if (index > 0 && index % RECORDS_PER_BATCH === 0) {
                 await yieldToEventLoop();
             }
 

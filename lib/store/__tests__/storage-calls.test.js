@@ -63,7 +63,10 @@ describe.each([3, 100])('with %d records', (recordCount) => {
             actions.loadLaunchState,
         );
         remainingCalls = await traceStorageCalls({ getState, phone }, () =>
-            actions.loadRemainingState().then(actions.flushWrites),
+            actions
+                .loadRecentRecords()
+                .then(actions.loadRemainingState)
+                .then(actions.flushWrites),
         );
     });
 
