@@ -1,5 +1,9 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { createContext, use, useCallback } from 'react';
+import {
+    useIsFocused,
+    useNavigation,
+    useRoute,
+} from '@react-navigation/native';
+import { createContext, use, useCallback, useDeferredValue } from 'react';
 import { useAppStore } from '../../lib/store/store-context';
 import { useRetainedValue } from './use-retained-value';
 
@@ -8,9 +12,12 @@ const RecordContext = createContext(undefined);
 /** Provides the record that a route's recordId param names. */
 export function RecordScope({ recordId, children }) {
     const record = useAppStore((state) => state.records[recordId]);
+    // A covered screen renders afterwards, so it cannot delay a new thumbnail.
+    const deferredRecord = useDeferredValue(record);
+    const displayedRecord = useIsFocused() ? record : deferredRecord;
 
     return (
-        <RecordContext value={useRetainedValue(record)}>
+        <RecordContext value={useRetainedValue(displayedRecord)}>
             {children}
         </RecordContext>
     );
