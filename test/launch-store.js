@@ -85,6 +85,7 @@ export async function launchStore(phone = createFakePhone()) {
     }
 
     await actions.loadLaunchState();
+    await actions.loadRecentRecords();
     await actions.loadRemainingState();
     await actions.flushWrites();
 

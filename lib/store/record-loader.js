@@ -50,22 +50,35 @@ export function createRecordLoader({ queue, storage, store, writer }) {
             .unrecoverableRecords.some(({ id }) => id === recordId);
     }
 
+    /** One task for each batch, so that a photo never waits for every record. */
+    function readBatch(recordIds) {
+        return queue.enqueueBackgroundTask(() =>
+            Promise.all(recordIds.map((id) => recordRecovery.loadRecord(id))),
+        );
+    }
+
     async function readAndPublishRecords(recordIds) {
         const unloadedIds = recordIds.filter((id) => !writer.findRecord(id));
         const retriedIds = unloadedIds.filter(isUnrecoverable);
         const resultsById = new Map();
 
-        for (const [index, id] of unloadedIds.entries()) {
-            if (index > 0 && index % RECORDS_PER_BATCH === 0) {
+        for (
+            let start = 0;
+            start < unloadedIds.length;
+            start += RECORDS_PER_BATCH
+        ) {
+            if (start > 0) {
                 await yieldToEventLoop();
             }
 
-            // One task for each record, so that a photo never waits for all.
-            resultsById.set(
-                id,
-                await queue.enqueueBackgroundTask(() =>
-                    recordRecovery.loadRecord(id),
-                ),
+            const batchIds = unloadedIds.slice(
+                start,
+                start + RECORDS_PER_BATCH,
+            );
+            const results = await readBatch(batchIds);
+
+            batchIds.forEach((id, index) =>
+                resultsById.set(id, results[index]),
             );
         }
 

@@ -129,7 +129,13 @@ test('a damaged record that is deleted during a reload is not listed again', asy
     const { disk, key, phone, record } = await createPhoneWithRecord({
         steps: [],
     });
-    await (await launchStore(phone)).addRecord({ isPractice: true });
+    const { addRecord } = await launchStore(phone);
+
+    // A second batch, so that the deletion runs before the results are published.
+    for (let index = 0; index < 5; index++) {
+        await addRecord({ isPractice: true });
+    }
+
     truncateKey(disk, key);
     truncateCopy(disk, key);
     const restoreReads = failReads(phone, 'records');
