@@ -16,8 +16,11 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 ];
 
 const IGNORED_TEST_PATTERNS = {
-    // These layers import nothing from React Native, so one preset covers them.
-    android: ['<rootDir>/lib/(?!device/)'],
+    // These directories have no platform branch, so one preset covers them.
+    android: [
+        '<rootDir>/lib/(?!device/)',
+        '<rootDir>/components/(?!.*\\.android\\.test)',
+    ],
     ios: ['\\.android\\.test'],
 };
 
