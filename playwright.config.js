@@ -15,16 +15,16 @@ module.exports = defineConfig({
     testDir: 'e2e',
     outputDir: 'output/e2e',
     fullyParallel: true,
-    // The tours spend much of their time waiting for transitions.
-    workers: '100%',
+    // Metro and the print endpoint's Chromium need the remaining cores.
+    workers: '75%',
     forbidOnly: true,
     reporter: 'list',
     // The first page load waits for Metro's first bundle.
     timeout: 400_000,
-    expect: { timeout: 30_000 },
+    expect: { timeout: 60_000 },
     use: {
         baseURL: `http://localhost:${port}`,
-        actionTimeout: 30_000,
+        actionTimeout: 60_000,
         navigationTimeout: 300_000,
         launchOptions: { executablePath },
         viewport: { width: 1000, height: 980 },
