@@ -15,8 +15,7 @@ module.exports = defineConfig({
     testDir: 'e2e',
     outputDir: 'output/e2e',
     fullyParallel: true,
-    // Metro and the print endpoint's Chromium need the remaining cores.
-    workers: '75%',
+    workers: '100%',
     forbidOnly: true,
     reporter: 'list',
     // The first page load waits for Metro's first bundle.

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 import { MIN_TOUCH_SIZE } from '../components/design-system/theme';
 import { test } from './support/app-page';
 import { runTour, TOUR_NAMES } from './tours/run-tour';
@@ -7,17 +7,19 @@ import { runTour, TOUR_NAMES } from './tours/run-tour';
 const CONTROL_SELECTOR =
     'button, input, textarea, [role=switch], [role=radio], [role=checkbox]';
 
-const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+// Filtered in the page, because serializing axe's whole result takes seconds.
+function findSeriousViolations({ phone }) {
+    return phone.evaluate(async (element) => {
+        const { violations } = await window.axe.run(element, {
+            resultTypes: ['violations'],
+        });
 
-async function findSeriousViolations(axeBuilder) {
-    const { violations } = await axeBuilder
-        .include('main')
-        .setLegacyMode()
-        .analyze();
-
-    return violations
-        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+        return violations
+            .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+            .flatMap(({ id, nodes }) =>
+                nodes.map(({ html }) => `${id}: ${html}`),
+            );
+    });
 }
 
 function findSmallControls({ phone }) {
@@ -36,28 +38,17 @@ function findSmallControls({ phone }) {
         );
 }
 
-async function findAllProblems(app) {
-    return [
-        ...(await findSeriousViolations(new AxeBuilder({ page: app.page }))),
-        ...(await findSmallControls(app)),
-    ];
-}
-
-function findColorProblems({ page }) {
-    return findSeriousViolations(
-        new AxeBuilder({ page }).withRules(COLOR_RULE_IDS),
-    );
-}
+test.beforeEach(({ page }) => page.addInitScript(axe.source));
 
 for (const tourName of TOUR_NAMES) {
     test(`the ${tourName} screens are accessible in both themes`, async ({
         app,
     }) => {
-        async function checkScreen({ screenName, colorScheme, isFirstScheme }) {
-            // The themes differ only in their colors.
-            const problems = isFirstScheme
-                ? await findAllProblems(app)
-                : await findColorProblems(app);
+        async function checkScreen({ screenName, colorScheme }) {
+            const problems = [
+                ...(await findSeriousViolations(app)),
+                ...(await findSmallControls(app)),
+            ];
 
             expect.soft(problems, `${screenName}, ${colorScheme}`).toEqual([]);
         }

@@ -29,8 +29,8 @@ const TOURS = {
 export const TOUR_NAMES = Object.keys(TOURS);
 
 /**
- * Calls `onScreen({ screenName, colorScheme, isFirstScheme })` for each state,
- * in each scheme. The active scheme is first, so a state needs one switch.
+ * Calls `onScreen({ screenName, colorScheme })` for each state, in each scheme.
+ * The active scheme is first, so a state needs one switch.
  */
 export async function runTour(app, { tourName, phoneName, onScreen }) {
     let colorScheme = 'light';
@@ -40,12 +40,12 @@ export async function runTour(app, { tourName, phoneName, onScreen }) {
 
         await app.getText(expectedText).waitFor();
         await app.page.waitForTimeout(SETTLE_MS);
-        await onScreen({ screenName, colorScheme, isFirstScheme: true });
+        await onScreen({ screenName, colorScheme });
 
         colorScheme = colorScheme === 'light' ? 'dark' : 'light';
         await app.page.emulateMedia({ colorScheme });
         await app.page.waitForTimeout(SETTLE_MS);
-        await onScreen({ screenName, colorScheme, isFirstScheme: false });
+        await onScreen({ screenName, colorScheme });
     }
 
     await app.page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
