@@ -1,10 +1,8 @@
-import { View } from 'react-native';
+import { ActionNotice } from '../design-system/action-notice';
 import { LinkButton } from '../design-system/button';
 import { ConfirmationSheet } from '../design-system/confirmation-sheet';
 import { Notice } from '../design-system/notice';
 import { Text } from '../design-system/text';
-import { RADIUS, SPACING } from '../design-system/theme';
-import { createStylesHook } from '../design-system/use-theme';
 import { useRequestConfirmation } from './confirmation-context';
 
 export const DRAFT_TITLE = 'Unsaved changes';
@@ -69,41 +67,18 @@ export function LeaveSheet({
 }
 
 export function RestoredDraftNotice({ onDiscard }) {
-    const styles = useStyles();
     const requestConfirmation = useRequestConfirmation();
 
+    function handleDiscardPress() {
+        requestConfirmation({ ...DISCARD_CONFIRMATION, onConfirm: onDiscard });
+    }
+
     return (
-        <View style={styles.container}>
-            <View style={styles.notice}>
-                <Notice
-                    tone="accent"
-                    icon="draft"
-                    title={DRAFT_TITLE}
-                    message="Kept from last time."
-                />
-            </View>
-            <LinkButton
-                label="Discard"
-                style={styles.button}
-                onPress={() =>
-                    requestConfirmation({
-                        ...DISCARD_CONFIRMATION,
-                        onConfirm: onDiscard,
-                    })
-                }
-            />
-        </View>
+        <ActionNotice
+            icon="draft"
+            title={DRAFT_TITLE}
+            message="Kept from last time."
+            action={{ label: 'Discard', onPress: handleDiscardPress }}
+        />
     );
 }
-
-const useStyles = createStylesHook((colors) => ({
-    container: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'flex-end',
-        borderRadius: RADIUS.row,
-        backgroundColor: colors.accentTint,
-    },
-    notice: { flexGrow: 1, flexBasis: 220 },
-    button: { paddingHorizontal: SPACING.lg },
-}));

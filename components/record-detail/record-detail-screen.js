@@ -31,6 +31,7 @@ import {
     PeopleSection,
     WitnessesSection,
 } from './list-sections';
+import { LostDetailsNotice } from './lost-details-notice';
 import { PhotosSection } from './photos-section';
 import { WhatHappenedSection } from './what-happened-section';
 
@@ -65,6 +66,7 @@ export function RecordDetailScreen() {
                 accessory={<StatusBadge record={record} />}
             />
             <ScreenScrollView style={styles.content}>
+                <LostDetailsNotice />
                 <AccidentTimeCard />
                 <DraftList rowStyle={styles.draftRow} />
                 <CompletionPrompt />
