@@ -1,13 +1,16 @@
+import { use } from 'react';
 import { CAPTURE_STEPS } from '../../lib/domain/capture-steps';
 import {
     StorageTimeoutError,
     StorageWriteError,
 } from '../../lib/domain/errors';
+import { isCapturing } from '../../lib/domain/record';
 import { joinNonEmpty } from '../../lib/domain/text-format';
 import { useAppStore } from '../../lib/store/store-context';
 import { Notice } from '../design-system/notice';
 import { useRecord } from '../navigation/record-scope';
 import { getSaveErrorTitle, LIMIT_TITLES } from '../photos/save-messages';
+import { CaptureFailureContext } from './camera-scope';
 import { isCameraFailure } from './use-photo-capture';
 
 export function LimitNotice({ limit }) {
@@ -43,14 +46,26 @@ function getFailureHint({ error, recordId, step }, currentRecord, currentStep) {
         return 'It appears once it is saved.';
     }
 
-    return step === currentStep ? '' : `Return to "${label}" to take it again.`;
+    if (step === currentStep) {
+        return '';
+    }
+
+    return isCapturing(currentRecord)
+        ? `Return to "${label}" to take it again.`
+        : `It was "${label}".`;
 }
 
-function isSavedAfterTimeout(records, { error, recordId, step, capturedAt }) {
+/** Shows a photo's write that failed after the camera closed. */
+export function LateFailureNotice() {
+    const [failure] = use(CaptureFailureContext);
+    const record = useRecord();
+
     return (
-        error instanceof StorageTimeoutError &&
-        records[recordId]?.photos.some(
-            (photo) => photo.step === step && photo.capturedAt === capturedAt,
+        failure && (
+            <Notice
+                title={getFailureTitle(failure.error)}
+                message={getFailureHint(failure, record, null)}
+            />
         )
     );
 }
@@ -61,12 +76,8 @@ export function CaptureNotice({ failure, currentStep }) {
     const recordSaveError = useAppStore(
         (state) => state.recordSaveErrors[record.id],
     );
-    const isPhotoUnsaved = useAppStore(
-        ({ records }) =>
-            failure !== null && !isSavedAfterTimeout(records, failure),
-    );
 
-    if (isPhotoUnsaved) {
+    if (failure) {
         const sentences = [
             getFailureHint(failure, record, currentStep),
             recordSaveError &&

@@ -5,6 +5,7 @@ import {
     CameraError,
     ImageDecodeError,
     reportUnexpectedError,
+    StorageTimeoutError,
 } from '../../lib/domain/errors';
 import { useServices } from '../../lib/store/services-context';
 import { useRecord } from '../navigation/record-scope';
@@ -45,6 +46,24 @@ export function usePhotoCapture() {
         });
     }
 
+    /** A timeout is replaced by the outcome of its write. */
+    function publishFailure(newFailure) {
+        setFailure(newFailure);
+
+        if (newFailure.error instanceof StorageTimeoutError) {
+            newFailure.error.operation.then(
+                () =>
+                    setFailure((current) =>
+                        current === newFailure ? null : current,
+                    ),
+                (error) => {
+                    reportUnexpectedError(services, error);
+                    setFailure({ ...newFailure, error });
+                },
+            );
+        }
+    }
+
     /** Resolves with 'saved', 'canceled' or 'failed'. */
     async function runCapture({ viewfinder, step, savePhoto, signal }) {
         const capturedAt = services.clock.getTimestamp();
@@ -67,7 +86,7 @@ export function usePhotoCapture() {
                 return 'canceled';
             }
 
-            setFailure({ error, recordId: record.id, step, capturedAt });
+            publishFailure({ error, recordId: record.id, step });
 
             return 'failed';
         }

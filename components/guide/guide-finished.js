@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getCameraPhotos } from '../../lib/domain/photos';
+import { LateFailureNotice } from '../camera/capture-notices';
 import { Button, LinkButton } from '../design-system/button';
 import { ListCard } from '../design-system/card';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
@@ -61,6 +62,7 @@ export function GuideFinished() {
             </View>
             <ScreenScrollView>
                 <UnsavedProgressNotice />
+                <LateFailureNotice />
                 <FinishedSummary />
                 {getCameraPhotos(record.photos).length === 0 && (
                     <View style={styles.importCard}>

@@ -31,9 +31,14 @@ export class StorageReadError extends OperationalError {
     name = 'StorageReadError';
 }
 
-/** A storage operation is still pending, and can complete later. */
+/** A storage operation is still pending. `operation` settles when it ends. */
 export class StorageTimeoutError extends OperationalError {
     name = 'StorageTimeoutError';
+
+    constructor(message, operation) {
+        super(message);
+        this.operation = operation;
+    }
 }
 
 /** A storage write rejected or was truncated, as on a full disk. */

@@ -14,6 +14,7 @@ export function applyStorageTimeout(promise, { description, onLateResult }) {
             reject(
                 new StorageTimeoutError(
                     `${description} is pending after ${STORAGE_TIMEOUT_MS} ms`,
+                    promise,
                 ),
             );
         }, STORAGE_TIMEOUT_MS);
