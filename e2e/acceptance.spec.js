@@ -37,12 +37,7 @@ test("check 7: the profile's plate appears in the my-vehicle column", async ({
     app,
 }) => {
     await app.saveForm('My vehicle and policy', { Plate: 'KX-481' });
-    await app.pressButtons(
-        'I had an accident',
-        'Close',
-        'Finish now',
-        'Add details now',
-    );
+    await app.openEmptyRecord();
 
     const [, detailsPage] = await sharePdf(app);
 

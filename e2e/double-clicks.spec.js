@@ -4,12 +4,7 @@ import { test } from './support/app-page';
 test.beforeEach(({ app }) => app.open());
 
 test('"Delete record" does not confirm its own sheet', async ({ app }) => {
-    await app.pressButtons(
-        'I had an accident',
-        'Close',
-        'Finish now',
-        'Add details now',
-    );
+    await app.openEmptyRecord();
 
     await app.pressTwice('Delete record');
 
@@ -41,4 +36,16 @@ test('a closing sheet ignores clicks', async ({ app }) => {
 
     await app.getText('Finish the guide?').waitFor({ state: 'hidden' });
     await expect(app.getButton('Not sure')).toBeVisible();
+});
+
+test('a row does not focus a field of the editor that it opens', async ({
+    app,
+}) => {
+    await app.openEmptyRecord();
+
+    await app.pressTwice('Driver left, or no other vehicle?');
+
+    await expect(
+        app.phone.getByRole('textbox', { name: 'In your own words' }),
+    ).not.toBeFocused();
 });

@@ -19,14 +19,14 @@ export function TapGuardScope({ children }) {
 }
 
 /**
- * Returns Pressable props that keep a double tap from acting on what its first
- * tap revealed. A control counts as a new one once its `controlKey` changes.
- * Without `onPress`, the props only record the control's touches.
+ * Returns `touchProps`, which record a control's touches, and
+ * `consumeAccidentalTouch`, which returns true once after the second half of a
+ * double tap. A control counts as a new one once its `controlKey` changes.
  */
-export function useTapGuard(onPress, controlKey = '') {
+export function useTouchTracking(controlKey = '') {
     const history = use(TouchHistoryContext);
     const controlId = useId() + controlKey;
-    const isTapIgnoredRef = useRef(false);
+    const isAccidentalRef = useRef(false);
 
     useLayoutEffect(
         () => history.registerControl(controlId),
@@ -38,29 +38,47 @@ export function useTapGuard(onPress, controlKey = '') {
     }
 
     function handleTouchStart(event) {
-        isTapIgnoredRef.current = history.isAccidentalTouch(
+        isAccidentalRef.current = history.isAccidentalTouch(
             controlId,
             event.nativeEvent,
         );
         recordTouch(event);
 
-        // Pressable decides whether it becomes the responder.
+        // The control decides whether it becomes the responder.
         return false;
     }
 
     // TalkBack and keyboards press without a touch, so the flag must not persist.
-    function handlePress() {
-        if (isTapIgnoredRef.current) {
-            isTapIgnoredRef.current = false;
-        } else {
-            onPress?.();
-        }
+    function consumeAccidentalTouch() {
+        const isAccidental = isAccidentalRef.current;
+
+        isAccidentalRef.current = false;
+
+        return isAccidental;
     }
 
     return {
-        // Unlike onPressIn, it also reports a tap on a locked Save button.
-        onStartShouldSetResponderCapture: handleTouchStart,
-        onTouchEnd: recordTouch,
-        onPress: handlePress,
+        consumeAccidentalTouch,
+        touchProps: {
+            // Unlike onPressIn, it also reports a tap on a locked Save button.
+            onStartShouldSetResponderCapture: handleTouchStart,
+            onTouchEnd: recordTouch,
+        },
     };
+}
+
+/**
+ * Returns Pressable props that keep a double tap from acting on what its first
+ * tap revealed.
+ */
+export function useTapGuard(onPress, controlKey) {
+    const { consumeAccidentalTouch, touchProps } = useTouchTracking(controlKey);
+
+    function handlePress() {
+        if (!consumeAccidentalTouch()) {
+            onPress();
+        }
+    }
+
+    return { ...touchProps, onPress: handlePress };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '../../lib/domain/normalization';
-import { useTapGuard } from '../design-system/tap-guard';
+import { useTouchTracking } from '../design-system/tap-guard';
 import { MAX_FONT_SCALE, Text } from '../design-system/text';
 import { TYPOGRAPHY } from '../design-system/theme';
 import { useColors } from '../design-system/use-theme';
@@ -59,8 +59,22 @@ export function ControlledTextField({
     const colors = useColors();
     const { setFocus } = useFormContext();
     const [isFocused, setIsFocused] = useState(false);
-    // The keyboard can move Save under the second tap of a double tap.
-    const touchProps = useTapGuard();
+    const { consumeAccidentalTouch, touchProps } = useTouchTracking();
+
+    // A native field takes the focus by itself, so that can only be reverted.
+    function handleFocus(event) {
+        if (consumeAccidentalTouch()) {
+            event.target.blur();
+        } else {
+            setIsFocused(true);
+        }
+    }
+
+    // A touch on an autofocused field causes no focus event to consume it.
+    function handleBlur() {
+        consumeAccidentalTouch();
+        setIsFocused(false);
+    }
 
     return (
         <FormField
@@ -92,8 +106,8 @@ export function ControlledTextField({
                     error && fieldStyles.invalidBox,
                 ]}
                 onChangeText={onChange}
-                onFocus={() => setIsFocused(true)}
-                onBlur={() => setIsFocused(false)}
+                onFocus={handleFocus}
+                onBlur={handleBlur}
                 onSubmitEditing={
                     nextFieldName && (() => setFocus(nextFieldName))
                 }

@@ -168,6 +168,16 @@ export class AppPage {
         return this.pressButtons(startButtonName, 'No', "Yes, I'm safe");
     }
 
+    /** Ends on the Record detail of a record with no answers and no photos. */
+    openEmptyRecord() {
+        return this.pressButtons(
+            'I had an accident',
+            'Close',
+            'Finish now',
+            'Add details now',
+        );
+    }
+
     async takePhoto() {
         await this.pressButtons(/^(Take photo|Add another)$/);
         await this.getText('Saving photo').waitFor({ state: 'hidden' });

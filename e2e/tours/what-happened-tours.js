@@ -1,14 +1,5 @@
-async function openNewRecord(app) {
-    await app.pressButtons(
-        'I had an accident',
-        'Close',
-        'Finish now',
-        'Add details now',
-    );
-}
-
 async function visitDescription(app, inspectScreen) {
-    await openNewRecord(app);
+    await app.openEmptyRecord();
     await inspectScreen('prompt');
     await app.scrollToSection('What happened');
     await inspectScreen('empty');
@@ -39,7 +30,7 @@ async function visitDescription(app, inspectScreen) {
 }
 
 async function visitSketch(app, inspectScreen) {
-    await openNewRecord(app);
+    await app.openEmptyRecord();
     await app.pressButtons(/^Sketch the scene/);
     await inspectScreen('new');
     await app.chooseOptions('Crossing');
