@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/design-system/button';
 import { StateMessage } from '../components/design-system/state-message';
-import { SPACING } from '../components/design-system/theme';
 import { DialerFailureNotice } from '../components/help/dialer-failure-notice';
 import { useDialer } from '../components/help/use-dialer';
 
@@ -24,20 +23,16 @@ export function RecoveryScreen({ onRestart }) {
                 title="Something went wrong"
                 message="This screen could not be shown. Your saved photos and details are safe."
             >
-                <View style={styles.buttons}>
-                    <Button label="Back to Home" onPress={onRestart} />
-                    <Button
-                        label={`Emergency? Call ${dialer.emergencyNumber}`}
-                        icon="phone"
-                        variant="secondary"
-                        tone="danger"
-                        onPress={dialer.openDialer}
-                    />
-                    <DialerFailureNotice dialer={dialer} />
-                </View>
+                <Button label="Back to Home" onPress={onRestart} />
+                <Button
+                    label={`Emergency? Call ${dialer.emergencyNumber}`}
+                    icon="phone"
+                    variant="secondary"
+                    tone="danger"
+                    onPress={dialer.openDialer}
+                />
+                <DialerFailureNotice dialer={dialer} />
             </StateMessage>
         </View>
     );
 }
-
-const styles = StyleSheet.create({ buttons: { gap: SPACING.md } });

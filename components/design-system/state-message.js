@@ -34,5 +34,10 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.xxl,
         paddingTop: SPACING.md,
     },
-    action: { minWidth: 240, maxWidth: '100%', paddingTop: SPACING.xs },
+    action: {
+        gap: SPACING.md,
+        minWidth: 240,
+        maxWidth: '100%',
+        paddingTop: SPACING.xs,
+    },
 });

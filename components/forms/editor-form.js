@@ -37,7 +37,7 @@ function FormSheet({ onConfirm, onClose, ...sheetProps }) {
 /** The content of FormScreen, once its values and its draft have loaded. */
 export function EditorForm({
     title,
-    itemId,
+    draftTarget,
     schema,
     defaultValues,
     referencePhotos = [],
@@ -56,7 +56,7 @@ export function EditorForm({
         hasDraftWriteFailed,
         isRestored,
         savedValues,
-    } = useDraftForm({ title, itemId, schema, defaultValues });
+    } = useDraftForm({ title, draftTarget, schema, defaultValues });
     const [isWriting, setIsWriting] = useState(false);
     const { isLeaveRequested, keepEditing, leaveForm } = useLeaveGuard(
         hasChanges || isWriting,

@@ -1,11 +1,14 @@
 import { isEditableStatus } from '../../lib/domain/read-status';
-import { useAppStore } from '../../lib/store/store-context';
+import { selectDraftStatus } from '../../lib/store/selectors';
+import { useActions, useAppStore } from '../../lib/store/store-context';
+import { Button } from '../design-system/button';
 import { Screen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { ScreenHeader } from '../navigation/screen-header';
 import { EditorForm } from './editor-form';
 import { LoadingIndicator } from './loading-indicator';
 import { READ_FAILURE_MESSAGES, RetryReadsButton } from './read-failures';
+import { useDraftTarget } from './use-draft';
 
 function ReadStatusMessage({ readStatus }) {
     if (readStatus === 'loading') {
@@ -20,6 +23,26 @@ function ReadStatusMessage({ readStatus }) {
             message={READ_FAILURE_MESSAGES[readStatus]}
         >
             {readStatus === 'read_failed' && <RetryReadsButton />}
+        </StateMessage>
+    );
+}
+
+function UnreadDraftMessage({ draftStatus, draftTarget }) {
+    const { discardDraft } = useActions();
+
+    return (
+        <StateMessage
+            icon="draft"
+            tone="accent"
+            title="Unsaved changes could not be read"
+            message="If you edit anyway, any changes that you left unsaved here are discarded."
+        >
+            {draftStatus === 'read_failed' && <RetryReadsButton />}
+            <Button
+                label="Edit anyway"
+                variant="secondary"
+                onPress={() => discardDraft(draftTarget)}
+            />
         </StateMessage>
     );
 }
@@ -43,15 +66,23 @@ function ReadStatusMessage({ readStatus }) {
  * @param {Function} [props.onInvalid] Takes the errors and the values, and
  *     shows an invalid field that is not mounted.
  */
-export function FormScreen({ title, readStatus = 'loaded', ...formProps }) {
-    const status = useAppStore(({ draftsStatus }) =>
-        draftsStatus === 'loading' ? 'loading' : readStatus,
+export function FormScreen({
+    title,
+    itemId,
+    readStatus = 'loaded',
+    ...formProps
+}) {
+    const draftTarget = useDraftTarget(itemId);
+    const draftStatus = useAppStore((state) =>
+        selectDraftStatus(state, draftTarget),
     );
+    const status = draftStatus === 'loading' ? 'loading' : readStatus;
 
-    if (isEditableStatus(status)) {
+    if (isEditableStatus(status) && draftStatus === 'loaded') {
         return (
             <EditorForm
                 title={title}
+                draftTarget={draftTarget}
                 savesUnchangedValues={status === 'damaged'}
                 {...formProps}
             />
@@ -61,7 +92,14 @@ export function FormScreen({ title, readStatus = 'loaded', ...formProps }) {
     return (
         <Screen>
             <ScreenHeader title={title} />
-            <ReadStatusMessage readStatus={status} />
+            {isEditableStatus(status) ? (
+                <UnreadDraftMessage
+                    draftStatus={draftStatus}
+                    draftTarget={draftTarget}
+                />
+            ) : (
+                <ReadStatusMessage readStatus={status} />
+            )}
         </Screen>
     );
 }

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { applyChanges, listChanges } from '../../lib/domain/field-changes';
-import { useRouteDraft } from './use-route-draft';
+import { useDraft } from './use-draft';
 
-/** A form that starts from its route's draft, and stores its changes there. */
-export function useDraftForm({ title, itemId, schema, defaultValues }) {
+/** A form that starts from the draft of `draftTarget`, and stores its changes there. */
+export function useDraftForm({ title, draftTarget, schema, defaultValues }) {
     const { hasWriteFailed, readChanges, scheduleChanges, writeChanges } =
-        useRouteDraft(title, itemId);
+        useDraft(draftTarget, title);
     const [savedValues] = useState(defaultValues);
     const [initialValues] = useState(() =>
         applyChanges(savedValues, readChanges()),

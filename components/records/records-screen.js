@@ -40,7 +40,7 @@ function EmptyRecords({ navigation, onOpenCopy }) {
             <LinkButton
                 label="Open a saved copy"
                 icon="openCopy"
-                style={styles.openCopyButton}
+
                 onPress={onOpenCopy}
             />
         </StateMessage>
@@ -142,5 +142,4 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.sm,
         paddingHorizontal: GUTTER,
     },
-    openCopyButton: { marginTop: SPACING.md },
 });

@@ -1,21 +1,25 @@
 import { DRAFT_FORMAT } from './formats';
 import { getNameSuffixes } from './paths';
-import { parseValue, serializeValue } from './serialization';
+import { readKeyValue, serializeValue } from './serialization';
 
 const KEY_PREFIX = 'draft:';
 
-export function createDraftRepository({ keyValueStorage }) {
-    async function readDraft(draftKey) {
-        const json = await keyValueStorage.getItem(KEY_PREFIX + draftKey);
+export function createDraftRepository(services) {
+    const { keyValueStorage } = services;
 
-        return { draftKey, ...parseValue(json, DRAFT_FORMAT) };
+    async function listDraftKeys() {
+        return getNameSuffixes(await keyValueStorage.getAllKeys(), KEY_PREFIX);
     }
 
-    /** Resolves with a ReadResult for each draft, plus its `draftKey`. */
-    async function readDrafts() {
-        const keys = await keyValueStorage.getAllKeys();
+    /** Resolves with a ReadResult plus `draftKey`, and never rejects. */
+    async function readDraft(draftKey) {
+        const result = await readKeyValue(
+            services,
+            KEY_PREFIX + draftKey,
+            DRAFT_FORMAT,
+        );
 
-        return Promise.all(getNameSuffixes(keys, KEY_PREFIX).map(readDraft));
+        return { ...result, draftKey };
     }
 
     function writeDraft(draftKey, draft) {
@@ -29,5 +33,5 @@ export function createDraftRepository({ keyValueStorage }) {
         return keyValueStorage.removeItem(KEY_PREFIX + draftKey);
     }
 
-    return { readDrafts, removeDraft, writeDraft };
+    return { listDraftKeys, readDraft, removeDraft, writeDraft };
 }

@@ -9,9 +9,6 @@ import { setEntry } from './set-entry';
 export function createDrafts({ pendingWrites, services, storage, store }) {
     const { draftRepository } = storage;
 
-    // A slow read must not replace what the user has typed or discarded since.
-    const changedKeys = new Set();
-
     /** A draft that is discarded, even during its write, has no error. */
     function setSaveError(draftKey, error) {
         const draft = store.getState().drafts[draftKey];
@@ -34,8 +31,8 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
     }
 
     function setDraft(draftKey, draft) {
-        changedKeys.add(draftKey);
         setEntry(store, 'drafts', draftKey, draft);
+        setEntry(store, 'draftStatuses', draftKey, 'loaded');
         pendingWrites.scheduleWrite(`draft ${draftKey}`, () =>
             writeDraft(draftKey),
         );
@@ -97,33 +94,54 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
     }
 
     function publishResult({ draftKey, status, value }) {
+        // A slow read must not replace what was typed or discarded since.
+        if (store.getState().draftStatuses[draftKey] === 'loaded') {
+            return;
+        }
+
         if (status === 'damaged') {
             // It could never be shown or discarded, and would keep its text.
             setDraft(draftKey, undefined);
-        } else if (value !== null) {
-            setEntry(store, 'drafts', draftKey, value);
+        } else {
+            setEntry(store, 'drafts', draftKey, value ?? undefined);
+            setEntry(store, 'draftStatuses', draftKey, status);
         }
+    }
+
+    async function readDrafts(draftKeys) {
+        const results = await Promise.all(
+            draftKeys.map(draftRepository.readDraft),
+        );
+
+        results.forEach(publishResult);
+        discardObsoleteDrafts();
     }
 
     /** Never rejects. */
     async function loadDrafts() {
         try {
-            const results = await draftRepository.readDrafts();
-
-            results
-                .filter(({ draftKey }) => !changedKeys.has(draftKey))
-                .forEach(publishResult);
-            discardObsoleteDrafts();
-            store.setState({ draftsStatus: 'loaded' });
+            await readDrafts(await draftRepository.listDraftKeys());
+            store.setState({ draftListStatus: 'loaded' });
         } catch (error) {
             reportUnexpectedError(services, error);
-            store.setState({ draftsStatus: 'read_failed' });
+            store.setState({ draftListStatus: 'read_failed' });
         }
+    }
+
+    function retryFailedReads() {
+        const { draftListStatus, draftStatuses } = store.getState();
+        const failedKeys = Object.keys(draftStatuses).filter(
+            (draftKey) => draftStatuses[draftKey] === 'read_failed',
+        );
+
+        return draftListStatus === 'read_failed'
+            ? loadDrafts()
+            : readDrafts(failedKeys);
     }
 
     subscribeToRecords(store, (_, previousState) =>
         discardObsoleteDrafts(previousState.records),
     );
 
-    return { discardDraft, loadDrafts, saveDraft };
+    return { discardDraft, loadDrafts, retryFailedReads, saveDraft };
 }

@@ -23,8 +23,10 @@ export const INITIAL_STATE = {
 
     /** Drafts by getDraftKey(target). */
     drafts: {},
-    /** @type {'loading' | 'loaded' | 'read_failed'} */
-    draftsStatus: 'loading',
+    /** @type {'loading' | 'loaded' | 'read_failed'} Of the list of draft keys. */
+    draftListStatus: 'loading',
+    /** By draft key, the ReadStatus of each listed or changed draft. */
+    draftStatuses: {},
     /** By draft key, the error that keeps a draft in memory only. */
     draftSaveErrors: {},
 };

@@ -74,7 +74,7 @@ export function createLaunchActions(dependencies) {
                 preferences.profile.loadValue(),
             state.settingsStatus === 'read_failed' &&
                 preferences.settings.loadValue(),
-            state.draftsStatus === 'read_failed' && drafts.loadDrafts(),
+            drafts.retryFailedReads(),
             state.loadStatus === 'failed' && loadAllRecords(),
             ...state.unrecoverableRecords
                 .filter(({ reason }) => reason === 'read_failed')

@@ -1,3 +1,4 @@
+import { getDraftKey } from '../domain/draft';
 import { isCapturing, sortNewestFirst } from '../domain/record';
 
 const RECENT_RECORD_COUNT = 3;
@@ -29,6 +30,11 @@ export function selectRecentRecords(state) {
 /** The record whose guide is unfinished, if any. */
 export function selectOpenRecord({ records }) {
     return Object.values(records).find(isCapturing);
+}
+
+/** The ReadStatus of a draft, which is 'loaded' when it is known to be absent. */
+export function selectDraftStatus({ draftListStatus, draftStatuses }, target) {
+    return draftStatuses[getDraftKey(target)] ?? draftListStatus;
 }
 
 /** Like store.subscribe, but only for changes to the set of known records. */

@@ -14,7 +14,7 @@ import {
     sendAppToBackground,
     triggerShortcut,
 } from '../../../test/render-app';
-import { DRAFT_WRITE_DELAY_MS } from '../use-route-draft';
+import { DRAFT_WRITE_DELAY_MS } from '../use-draft';
 
 const DRAFT_BUTTON = /Unsaved changes/;
 const STATEMENT = 'The light was red.';

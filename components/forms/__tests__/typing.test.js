@@ -5,7 +5,7 @@ import {
     renderRecordDetail,
     sendAppToBackground,
 } from '../../../test/render-app';
-import { DRAFT_WRITE_DELAY_MS } from '../use-route-draft';
+import { DRAFT_WRITE_DELAY_MS } from '../use-draft';
 
 /** Unlike userEvent, it advances no timer. */
 function typeNotes(text) {

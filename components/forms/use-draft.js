@@ -12,17 +12,22 @@ import {
 // A write for each keystroke would make the keystroke 50% slower.
 export const DRAFT_WRITE_DELAY_MS = 500;
 
-/** The route's draft. A write causes no render, unless `hasWriteFailed` changes. */
-export function useRouteDraft(title, itemId) {
-    const store = use(StoreContext);
-    const { discardDraft, saveDraft } = useActions();
+/** The DraftTarget of the route. `itemId` replaces the route's. */
+export function useDraftTarget(itemId) {
     const { name, params } = useRoute();
-    const pendingChangesRef = useRef(null);
-    const target = {
+
+    return {
         editorName: name,
         recordId: params?.recordId ?? null,
         itemId: itemId ?? params?.itemId ?? null,
     };
+}
+
+/** A write causes no render, unless `hasWriteFailed` changes. */
+export function useDraft(target, title) {
+    const store = use(StoreContext);
+    const { discardDraft, saveDraft } = useActions();
+    const pendingChangesRef = useRef(null);
     const hasWriteFailed = useAppStore(
         ({ draftSaveErrors }) => getDraftKey(target) in draftSaveErrors,
     );
