@@ -1,4 +1,4 @@
-import { clampToCanvas } from './sketch-geometry';
+import { areItemsOverlapping, clampToCanvas } from './sketch-geometry';
 
 // Each edit returns a new sketch, in which unchanged items keep their identity.
 
@@ -62,25 +62,38 @@ function getVehiclePoses(layout) {
     }));
 }
 
-function findFreePose({ layout, items }, type) {
-    const preferredPoses = type === 'vehicle' ? getVehiclePoses(layout) : [];
+/** Without a free area, `newItem` overlaps other items but not their centers. */
+function positionItem({ layout, items }, newItem) {
+    const preferredPoses =
+        newItem.type === 'vehicle' ? getVehiclePoses(layout) : [];
+    const candidates = [...preferredPoses, ...GRID_POSITIONS].map((pose) =>
+        clampToCanvas({ ...newItem, ...pose }),
+    );
 
-    return [...preferredPoses, ...GRID_POSITIONS].find(({ x, y }) =>
-        items.every(
+    function isAreaFree(candidate) {
+        return !items.some((item) => areItemsOverlapping(item, candidate));
+    }
+
+    function isCenterFree({ x, y }) {
+        return items.every(
             (item) => Math.hypot(item.x - x, item.y - y) >= OCCUPIED_RADIUS,
-        ),
+        );
+    }
+
+    return (
+        candidates.find(isAreaFree) ??
+        clampToCanvas({ ...newItem, ...GRID_POSITIONS.find(isCenterFree) })
     );
 }
 
 /** The new item is the last one. */
 export function addItem(sketch, { type, vehicleId = null }) {
-    const item = clampToCanvas({
+    const item = positionItem(sketch, {
         id: Math.max(0, ...sketch.items.map(({ id }) => id)) + 1,
         type,
         rotation: 0,
         vehicleId,
         text: '',
-        ...findFreePose(sketch, type),
     });
 
     return { ...sketch, items: [...sketch.items, item] };

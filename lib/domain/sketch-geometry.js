@@ -52,6 +52,18 @@ export function getBoundingSize(item) {
     };
 }
 
+export function areItemsOverlapping(firstItem, secondItem) {
+    const firstSize = getBoundingSize(firstItem);
+    const secondSize = getBoundingSize(secondItem);
+
+    return (
+        2 * Math.abs(firstItem.x - secondItem.x) <
+            firstSize.width + secondSize.width &&
+        2 * Math.abs(firstItem.y - secondItem.y) <
+            firstSize.height + secondSize.height
+    );
+}
+
 /** The range of centers at which the whole item is on the canvas. */
 export function getPositionLimits(item) {
     const { width, height } = getBoundingSize(item);

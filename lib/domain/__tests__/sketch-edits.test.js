@@ -6,7 +6,7 @@ import {
     createSketch,
     updateItem,
 } from '../sketch-edits';
-import { getBoundingSize } from '../sketch-geometry';
+import { areItemsOverlapping, getBoundingSize } from '../sketch-geometry';
 
 test('an item stays on the canvas at any position, rotation and text', () => {
     const changesArbitrary = fc.record({
@@ -46,6 +46,24 @@ test('40 added items have 40 positions', () => {
 
     expect(new Set(items.map(({ x, y }) => `${x} ${y}`)).size).toBe(40);
 });
+
+test.each([null, 'intersection', 'roundabout', 'parking_lot'])(
+    'ten vehicles of a new sketch do not overlap, with locationType %s',
+    (locationType) => {
+        const { items } = createSketch(
+            Array.from({ length: 10 }, () => crypto.randomUUID()),
+            locationType,
+        );
+
+        const overlappingItems = items.filter((item) =>
+            items.some(
+                (other) => other !== item && areItemsOverlapping(item, other),
+            ),
+        );
+
+        expect(overlappingItems).toEqual([]);
+    },
+);
 
 test('a layout change relocates a vehicle that the user has not moved', () => {
     const { items } = changeLayout(createSketch(['mine', 'other']), 'crossing');
