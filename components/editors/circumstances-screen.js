@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { z } from 'zod';
 import {
     CIRCUMSTANCE_LABELS,
@@ -25,6 +26,9 @@ import { ConditionalFields } from '../forms/optional-fields';
 import { TextField } from '../forms/text-field';
 import { useRecord } from '../navigation/record-scope';
 import { MovementFields } from './movement-fields';
+
+// The fields of further vehicles are off screen, and render after the first frame.
+const INITIAL_VEHICLE_COUNT = 2;
 
 const formSchema = circumstancesFormSchema.extend({
     movements: z.record(vehicleIdSchema, movementFormSchema),
@@ -61,6 +65,19 @@ function ConditionFields() {
             />
         </>
     );
+}
+
+function VehicleFieldGroups({ vehicles }) {
+    const vehicleCount = useDeferredValue(
+        vehicles.length,
+        INITIAL_VEHICLE_COUNT,
+    );
+
+    return vehicles
+        .slice(0, vehicleCount)
+        .map(({ id, title }) => (
+            <MovementFields key={id} vehicleId={id} title={title} />
+        ));
 }
 
 export function CircumstancesScreen() {
@@ -106,9 +123,7 @@ export function CircumstancesScreen() {
                 />
             </ConditionalFields>
             <ConditionFields />
-            {vehicles.map(({ id, title }) => (
-                <MovementFields key={id} vehicleId={id} title={title} />
-            ))}
+            <VehicleFieldGroups vehicles={vehicles} />
             <FieldGroupTitle>{OTHER_PROPERTY_TITLE}</FieldGroupTitle>
             <TextField
                 name="otherProperty"
