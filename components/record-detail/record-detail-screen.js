@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDate, getAccidentLocalTime } from '../../lib/domain/local-time';
 import { formatCount } from '../../lib/domain/text-format';
+import { useActions } from '../../lib/store/store-context';
 import { Button, LinkButton } from '../design-system/button';
 import { ActionBar, Screen, ScreenScrollView } from '../design-system/screen';
 import { GUTTER, SPACING } from '../design-system/theme';
@@ -39,8 +40,14 @@ export function RecordDetailScreen() {
     const record = useRecord();
     const openScreen = useOpenRecordScreen();
     const goBack = useGoBack();
+    const { scheduleReportCopies } = useActions();
     const [openSheet, setOpenSheet] = useState(null);
     const date = formatDate(getAccidentLocalTime(record));
+
+    // A restored record has no copies yet, and a process death can interrupt them.
+    useEffect(() => {
+        scheduleReportCopies(record.id);
+    }, [record.id, scheduleReportCopies]);
 
     function closeSheet() {
         setOpenSheet(null);

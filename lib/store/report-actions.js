@@ -30,7 +30,7 @@ export function createReportActions({
         runExclusively,
         storage,
     });
-    const { pauseReportCopies } = createReportCopyScheduler({
+    const copyScheduler = createReportCopyScheduler({
         prepareCopy,
         services,
         store,
@@ -142,5 +142,5 @@ export function createReportActions({
         return lostPhotos.map(({ number }) => number);
     }
 
-    return { findLostPhotoNumbers, pauseReportCopies, prepareReport };
+    return { ...copyScheduler, findLostPhotoNumbers, prepareReport };
 }

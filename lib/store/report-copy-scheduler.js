@@ -66,6 +66,16 @@ export function createReportCopyScheduler({ prepareCopy, services, store }) {
         };
     }
 
+    /** The copies of `recordId` start IDLE_DELAY_MS after the last pause ends. */
+    function scheduleReportCopies(recordId) {
+        pendingRecordIds.add(recordId);
+        cancelRun?.();
+
+        if (pauseCount === 0) {
+            cancelRun = scheduleRun();
+        }
+    }
+
     /**
      * Starts no further copy until the returned function is called, which also
      * schedules the copies of `recordId`.
@@ -76,13 +86,9 @@ export function createReportCopyScheduler({ prepareCopy, services, store }) {
 
         return function resumeReportCopies() {
             pauseCount -= 1;
-            pendingRecordIds.add(recordId);
-
-            if (pauseCount === 0) {
-                cancelRun = scheduleRun();
-            }
+            scheduleReportCopies(recordId);
         };
     }
 
-    return { pauseReportCopies };
+    return { pauseReportCopies, scheduleReportCopies };
 }

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_DRIVER } from '../../../lib/domain/driver';
 import { EMPTY_VEHICLE } from '../../../lib/domain/vehicle';
+import { IDLE_DELAY_MS } from '../../../lib/store/report-copy-scheduler';
+import { searchDisk } from '../../../test/fakes/disk';
 import { repeatStep } from '../../../test/launch-store';
 import {
+    advanceTimers,
     createPhoneWithRecords,
     getButton,
     getTexts,
@@ -98,4 +101,12 @@ test('deleting the record returns to Home', async () => {
     await pressButtons('Delete record', 'Delete record');
 
     expect(screen.getByText('No records yet')).toBeVisible();
+});
+
+test('idle time creates the report copies that the record lacks', async () => {
+    const phone = await renderRecordDetail({ steps: ['damage'] });
+
+    await advanceTimers(IDLE_DELAY_MS);
+
+    expect(searchDisk(phone.disk, 'reduced-')).toHaveLength(1);
 });
