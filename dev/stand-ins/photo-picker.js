@@ -1,5 +1,5 @@
+import ExifReader from 'exifreader';
 import { parseExifDate } from '../../lib/domain/photo-import';
-import { readExifDate } from './exif-date';
 import { chooseFiles } from './file-chooser';
 
 /** As on iOS, a file that is no image has the size 0 × 0. */
@@ -14,6 +14,16 @@ async function readSize(file) {
     URL.revokeObjectURL(image.src);
 
     return { width: image.naturalWidth, height: image.naturalHeight };
+}
+
+async function readExifDate(file) {
+    try {
+        return ExifReader.load(await file.arrayBuffer()).DateTimeOriginal
+            ?.description;
+    } catch {
+        // The library throws for a file whose format has no metadata.
+        return null;
+    }
 }
 
 async function toPickedPhoto(file) {
