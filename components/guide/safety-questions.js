@@ -1,4 +1,4 @@
-import { INJURY_CHOICES } from '../../lib/domain/safety';
+import { INJURY_CHOICES, INJURY_QUESTION } from '../../lib/domain/safety';
 import { SafetyPrompt } from './safety-prompt';
 
 export function InjuryPrompt({ onAnswer, ...promptProps }) {
@@ -6,7 +6,7 @@ export function InjuryPrompt({ onAnswer, ...promptProps }) {
         <SafetyPrompt
             icon="health"
             tone="danger"
-            title="Is anyone hurt?"
+            title={INJURY_QUESTION}
             message="Check yourself, your passengers and everyone else. Take your time."
             {...promptProps}
             buttons={[...INJURY_CHOICES].map(([answer, label]) => ({

@@ -7,6 +7,11 @@ import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { useRecord } from '../navigation/record-scope';
 import { DialerFailureNotice } from './dialer-failure-notice';
+import {
+    ADD_WITNESS_ROW,
+    LOCATION_HINT,
+    SHOW_DETAILS_LABEL,
+} from './scene-labels';
 import { CALL_LABEL } from './use-emergency-call';
 
 function CallButton({ call }) {
@@ -69,7 +74,7 @@ export function SceneActions({ call, isCallProminent, onOpenScreen }) {
             <ListCard>
                 {!isCallProminent && <CallRow call={call} />}
                 <ListRow
-                    title="Show my details"
+                    title={SHOW_DETAILS_LABEL}
                     subtitle="In large type, for the other driver"
                     icon="license"
                     onPress={() => onOpenScreen('ShowDetails')}
@@ -82,9 +87,7 @@ export function SceneActions({ call, isCallProminent, onOpenScreen }) {
                     onPress={() => onOpenScreen('DriverContactEditor')}
                 />
                 <EntryRow
-                    title="Add a witness"
-                    subtitle="A name and phone number"
-                    icon="addPerson"
+                    {...ADD_WITNESS_ROW}
                     savedText={
                         witnesses.length > 0 && `${witnesses.length} added`
                     }
@@ -92,7 +95,7 @@ export function SceneActions({ call, isCallProminent, onOpenScreen }) {
                 />
                 <EntryRow
                     title="Note where you are"
-                    subtitle="Street, junction or landmark"
+                    subtitle={LOCATION_HINT}
                     icon="location"
                     savedText={locationText}
                     onPress={() => onOpenScreen('LocationEditor')}

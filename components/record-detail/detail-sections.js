@@ -13,6 +13,7 @@ import { Button } from '../design-system/button';
 import { Card } from '../design-system/card';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
+import { LOCATION_HINT, SHOW_DETAILS_LABEL } from '../help/scene-labels';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { EditableSection } from './editable-section';
 import { FactGrid } from './fact-grid';
@@ -129,7 +130,7 @@ export function LocationSection({ locationText }) {
             emptyRow={{
                 icon: 'location',
                 title: 'Add the location',
-                subtitle: 'Street, junction or landmark',
+                subtitle: LOCATION_HINT,
             }}
         />
     );
@@ -165,7 +166,7 @@ export function MyVehicleSection({ myDetails }) {
             }}
         >
             <Button
-                label="Show my details"
+                label={SHOW_DETAILS_LABEL}
                 icon="license"
                 variant="secondary"
                 size="small"

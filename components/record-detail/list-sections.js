@@ -18,6 +18,7 @@ import { getWitnessFacts, WITNESSES_TITLE } from '../../lib/domain/witness';
 import { ListCard } from '../design-system/card';
 import { ListRow } from '../design-system/list-row';
 import { Section } from '../design-system/section';
+import { ADD_WITNESS_ROW } from '../help/scene-labels';
 import { useOpenRecordScreen } from '../navigation/record-scope';
 import { AllDetails } from './all-details';
 import { EmptySection } from './editable-section';
@@ -89,11 +90,7 @@ export function WitnessesSection({ witnesses }) {
         return (
             <EmptySection
                 title={WITNESSES_TITLE}
-                emptyRow={{
-                    icon: 'addPerson',
-                    title: 'Add a witness',
-                    subtitle: 'A name and phone number',
-                }}
+                emptyRow={ADD_WITNESS_ROW}
                 onPress={() => openScreen('WitnessEditor')}
             />
         );

@@ -11,6 +11,7 @@ import { Button } from '../design-system/button';
 import { Text } from '../design-system/text';
 import { FormScreen } from '../forms/form-screen';
 import { ProfileFields } from '../forms/profile-fields';
+import { SHOW_DETAILS_LABEL } from '../help/scene-labels';
 
 function ShowDetailsButton() {
     const navigation = useNavigation();
@@ -18,7 +19,7 @@ function ShowDetailsButton() {
 
     return (
         <Button
-            label="Show my details"
+            label={SHOW_DETAILS_LABEL}
             icon="license"
             variant="secondary"
             onPress={() =>

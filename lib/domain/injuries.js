@@ -1,6 +1,6 @@
 import { getAllVehicles } from './involved-vehicles';
 import { POSITION_CHOICES } from './person';
-import { INJURY_CHOICES } from './safety';
+import { INJURY_CHOICES, INJURY_QUESTION } from './safety';
 import { joinNonEmpty } from './text-format';
 
 /**
@@ -86,7 +86,7 @@ function formatInjuryCounts(hurtCount, uncertainCount) {
 }
 
 function describeSafetyAnswer(answer) {
-    return `The safety answer to "Is anyone hurt?" was "${INJURY_CHOICES.get(answer)}".`;
+    return `The safety answer to "${INJURY_QUESTION}" was "${INJURY_CHOICES.get(answer)}".`;
 }
 
 /**

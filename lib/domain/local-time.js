@@ -1,7 +1,7 @@
 // A local time is a wall-clock reading, 'YYYY-MM-DDTHH:MM:SS'. Formatting is
 // arithmetic, because Intl's output differs between iOS and Android.
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 
 const WEEKDAY_NAMES = [
     'Sunday',

@@ -1,4 +1,4 @@
-import { padToTwoDigits } from './local-time';
+import { MILLISECONDS_PER_MINUTE, padToTwoDigits } from './local-time';
 import { formatCount } from './text-format';
 
 const SECONDS_PER_HOUR = 3600;
@@ -73,8 +73,8 @@ function formatMinutes(totalMinutes) {
 /** 1 hour 20 minutes earlier. Ignores seconds, which no screen shows. */
 export function formatTimeShift(oldTimestamp, newTimestamp) {
     const minutes =
-        Math.floor(Date.parse(newTimestamp) / 60_000) -
-        Math.floor(Date.parse(oldTimestamp) / 60_000);
+        Math.floor(Date.parse(newTimestamp) / MILLISECONDS_PER_MINUTE) -
+        Math.floor(Date.parse(oldTimestamp) / MILLISECONDS_PER_MINUTE);
 
     return `${formatMinutes(Math.abs(minutes))} ${minutes < 0 ? 'earlier' : 'later'}`;
 }

@@ -4,6 +4,8 @@ import { createChoiceSchema } from './stored-fields';
 
 export const SAFETY_TITLE = 'Safety answers';
 
+export const INJURY_QUESTION = 'Is anyone hurt?';
+
 export const SAFETY_LABELS = {
     injured: 'Anyone hurt',
     safePlace: 'In a safe place',

@@ -8,11 +8,12 @@ import { selectPhotoFormat } from './photo-formats';
 import { groupPhotosByPage } from './photo-page';
 import { printFixedPages, printSections } from './print-pages';
 import { layOutReport } from './report-layout';
+import { DOCUMENT_TITLE } from './template-parts';
 
 async function createDocument() {
     const pdf = await PDFDocument.create({ updateMetadata: false });
 
-    pdf.setTitle('Accident report');
+    pdf.setTitle(DOCUMENT_TITLE);
     pdf.setCreator(APP_NAME);
     pdf.setLanguage('en-US');
 

@@ -14,6 +14,7 @@ import {
     toPercent,
 } from './page-layout';
 import { formatPhotoTitle } from './photo-caption';
+import { DOCUMENT_TITLE } from './template-parts';
 
 const HEADER_BOX = { left: 0, top: 0, width: CONTENT_SIZE.width, height: 134 };
 const BODY_BOX = {
@@ -59,7 +60,7 @@ function renderHeader(record) {
                 ${record.restoredAt && renderRestorationNote(record)}
             </div>
         </div>
-        <h1>Accident report</h1>
+        <h1>${DOCUMENT_TITLE}</h1>
         <p class="statement">Factual record only; no assessment of fault</p>
         <div class="accent-rule"></div>`;
 }

@@ -4,6 +4,7 @@ import { formatShortId } from '../domain/record';
 import { joinNonEmpty } from '../domain/text-format';
 import { getContentEdges } from './paper';
 import { appendImage, appendText } from './pdf-operators';
+import { DOCUMENT_TITLE } from './template-parts';
 
 const MUTED_COLOR = rgb(0.29, 0.34, 0.39);
 const PRACTICE_COLOR = rgb(0.09, 0.34, 0.71);
@@ -59,7 +60,7 @@ export function stampPages({ pdf, record, fonts }) {
         color: MUTED_COLOR,
     };
     const title = joinNonEmpty([
-        'Accident report',
+        DOCUMENT_TITLE,
         formatDate(getAccidentLocalTime(record)),
         `Record ${formatShortId(record)}`,
     ]);

@@ -1,6 +1,7 @@
 import { formatDateTime, toLocalTime } from '../domain/local-time';
 import { formatOffset, isAddedLater } from '../domain/offsets';
 import { getPhotoLabel, isImported } from '../domain/photo-subjects';
+import { formatPhotoNumber } from '../domain/photos';
 import { applyTextDirection } from '../domain/text-direction';
 import { joinNonEmpty } from '../domain/text-format';
 import { html } from './html';
@@ -8,7 +9,7 @@ import { html } from './html';
 /** Photo 8 · Wide view · imported */
 export function formatPhotoTitle(photo) {
     return joinNonEmpty([
-        `Photo ${photo.number}`,
+        formatPhotoNumber(photo),
         getPhotoLabel(photo),
         // Without a subject, the label already says so.
         isImported(photo) && photo.subject !== null && 'imported',

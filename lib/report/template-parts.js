@@ -3,6 +3,8 @@ import { applyTextDirection } from '../domain/text-direction';
 import { html, toTrustedMarkup } from './html';
 import { STYLESHEET } from './stylesheet';
 
+export const DOCUMENT_TITLE = 'Accident report';
+
 /** Returns the HTML source for one print call. It can load no URL. */
 export function renderDocument(sections) {
     return html`<!doctype html>

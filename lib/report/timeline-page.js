@@ -8,7 +8,11 @@ import {
 import { formatOffset, isAddedLater } from '../domain/offsets';
 import { PHOTO_LABELS } from '../domain/photo';
 import { getPhotoLabel } from '../domain/photo-subjects';
-import { getImportedPhotos, getTimelinePhotos } from '../domain/photos';
+import {
+    formatPhotoNumber,
+    getImportedPhotos,
+    getTimelinePhotos,
+} from '../domain/photos';
 import { formatCount } from '../domain/text-format';
 import { renderList, renderNote, renderSection } from './blocks';
 import { html } from './html';
@@ -47,7 +51,7 @@ function renderTimelineRows(record) {
         headerCells: ['No.', 'Offset', 'Time', 'Step', PHOTO_LABELS.caption],
         items: getTimelinePhotos(record).map((photo) => ({
             cells: [
-                `Photo ${photo.number}`,
+                formatPhotoNumber(photo),
                 renderOffset(photo),
                 renderCaptureTime(photo, record),
                 getPhotoLabel(photo),
