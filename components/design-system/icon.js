@@ -25,6 +25,11 @@ export const Icon = memo(function Icon({
     );
 });
 
+/** Ends a row that opens another screen. */
+export function Chevron({ tone = 'muted' }) {
+    return <Icon name="forward" tone={tone} size={13} />;
+}
+
 export function IconTile({ name, tone = 'muted', isLarge }) {
     const colors = useColors();
 

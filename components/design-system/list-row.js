@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconTile } from './icon';
+import { Chevron, IconTile } from './icon';
 import { Text } from './text';
 import { SPACING } from './theme';
 import { TouchTarget } from './touch-target';
@@ -38,7 +38,7 @@ export function ListRow({
                 </View>
                 {Boolean(value) && <Text variant="monoLarge">{value}</Text>}
             </View>
-            {hasChevron && <Icon name="forward" tone="muted" size={13} />}
+            {hasChevron && <Chevron />}
         </Container>
     );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useServices } from '../../lib/store/services-context';
 import { Text } from './text';
 import { AMBER, RADIUS, SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -6,9 +7,13 @@ import { createStylesHook } from './use-theme';
 
 const ANNOUNCEMENT_STEP_PERCENT = 25;
 
+/** Keeps the display on while it is mounted. `totalCount` can be 0. */
 export function ProgressBar({ label, completedCount, totalCount }) {
     const styles = useStyles();
-    const percent = Math.round((100 * completedCount) / totalCount);
+    const { KeepAwake } = useServices();
+    const percent = Math.round(
+        (100 * completedCount) / Math.max(totalCount, 1),
+    );
     const announcedPercent = percent - (percent % ANNOUNCEMENT_STEP_PERCENT);
 
     useAnnouncement(announcedPercent > 0 && `${announcedPercent} percent`);
@@ -23,6 +28,7 @@ export function ProgressBar({ label, completedCount, totalCount }) {
             aria-valuenow={percent}
             style={styles.container}
         >
+            <KeepAwake />
             <View style={styles.track}>
                 <View style={[styles.fill, { width: `${percent}%` }]} />
             </View>

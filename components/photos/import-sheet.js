@@ -2,8 +2,8 @@ import { ListLimitError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
 import { Button } from '../design-system/button';
 import { Notice } from '../design-system/notice';
+import { ProgressBar } from '../design-system/progress-bar';
 import { Sheet } from '../design-system/sheet';
-import { TaskProgress } from '../design-system/task-progress';
 import { useRecord } from '../navigation/record-scope';
 import { getImportNotices, getImportTitle } from './import-messages';
 import { usePhotoImport } from './use-photo-import';
@@ -98,7 +98,7 @@ export function ImportSheet({ onClose }) {
             message="If you stop, the photos added so far are kept."
             onClose={onStop}
         >
-            <TaskProgress
+            <ProgressBar
                 label={`${progress.completedCount} of ${formatCount(progress.totalCount, 'photo')}`}
                 {...progress}
             />

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { getDisplayStatus } from '../../lib/domain/display-status';
 import { joinNonEmpty } from '../../lib/domain/text-format';
-import { Icon } from '../design-system/icon';
+import { Chevron, Icon } from '../design-system/icon';
 import { Text } from '../design-system/text';
 import { RADIUS, SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
@@ -17,7 +17,7 @@ function PromptRow({ icon, text, onPress }) {
             <Text variant="smallStrong" tone="accent" style={styles.text}>
                 {text}
             </Text>
-            <Icon name="forward" tone="accent" size={13} />
+            <Chevron tone="accent" />
         </TouchTarget>
     );
 }

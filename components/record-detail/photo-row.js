@@ -4,7 +4,7 @@ import { isAddedLater } from '../../lib/domain/offsets';
 import { getPhotoLabel, isImported } from '../../lib/domain/photo-subjects';
 import { formatPhotoNumber } from '../../lib/domain/photos';
 import { Badge } from '../design-system/badge';
-import { Icon } from '../design-system/icon';
+import { Chevron } from '../design-system/icon';
 import { Text } from '../design-system/text';
 import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
@@ -45,7 +45,7 @@ export const PhotoRow = memo(function PhotoRow({ photo, timeLabel }) {
                         {photo.caption || 'Add a caption'}
                     </Text>
                 </View>
-                <Icon name="forward" tone="muted" size={13} />
+                <Chevron />
             </TouchTarget>
         </View>
     );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../design-system/icon';
+import { Chevron } from '../design-system/icon';
 import { SPACING } from '../design-system/theme';
 import { TouchTarget } from '../design-system/touch-target';
 
@@ -8,7 +8,7 @@ export function SummaryRow({ children, ...props }) {
     return (
         <TouchTarget style={styles.row} {...props}>
             <View style={styles.content}>{children}</View>
-            <Icon name="forward" tone="muted" size={13} />
+            <Chevron />
         </TouchTarget>
     );
 }

@@ -6,8 +6,8 @@ import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { FailureSheet } from '../design-system/failure-sheet';
 import { Notice } from '../design-system/notice';
+import { ProgressBar } from '../design-system/progress-bar';
 import { Sheet } from '../design-system/sheet';
-import { TaskProgress } from '../design-system/task-progress';
 import { Text } from '../design-system/text';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { describeOpenFailure } from './open-copy-failures';
@@ -28,7 +28,7 @@ function ProgressSheet({ progress, onClose }) {
             message="Nothing is added until you confirm."
             onClose={onClose}
         >
-            <TaskProgress label={label} {...progress} />
+            <ProgressBar label={label} {...progress} />
             <Button label="Cancel" variant="secondary" onPress={onClose} />
         </Sheet>
     );

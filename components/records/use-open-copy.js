@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { reportUnexpectedError } from '../../lib/domain/errors';
+import { waitForTimeout } from '../../lib/domain/event-loop';
 import { useServices } from '../../lib/store/services-context';
 import { useActions } from '../../lib/store/store-context';
 import { DOUBLE_TAP_MS } from '../design-system/theme';
@@ -71,7 +72,7 @@ export function useOpenCopy() {
         controllerRef.current = new AbortController();
         pickAndStageCopy(controllerRef.current.signal);
 
-        return new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+        return waitForTimeout(DOUBLE_TAP_MS);
     });
 
     return { closeCopy, openCopy, state };

@@ -1,7 +1,7 @@
 import { StorageWriteError, SystemDialogError } from '../../lib/domain/errors';
 import { formatCount } from '../../lib/domain/text-format';
 import { Notice } from '../design-system/notice';
-import { TaskProgress } from '../design-system/task-progress';
+import { ProgressBar } from '../design-system/progress-bar';
 import { formatFileSize, SHARE_FAILURE_TITLE } from './report-labels';
 
 /** `contents` is null until the photos have been checked. */
@@ -31,7 +31,7 @@ export function ArchiveProgress({ completedCount, totalCount }) {
             : `${completedCount} of ${formatCount(totalCount, 'photo')} added`;
 
     return (
-        <TaskProgress
+        <ProgressBar
             label={label}
             completedCount={completedCount}
             totalCount={totalCount}

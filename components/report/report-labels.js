@@ -6,6 +6,18 @@ export const SHARE_FAILURE_TITLE = 'Sharing did not start. Try again.';
 
 const MAX_LISTED_PHOTO_COUNT = 5;
 
+/** Returns ProgressBar props. The layout is one more step after the photo pages. */
+export function describeBuildProgress({ completedCount, totalCount }) {
+    return {
+        label:
+            completedCount < totalCount
+                ? `Photo page ${completedCount + 1} of ${totalCount}`
+                : 'Laying out the pages',
+        completedCount,
+        totalCount: totalCount + 1,
+    };
+}
+
 export function formatFileSize(byteCount) {
     const kilobytes = Math.ceil(byteCount / 1000);
 

@@ -1,31 +1,20 @@
 import { useState } from 'react';
 import { StorageWriteError } from '../../lib/domain/errors';
-import { useServices } from '../../lib/store/services-context';
 import { Button } from '../design-system/button';
 import { ProgressBar } from '../design-system/progress-bar';
 import { Screen } from '../design-system/screen';
 import { StateMessage } from '../design-system/state-message';
 import { useRecord } from '../navigation/record-scope';
 import { ScreenHeader } from '../navigation/screen-header';
-import { REPORT_BUILD_TITLE, REPORT_TITLE } from './report-labels';
+import {
+    describeBuildProgress,
+    REPORT_BUILD_TITLE,
+    REPORT_TITLE,
+} from './report-labels';
 import { ReportPreview } from './report-preview';
 import { useReportBuild } from './use-report-build';
 
-/** The photo pages come first, and the layout counts as one more step. */
-function describeProgress({ completedCount, totalCount }) {
-    return {
-        label:
-            completedCount < totalCount
-                ? `Photo page ${completedCount + 1} of ${totalCount}`
-                : 'Laying out the pages',
-        completedCount,
-        totalCount: totalCount + 1,
-    };
-}
-
 function BuildProgress({ progress }) {
-    const { KeepAwake } = useServices();
-
     return (
         <StateMessage
             icon="report"
@@ -33,8 +22,7 @@ function BuildProgress({ progress }) {
             title={REPORT_BUILD_TITLE}
             message="Your photos are already saved."
         >
-            <KeepAwake />
-            <ProgressBar {...describeProgress(progress)} />
+            <ProgressBar {...describeBuildProgress(progress)} />
         </StateMessage>
     );
 }

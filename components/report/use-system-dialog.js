@@ -1,3 +1,4 @@
+import { waitForTimeout } from '../../lib/domain/event-loop';
 import { useAsyncAction } from '../design-system/use-async-action';
 import { openSystemDialog } from '../navigation/open-system-dialog';
 
@@ -11,7 +12,7 @@ export function useSystemDialog(openDialog) {
     return useAsyncAction(() =>
         Promise.all([
             openSystemDialog(openDialog),
-            new Promise((resolve) => setTimeout(resolve, DIALOG_OPENING_MS)),
+            waitForTimeout(DIALOG_OPENING_MS),
         ]),
     );
 }

@@ -6,9 +6,9 @@ import { useActions, useAppStore } from '../../lib/store/store-context';
 import { Button } from '../design-system/button';
 import { FailureSheet } from '../design-system/failure-sheet';
 import { Notice } from '../design-system/notice';
+import { ProgressBar } from '../design-system/progress-bar';
 import { useIsShortScreen } from '../design-system/screen';
 import { Sheet } from '../design-system/sheet';
-import { TaskProgress } from '../design-system/task-progress';
 import { Text } from '../design-system/text';
 import { useRecord } from '../navigation/record-scope';
 import {
@@ -17,6 +17,7 @@ import {
     describeZipFile,
 } from '../report/archive-status';
 import {
+    describeBuildProgress,
     describeMissingPhotos,
     REPORT_BUILD_TITLE,
 } from '../report/report-labels';
@@ -76,12 +77,10 @@ function DraftNotice({ recordId }) {
 
 function CopyStatus({ contents, reportProgress, zipProgress }) {
     if (reportProgress) {
-        // The layout counts as one more step.
         return (
-            <TaskProgress
+            <ProgressBar
+                {...describeBuildProgress(reportProgress)}
                 label={REPORT_BUILD_TITLE}
-                completedCount={reportProgress.completedCount}
-                totalCount={reportProgress.totalCount + 1}
             />
         );
     }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getAllListItems } from './record';
 
 /**
  * Identifies the form whose unsaved values a draft holds.
@@ -26,9 +27,7 @@ export function getDraftKey({ editorName, recordId, itemId }) {
 }
 
 function hasListItem(record, itemId) {
-    return Object.values(record)
-        .filter(Array.isArray)
-        .some((items) => items.some((item) => item.id === itemId));
+    return getAllListItems(record).some(({ id }) => id === itemId);
 }
 
 /** `record` is the target's, and undefined when the target has none. */

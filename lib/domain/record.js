@@ -59,6 +59,11 @@ export function hasAnswersOrPhotos(record) {
     return record.safety.injured !== null || record.photos.length > 0;
 }
 
+/** The photos, witnesses, people and further vehicles, in one array. */
+export function getAllListItems(record) {
+    return Object.values(record).filter(Array.isArray).flat();
+}
+
 export function formatShortId(record) {
     return record.id.slice(0, 8).toUpperCase();
 }

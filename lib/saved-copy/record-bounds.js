@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIST_LIMITS } from '../domain/list-limits';
 import { hasConsistentTimes } from '../domain/photo';
+import { getAllListItems } from '../domain/record';
 import { timestampSchema } from '../domain/stored-fields';
 import { MAX_PHOTO_EDGE } from './limits';
 
@@ -38,7 +39,7 @@ function haveUniqueIds(items) {
 }
 
 function hasUniqueItemIds(record) {
-    return haveUniqueIds(Object.values(record).filter(Array.isArray).flat());
+    return haveUniqueIds(getAllListItems(record));
 }
 
 function hasBoundedLists(record) {
