@@ -5,7 +5,7 @@ import { useServices } from '../../lib/store/services-context';
 /** True once the navigation container has added its own Back listener. */
 export const NavigationReadyContext = createContext(false);
 
-/** Replaces Android's Back on the focused screen. The newest listener wins. */
+/** Replaces Android's Back on the focused screen. The newest listener runs first. */
 export function useAndroidBack(onBack) {
     const { backHandler } = useServices();
     const isNavigationReady = use(NavigationReadyContext);

@@ -11,7 +11,7 @@ export function GuideHeading({ icon, tone, title, message, children }) {
     useAnnouncement(title);
 
     return (
-        <View style={[styles.heading, !isShortScreen && styles.spacious]}>
+        <View style={[styles.heading, !isShortScreen && styles.largePadding]}>
             <IconTile name={icon} tone={tone} isLarge={!isShortScreen} />
             <Text role="heading" variant="display">
                 {title}
@@ -24,7 +24,7 @@ export function GuideHeading({ icon, tone, title, message, children }) {
     );
 }
 
-/** The icon is beside the title, which leaves room for content below. */
+/** The icon is beside the title, which leaves space for content below. */
 export function CompactGuideHeading({ icon, tone, title, message }) {
     const isShortScreen = useIsShortScreen();
 
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
         paddingBottom: SPACING.lg,
     },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    spacious: { paddingTop: SPACING.xxl },
+    largePadding: { paddingTop: SPACING.xxl },
 });

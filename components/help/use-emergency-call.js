@@ -18,7 +18,7 @@ export function useEmergencyCall() {
     const [isPracticeSheetOpen, setIsPracticeSheetOpen] = useState(false);
 
     function startCall() {
-        // A tap on an old record's camera says nothing about its accident.
+        // A call from an old record's camera is unrelated to its accident.
         if (
             isCapturing(record) ||
             isSameScene(record.createdAt, clock.getTimestamp())

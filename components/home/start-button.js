@@ -18,7 +18,7 @@ export function StartButton({ onPress }) {
             style={styles.button}
             onPress={onPress}
         >
-            <View style={[styles.icons, !isShortScreen && styles.spacious]}>
+            <View style={[styles.icons, !isShortScreen && styles.largePadding]}>
                 <Icon name="collision" size={54} color={NEAR_BLACK} />
                 <View style={styles.arrow}>
                     <Icon name="arrow" size={20} color={AMBER} />
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         paddingBottom: SPACING.md,
     },
-    spacious: { paddingBottom: SPACING.xxxl },
+    largePadding: { paddingBottom: SPACING.xxxl },
     arrow: {
         padding: SPACING.lg,
         borderRadius: RADIUS.pill,

@@ -12,10 +12,10 @@ import { useOpenRecordScreen } from '../navigation/record-scope';
 import { FittedPhoto } from './fitted-photo';
 import { PhotoViewport } from './photo-viewport';
 
-const HEIGHT = 190;
+const PHOTO_HEIGHT = 190;
 
 // On a 640 pt screen, this leaves one field above a 290 pt keyboard.
-const SHORT_SCREEN_HEIGHT = 140;
+const COMPACT_PHOTO_HEIGHT = 140;
 
 function NextPhotoButton({ position, photoCount, onPress }) {
     return (
@@ -36,7 +36,7 @@ function NextPhotoButton({ position, photoCount, onPress }) {
 /** Zoomable photos above a form, for the user to type from. */
 export function ReferencePhotos({ photos }) {
     const openScreen = useOpenRecordScreen();
-    const height = useIsShortScreen() ? SHORT_SCREEN_HEIGHT : HEIGHT;
+    const height = useIsShortScreen() ? COMPACT_PHOTO_HEIGHT : PHOTO_HEIGHT;
     const [index, setIndex] = useState(0);
     const photo = photos[index];
 

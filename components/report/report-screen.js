@@ -28,7 +28,7 @@ function BuildProgress({ progress }) {
 }
 
 function BuildFailure({ error, onRetry }) {
-    const advice =
+    const retryHint =
         error instanceof StorageWriteError
             ? 'Free some space, then try again.'
             : 'Keep the app open and try again.';
@@ -38,7 +38,7 @@ function BuildFailure({ error, onRetry }) {
             icon="warning"
             tone="danger"
             title="Report could not be built"
-            message={`Your photos and details are safe. ${advice}`}
+            message={`Your photos and details are safe. ${retryHint}`}
         >
             <Button label="Retry" icon="retry" onPress={onRetry} />
         </StateMessage>

@@ -40,10 +40,10 @@ export function CopyContentsCard({ contents, hasPhotos }) {
                     hasChevron={false}
                 />
             )}
-            {contents?.withheldPhotoCount > 0 && (
+            {contents?.omittedDocumentCount > 0 && (
                 <ListRow
                     icon="lock"
-                    title={`${formatCount(contents.withheldPhotoCount, 'photo')} will stay behind`}
+                    title={`${formatCount(contents.omittedDocumentCount, 'photo')} will stay behind`}
                     subtitle="Left out of the report, and may show a document"
                     hasChevron={false}
                 />

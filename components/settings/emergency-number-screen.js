@@ -14,7 +14,7 @@ import { FormScreen } from '../forms/form-screen';
 import { TextField } from '../forms/text-field';
 import { useRegion } from '../navigation/region-scope';
 
-function RegionalNumberOffer({ countryName, emergencyNumber }) {
+function RegionalNumberCard({ countryName, emergencyNumber }) {
     const { setValue } = useFormContext();
     const typedNumber = useWatch({ name: 'emergencyNumber' });
 
@@ -43,7 +43,7 @@ export function EmergencyNumberScreen() {
     const { updateSettings } = useActions();
     const regionalNumber = findRegionalNumber(useRegion().regionCode);
 
-    // Saving any number answers the offer, so Home does not repeat it.
+    // Saving a changed number also dismisses the banner on Home.
     function handleSave(values) {
         return updateSettings(
             regionalNumber
@@ -68,7 +68,7 @@ export function EmergencyNumberScreen() {
                 label={SETTINGS_LABELS.emergencyNumber}
                 type="digits"
             />
-            {regionalNumber && <RegionalNumberOffer {...regionalNumber} />}
+            {regionalNumber && <RegionalNumberCard {...regionalNumber} />}
         </FormScreen>
     );
 }

@@ -27,7 +27,7 @@ const PUBLIC_FACT_NAMES = [
     'plate',
 ];
 
-// A stranger reads this screen, but some jurisdictions require these two.
+// Hidden until requested: only some jurisdictions require exchanging these two.
 const PRIVATE_FACT_NAMES = ['address', 'licenseNumber'];
 
 function getFilledFacts(details, factNames) {

@@ -1,7 +1,7 @@
 import { CONTENT_SIZE, FIXED_PAGE_HEIGHT, toPercent } from './page-layout';
 
 // WebKit ignores break-after: avoid. Instead, keep-with-next needs this much
-// room on its page, and its negative margin returns the room to what follows.
+// space on its page, and its negative margin returns that to what follows.
 const RESERVED_HEIGHT = '44pt';
 
 // As tall as the tallest block that can follow a section's heading.

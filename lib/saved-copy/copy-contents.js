@@ -27,7 +27,7 @@ export function getCopyPhotos(record) {
 export function getCopyContents(record, byteCounts) {
     const photos = getCopyPhotos(record).filter(({ id }) => byteCounts[id]);
     const copiedIds = new Set(photos.map(({ id }) => id));
-    const withheldPhotoCount = record.photos.filter(
+    const omittedDocumentCount = record.photos.filter(
         (photo) => photo.isExcluded && canShowDocument(photo),
     ).length;
     const byteCount = photos.reduce(
@@ -40,9 +40,9 @@ export function getCopyContents(record, byteCounts) {
         photoCount: photos.length,
         hasDocumentPhotos: photos.some(isDocumentPhoto),
         excludedPhotoCount: photos.filter((photo) => photo.isExcluded).length,
-        withheldPhotoCount,
+        omittedDocumentCount,
         missingPhotoCount:
-            record.photos.length - photos.length - withheldPhotoCount,
+            record.photos.length - photos.length - omittedDocumentCount,
         // A photo that is left out of the report has no number.
         missingPhotoNumbers: getReportPhotos(record)
             .filter(({ id }) => !copiedIds.has(id))

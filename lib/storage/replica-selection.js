@@ -28,8 +28,8 @@ function getStatus(results, value) {
 }
 
 /**
- * Combines the ReadResults of a key and its copies. The highest readable
- * revision wins, and the first of equal ones.
+ * Combines the ReadResults of a key and its copies. Selects the highest
+ * readable revision, and the first of equal ones.
  */
 export function selectNewestResult(results) {
     let value = null;

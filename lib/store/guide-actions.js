@@ -23,7 +23,7 @@ export function createGuideActions({ services, store, writer }) {
         writer.reviseOptimistically(recordId, { currentStep: null });
     }
 
-    /** Leaves myDetails alone when the user has edited it in the meantime. */
+    /** Does not replace a myDetails that the user has edited since. */
     function copyProfileWhenLoaded({ id, myDetails }) {
         const unsubscribe = store.subscribe(({ profile, profileStatus }) => {
             if (!isEditableStatus(profileStatus)) {

@@ -33,16 +33,16 @@ export function createPhotoActions({
             return;
         }
 
-        function isTakenLater({ id }) {
+        function isCapturedLater({ id }) {
             return (captureNumbers.get(id) ?? 0) > captureNumber;
         }
 
         captureNumbers.set(photo.id, captureNumber);
         writer.reviseOptimistically(record.id, {
             photos: [
-                ...record.photos.filter((other) => !isTakenLater(other)),
+                ...record.photos.filter((other) => !isCapturedLater(other)),
                 ...recomputeOffsets([photo], record.accidentAt),
-                ...record.photos.filter(isTakenLater),
+                ...record.photos.filter(isCapturedLater),
             ],
         });
     }

@@ -56,7 +56,7 @@ export function createReportActions({
     async function canReusePdf(record, signal) {
         return (
             isPdfCurrent(record) &&
-            // Version 1.0 used another file name, and a layout with defects.
+            // A PDF of storage format 1 has another file name, and is rebuilt.
             record.pdfPath.endsWith(getReportFileName(record)) &&
             (await isPdfFileComplete(record)) &&
             !(await hasRecoveredPhoto(record, signal))

@@ -70,7 +70,7 @@ test("says that names can wait once the other driver's number is saved", async (
     expect(screen.getByText(/can wait/)).toBeVisible();
 });
 
-test('offers to delete a practice run', async () => {
+test('a practice run can be deleted', async () => {
     const phone = await renderGuideFinished('Practice run');
 
     await pressButtons('Delete this practice run', 'Delete practice run');

@@ -26,7 +26,7 @@ test('a record with no answers and no photos can be discarded', async () => {
     expect(readStoredRecords(phone.disk)).toEqual([]);
 });
 
-test('a record with an answer is not offered for discarding', async () => {
+test('a record with an answer has no "Discard record" button', async () => {
     await renderFirstCaptureStep();
 
     await pressButtons('Finish now');

@@ -184,7 +184,7 @@ test('a picker that never settles can be canceled', async () => {
     expect(getButton('Preview report')).toBeVisible();
 });
 
-test('a recovered selection is offered for this record', async () => {
+test('a recovered selection can be added to this record', async () => {
     const phone = await renderRecordDetail();
 
     phone.photoPicker.interruptedSelection = createPickedPhotos(2);
@@ -203,7 +203,7 @@ describe('Guide finished', () => {
         expect(screen.getByText('2 photos saved')).toBeVisible();
     });
 
-    test('offers no import when a photo was taken', async () => {
+    test('has no import button when a photo was taken', async () => {
         await renderFirstCaptureStep();
 
         await pressButtons('Take photo', 'Finish now', 'Finish now');

@@ -8,7 +8,7 @@ import {
     saveForm,
 } from '../../../test/render-app';
 
-const OFFER_TITLE = /for emergencies\?/;
+const BANNER_TITLE = /for emergencies\?/;
 const CALL = ['I had an accident', 'Yes', 'Call emergency services'];
 
 function renderInRegion(regionCode) {
@@ -19,7 +19,7 @@ function renderInRegion(regionCode) {
     return renderApp(phone);
 }
 
-async function renderOffer(regionCode = 'US') {
+async function renderNumberBanner(regionCode = 'US') {
     const phone = await renderInRegion(regionCode);
 
     await pressButtons('Dismiss');
@@ -27,26 +27,26 @@ async function renderOffer(regionCode = 'US') {
     return phone;
 }
 
-test("Home shows no offer beside the profile's banner", async () => {
+test("Home shows only the profile's banner until that is dismissed", async () => {
     await renderInRegion('US');
 
-    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
 
-test('the offer names the number and the country', async () => {
-    await renderOffer('AU');
+test('the banner names the number and the country', async () => {
+    await renderNumberBanner('AU');
 
-    expect(getButton(OFFER_TITLE)).toHaveTextContent(/000.*Australia/);
+    expect(getButton(BANNER_TITLE)).toHaveTextContent(/000.*Australia/);
 });
 
-test.each(['DE', null])('the region %j has no offer', async (regionCode) => {
-    await renderOffer(regionCode);
+test.each(['DE', null])('the region %j has no banner', async (regionCode) => {
+    await renderNumberBanner(regionCode);
 
-    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
 
-test('the call button dials 112 until the offer is accepted', async () => {
-    const phone = await renderOffer();
+test('the call button dials 112 until the regional number is saved', async () => {
+    const phone = await renderNumberBanner();
 
     await pressButtons(...CALL);
 
@@ -54,29 +54,29 @@ test('the call button dials 112 until the offer is accepted', async () => {
 });
 
 test('the call button dials an accepted number', async () => {
-    const phone = await renderOffer();
+    const phone = await renderNumberBanner();
 
-    await pressButtons(OFFER_TITLE, 'Use 911', 'Save', ...CALL);
+    await pressButtons(BANNER_TITLE, 'Use 911', 'Save', ...CALL);
 
     expect(phone.linking.openURL).toHaveBeenCalledWith('tel:911');
 });
 
-test('a dismissed offer stays dismissed after a relaunch', async () => {
-    const phone = await renderOffer();
+test('a dismissed banner stays dismissed after a relaunch', async () => {
+    const phone = await renderNumberBanner();
 
     await pressButtons('Dismiss');
     await relaunchApp(phone);
 
-    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
 
-test('saving another number ends the offer', async () => {
-    await renderOffer('JP');
+test('saving another number dismisses the banner', async () => {
+    await renderNumberBanner('JP');
 
-    await saveForm(OFFER_TITLE, { 'Emergency number': '110' });
+    await saveForm(BANNER_TITLE, { 'Emergency number': '110' });
 
     expect(getButton('I had an accident')).toBeVisible();
-    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
 
 test('saving the unchanged default replaces damaged settings', async () => {

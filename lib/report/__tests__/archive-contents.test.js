@@ -31,7 +31,7 @@ test('a missing photo is listed by its number in the report', () => {
     expect(contents.missingPhotoNumbers).toEqual([3]);
 });
 
-test('a missing extra photo is not offered', () => {
+test('extraPhotoCount excludes a missing photo', () => {
     const byteCounts = { ...BYTE_COUNTS, extra: null };
 
     const contents = getArchiveContents(RECORD, byteCounts, false);

@@ -142,7 +142,7 @@ describe('a photo that is left out of the report', () => {
         expect(record.uncopiedPhotoCount).toBe(1);
     });
 
-    test('is counted as withheld, not as missing', async () => {
+    test('is counted as an omitted document, not as missing', async () => {
         const { app, recordId } = await launchWithExcludedPhoto('extra');
 
         const contents = getCopyContents(
@@ -152,7 +152,7 @@ describe('a photo that is left out of the report', () => {
 
         expect(contents).toMatchObject({
             photoCount: 1,
-            withheldPhotoCount: 1,
+            omittedDocumentCount: 1,
             missingPhotoCount: 0,
         });
     });

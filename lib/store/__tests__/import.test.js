@@ -98,7 +98,7 @@ describe('the limit of 200 photos', () => {
         expect(pickPhotos).toHaveBeenCalledWith(198);
     });
 
-    test('holds when the picker ignores maxCount', async () => {
+    test('is enforced when the picker ignores maxCount', async () => {
         const { app } = await setUpRecord(198);
 
         const { error } = await app.importPhotos();

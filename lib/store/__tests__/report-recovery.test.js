@@ -18,7 +18,7 @@ async function truncateFile({ fileStorage }, path, byteCount) {
 }
 
 /** Reads of a matching path reject `failureCount` times. */
-function failReads({ fileStorage }, pathFragment, failureCount = Infinity) {
+function failFileReads({ fileStorage }, pathFragment, failureCount = Infinity) {
     let readCount = 0;
 
     for (const methodName of ['computeFileSha256', 'readBytes']) {
@@ -48,7 +48,7 @@ test.each([0, 100])(
     },
 );
 
-test('a PDF of version 1.0 is rebuilt', async () => {
+test('a PDF of storage format 1 is rebuilt', async () => {
     const app = await launchStore(await createFixturePhone(version1));
     const record = Object.values(app.getState().records).find(isPdfCurrent);
 
@@ -60,7 +60,7 @@ test('a PDF of version 1.0 is rebuilt', async () => {
 test('a photo whose read fails once is printed', async () => {
     const { app, recordId, secondPhoto } = await launchWithRecord();
 
-    failReads(app.phone, secondPhoto.filePath, 1);
+    failFileReads(app.phone, secondPhoto.filePath, 1);
 
     expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
 });
@@ -68,7 +68,7 @@ test('a photo whose read fails once is printed', async () => {
 test('a photo whose read keeps failing is the only one missing', async () => {
     const { app, recordId, secondPhoto } = await launchWithRecord();
 
-    failReads(app.phone, secondPhoto.filePath);
+    failFileReads(app.phone, secondPhoto.filePath);
 
     expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([2]);
 });
@@ -86,7 +86,7 @@ test('a photo whose decoding fails once is printed', async () => {
 test('a PDF is rebuilt once its missing photo is readable again', async () => {
     const { app, recordId, secondPhoto } = await launchWithRecord();
 
-    failReads(app.phone, secondPhoto.filePath);
+    failFileReads(app.phone, secondPhoto.filePath);
     await app.buildReport(recordId);
     jest.restoreAllMocks();
 
@@ -108,7 +108,7 @@ test('an unreadable reduced copy is made again', async () => {
 
     await app.buildReport(recordId);
     await app.actions.updateRecord(recordId, { notes: 'Wet road' });
-    failReads(app.phone, 'reduced-');
+    failFileReads(app.phone, 'reduced-');
 
     expect(await buildMissingPhotoNumbers(app, recordId)).toEqual([]);
 });
