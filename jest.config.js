@@ -16,8 +16,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 ];
 
 const IGNORED_TEST_PATTERNS = {
-    // These directories have no platform branch, so one preset covers them.
     android: [
+        '\\.ios\\.test',
+        // These directories have no platform branch, so one preset covers them.
         '<rootDir>/lib/(?!device/)',
         '<rootDir>/components/(?!.*\\.android\\.test)',
     ],
@@ -48,6 +49,7 @@ function createProject(platform) {
 
 module.exports = {
     projects: [createProject('ios'), createProject('android')],
+    maxWorkers: '100%',
     // The first test of a run compiles React Native's lazily loaded modules.
     testTimeout: 120_000,
 };

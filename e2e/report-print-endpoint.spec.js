@@ -14,6 +14,17 @@ test('the print endpoint accepts a request with no Origin', async ({
     expect(response.status()).toBe(200);
 });
 
+test('the development server refuses a print from another port', async ({
+    request,
+}) => {
+    const response = await request.post('/print-to-file', {
+        data,
+        headers: { origin: 'http://localhost' },
+    });
+
+    expect(response.status()).toBe(403);
+});
+
 // On its own server, because Expo's middleware would refuse the request first.
 test('the print endpoint refuses a foreign Origin', async ({ request }) => {
     const server = createServer(addPrintEndpoint()).listen(0, '127.0.0.1');

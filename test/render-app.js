@@ -104,6 +104,12 @@ export function sendAppToBackground() {
     return setAppState('background');
 }
 
+/** The system ends the process while the app is in the background. */
+export async function relaunchFromBackground(phone) {
+    await sendAppToBackground();
+    await relaunchApp(phone);
+}
+
 export function returnToApp() {
     return setAppState('active');
 }

@@ -1,4 +1,4 @@
-import ExifReader from 'exifreader';
+import { load as loadExifTags } from 'exifreader';
 import { parseExifDate } from '../../lib/domain/photo-import';
 import { chooseFiles } from './file-chooser';
 
@@ -18,7 +18,7 @@ async function readSize(file) {
 
 async function readExifDate(file) {
     try {
-        return ExifReader.load(await file.arrayBuffer()).DateTimeOriginal
+        return loadExifTags(await file.arrayBuffer()).DateTimeOriginal
             ?.description;
     } catch {
         // The library throws for a file whose format has no metadata.

@@ -198,6 +198,19 @@ export class AppPage {
         return this.pressButtons('Finish now', 'Finish now');
     }
 
+    waitForPreview() {
+        return this.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
+    }
+
+    async chooseFiles(buttonName, files) {
+        const [fileChooser] = await Promise.all([
+            this.page.waitForEvent('filechooser'),
+            this.pressButtons(buttonName),
+        ]);
+
+        await fileChooser.setFiles(files);
+    }
+
     async downloadFile(buttonName) {
         const [download] = await Promise.all([
             this.page.waitForEvent('download', { timeout: 300_000 }),

@@ -36,17 +36,8 @@ export const OVERSIZED_FILE = {
     ),
 };
 
-export async function choosePhotos(
-    app,
-    files,
-    buttonName = /^Add from my photos/,
-) {
-    const [fileChooser] = await Promise.all([
-        app.page.waitForEvent('filechooser'),
-        app.pressButtons(buttonName),
-    ]);
-
-    await fileChooser.setFiles(files);
+export function choosePhotos(app, files, buttonName = /^Add from my photos/) {
+    return app.chooseFiles(buttonName, files);
 }
 
 /** Resolves once every file is imported, which closes the sheet. */

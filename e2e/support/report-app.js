@@ -61,7 +61,7 @@ export const test = baseTest.extend({
             });
 
             for (const [index, photo] of record.photos.entries()) {
-                await app.actions.saveListItem('photos', photo, {
+                await app.editPhoto(photo, {
                     caption: captions[index],
                 });
             }

@@ -9,7 +9,7 @@ const OPEN_LABEL = 'Share full-size photos';
 async function visitArchiveSheet(app, inspectScreen) {
     await app.pressControl('Load sample records');
     await app.pressButtons(/Complete/, 'Preview report');
-    await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
+    await app.waitForPreview();
 
     const resumeCheck = await pauseService(app, 'crypto', 'computeSha256');
 

@@ -46,7 +46,7 @@ async function visitDamagedData(app, inspectScreen) {
     await app.pressButtons(/2 photos/, 'View photo: Wide view');
     await inspectScreen('viewer', 'missing or damaged');
     await app.pressButtons('Close', 'Preview report');
-    await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
+    await app.waitForPreview();
     await inspectScreen('report');
 }
 

@@ -122,7 +122,7 @@ async function visitPracticeRun(app, inspectScreen) {
     await app.pressButtons('Add details now');
     await inspectScreen('detail');
     await app.pressButtons('Preview report');
-    await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
+    await app.waitForPreview();
     await inspectScreen('report');
 }
 

@@ -32,7 +32,7 @@ async function visitReport(app, inspectScreen) {
     await app.pressButtons('Retry');
     await inspectScreen('building');
     await resumePrinter();
-    await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
+    await app.waitForPreview();
     await inspectScreen('preview');
 
     const { photos } = (await readStoredRecords(app)).find(
@@ -41,7 +41,7 @@ async function visitReport(app, inspectScreen) {
 
     await removeStoredFile(app, photos.at(-1).filePath);
     await app.pressButtons('Back', 'Preview report');
-    await app.phone.getByRole('img', { name: /^Page 2/ }).waitFor();
+    await app.waitForPreview();
     await inspectScreen('lost-original', 'Photo 7 is missing or damaged');
     await app.pressButtons('Back');
     await failPdfViewer(app);

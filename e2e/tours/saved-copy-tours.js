@@ -8,13 +8,8 @@ import {
 const SAVE_LABEL = /^Save a copy/;
 const OPEN_LABEL = /^Open a saved copy/;
 
-async function chooseFile(app, buttonName, buffer) {
-    const [fileChooser] = await Promise.all([
-        app.page.waitForEvent('filechooser'),
-        app.pressButtons(buttonName),
-    ]);
-
-    await fileChooser.setFiles({
+function chooseZip(app, buttonName, buffer) {
+    return app.chooseFiles(buttonName, {
         name: 'copy.zip',
         mimeType: 'application/zip',
         buffer,
@@ -23,7 +18,7 @@ async function chooseFile(app, buttonName, buffer) {
 
 async function addFixtureRecord(app) {
     await app.pressButtons('Settings');
-    await chooseFile(app, OPEN_LABEL, readSavedCopyFixture(1));
+    await chooseZip(app, OPEN_LABEL, readSavedCopyFixture(1));
     await app.pressButtons('Add record');
 }
 
@@ -67,16 +62,16 @@ async function visitOpenSheet(app, inspectScreen) {
     const bytes = readSavedCopyFixture(1);
 
     await app.pressButtons('All records');
-    await chooseFile(app, OPEN_LABEL, bytes.subarray(0, 1000));
+    await chooseZip(app, OPEN_LABEL, bytes.subarray(0, 1000));
     await inspectScreen('refused', 'incomplete or damaged');
     await app.setFault('Disk full');
-    await chooseFile(app, 'Choose a file', bytes);
+    await chooseZip(app, 'Choose a file', bytes);
     await inspectScreen('disk-full', 'Not enough space');
     await app.setFault('Disk full', false);
 
     const resumeCheck = await pauseService(app, 'crypto', 'computeSha256');
 
-    await chooseFile(app, 'Choose a file', bytes);
+    await chooseZip(app, 'Choose a file', bytes);
     await inspectScreen('checking', 'Reading the file');
     await resumeCheck();
     await inspectScreen('ready', 'Add this record?');
@@ -89,7 +84,7 @@ async function visitOpenSheet(app, inspectScreen) {
     await app.pressButtons('Back');
     await inspectScreen('records', 'Restored');
     await app.pressButtons('Back', 'Settings');
-    await chooseFile(app, OPEN_LABEL, bytes);
+    await chooseZip(app, OPEN_LABEL, bytes);
     await inspectScreen('duplicate', 'Already on this phone');
 }
 

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { basename, dirname } from 'node:path/posix';
+import { computeSha256 } from '../sha256';
 import { throwIfFull } from './disk';
 
 export function createFakeFileStorage(disk) {
@@ -42,8 +42,7 @@ export function createFakeFileStorage(disk) {
         getUri: (path) => `${disk.rootUri}/${path}`,
         exists: async (path) => entries.has(path),
         getAvailableByteCount: async () => (disk.isFull ? 0 : Infinity),
-        computeFileSha256: async (path) =>
-            createHash('sha256').update(getFileBytes(path)).digest('hex'),
+        computeFileSha256: async (path) => computeSha256(getFileBytes(path)),
         getByteCount: async (path) => getFileBytes(path).length,
         readBytes: async (path) => getFileBytes(path),
         readByteRange: async (path, offset, byteCount) =>

@@ -1,4 +1,5 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { computeSha256 } from '../sha256';
 import { createFakeClock } from './clock';
 import { createDisk } from './disk';
 import { reportError } from './error-reporter';
@@ -17,8 +18,7 @@ export function createFakePhone(disk = createDisk()) {
         clock: createFakeClock(),
         crypto: {
             createId: randomUUID,
-            computeSha256: async (bytes) =>
-                createHash('sha256').update(bytes).digest('hex'),
+            computeSha256: async (bytes) => computeSha256(bytes),
         },
         fileStorage,
         imageResizer: createFakeImageResizer(fileStorage),

@@ -3,12 +3,8 @@ import {
     Uint8ArrayWriter,
     ZipWriter,
 } from '@zip.js/zip.js/index-native.cjs';
-import { createHash } from 'node:crypto';
 import { readZipEntries } from '../read-zip';
-
-export function computeSha256(bytes) {
-    return createHash('sha256').update(bytes).digest('hex');
-}
+import { computeSha256 } from '../sha256';
 
 /** Each entry has a `name`, `bytes`, and optional `options` for zip.js. */
 export async function createZip(entries) {

@@ -5,9 +5,8 @@ import {
     fillFields,
     getStoredRecord,
     pressButtons,
-    relaunchApp,
+    relaunchFromBackground,
     renderRecordDetail,
-    sendAppToBackground,
 } from '../../../test/render-app';
 
 async function renderDamageEditor() {
@@ -82,8 +81,7 @@ test('unsaved marks are restored after a relaunch', async () => {
     const phone = await renderDamageEditor();
 
     await pressZones('Windshield');
-    await sendAppToBackground();
-    await relaunchApp(phone);
+    await relaunchFromBackground(phone);
     await pressButtons(/Unsaved/);
 
     expect(screen.getByRole('checkbox', { name: 'Windshield' })).toBeChecked();

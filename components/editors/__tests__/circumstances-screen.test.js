@@ -4,10 +4,9 @@ import {
     fillFields,
     getStoredRecord,
     pressButtons,
-    relaunchApp,
+    relaunchFromBackground,
     renderRecordDetail,
     saveForm,
-    sendAppToBackground,
 } from '../../../test/render-app';
 
 const DESCRIPTION_LABEL = 'What you saw of the other vehicle';
@@ -100,8 +99,7 @@ test('an unsaved choice is restored after a relaunch', async () => {
     const phone = await renderCircumstancesEditor();
 
     await chooseOptions('Fog');
-    await sendAppToBackground();
-    await relaunchApp(phone);
+    await relaunchFromBackground(phone);
     await pressButtons(/Unsaved/);
 
     expect(screen.getByRole('radio', { name: 'Fog' })).toBeChecked();

@@ -7,22 +7,16 @@ import {
     getButton,
     getStoredRecord,
     pressButtons,
-    relaunchApp,
+    relaunchFromBackground,
     renderApp,
     renderFirstCaptureStep,
     renderRecordDetail,
-    sendAppToBackground,
     triggerShortcut,
 } from '../../../test/render-app';
 import { DRAFT_WRITE_DELAY_MS } from '../use-draft';
 
 const DRAFT_BUTTON = /Unsaved changes/;
 const STATEMENT = 'The light was red.';
-
-async function restartApp(phone) {
-    await sendAppToBackground();
-    await relaunchApp(phone);
-}
 
 async function typeStatement() {
     const phone = await renderRecordDetail();
@@ -36,7 +30,7 @@ async function typeStatement() {
 async function reopenStatement() {
     const phone = await typeStatement();
 
-    await restartApp(phone);
+    await relaunchFromBackground(phone);
     await pressButtons(DRAFT_BUTTON);
 
     return phone;
@@ -45,7 +39,7 @@ async function reopenStatement() {
 test('Home names the editor and the record of a draft', async () => {
     const phone = await typeStatement();
 
-    await restartApp(phone);
+    await relaunchFromBackground(phone);
 
     expect(getButton(DRAFT_BUTTON)).toHaveTextContent(
         /Witness · 8 Jan 2027, 5:42 PM/,
@@ -60,7 +54,7 @@ test('the editor restores a draft and marks it as unsaved', async () => {
 });
 
 test('"Add a witness" restores the draft of a new witness', async () => {
-    await restartApp(await typeStatement());
+    await relaunchFromBackground(await typeStatement());
 
     await pressButtons('8 Jan 2027', 'Add a witness');
 
@@ -85,7 +79,7 @@ test.each([
     const phone = await reopenStatement();
 
     await pressButtons(...buttonNames);
-    await restartApp(phone);
+    await relaunchFromBackground(phone);
 
     expect(screen.queryByText(DRAFT_BUTTON)).toBeNull();
 });
@@ -103,7 +97,7 @@ test('reverting every change removes the draft', async () => {
     const phone = await reopenStatement();
 
     await fillFields({ Statement: '' });
-    await restartApp(phone);
+    await relaunchFromBackground(phone);
 
     expect(screen.queryByText(DRAFT_BUTTON)).toBeNull();
 });
@@ -156,7 +150,7 @@ test('a draft does not revert a field that was saved later', async () => {
     await actions.updateRecord(id, {
         otherDriver: { ...otherDriver, name: 'Lee' },
     });
-    await restartApp(phone);
+    await relaunchFromBackground(phone);
 
     await pressButtons(DRAFT_BUTTON, 'Save');
 
@@ -182,7 +176,7 @@ test('the profile, which has no record, keeps a draft', async () => {
     await pressButtons('My vehicle and policy');
     await fillFields({ Plate: 'KX-4' });
 
-    await restartApp(phone);
+    await relaunchFromBackground(phone);
     await pressButtons(DRAFT_BUTTON);
 
     expect(screen.getByLabelText('Plate')).toHaveDisplayValue('KX-4');

@@ -11,10 +11,9 @@ import {
     fillFields,
     getStoredRecord,
     pressButtons,
-    relaunchApp,
+    relaunchFromBackground,
     renderRecordDetail,
     saveForm,
-    sendAppToBackground,
 } from '../../../test/render-app';
 
 async function renderSketchEditor(recordOptions) {
@@ -164,8 +163,7 @@ test('an unsaved sketch is restored after a relaunch', async () => {
     const phone = await renderSketchEditor();
 
     await pressButtons('Add bicycle');
-    await sendAppToBackground();
-    await relaunchApp(phone);
+    await relaunchFromBackground(phone);
     await pressButtons(/Unsaved/);
 
     expect(queryItem('Bicycle')).toBeVisible();

@@ -15,6 +15,7 @@ beforeEach(() => {
 });
 
 test.each([
+    'backHandler.addEventListener',
     'camera.Viewfinder',
     'clock.getTimestamp',
     'crypto.createId',
@@ -31,6 +32,7 @@ test.each([
     'printer.renderPdf',
     'region.getRegionCode',
     'reportError',
+    'screenReader.announce',
     'sharing.shareFile',
     'shortcut.subscribe',
 ])('provides %s', (memberPath) => {

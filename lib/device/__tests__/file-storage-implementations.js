@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createDiskFileStorage } from '../../../benchmarks/report/disk-phone';
+import { createDiskFileStorage } from '../../../benchmarks/disk-phone';
 import {
     fileStorage as browserFileStorage,
     openFileStorage,

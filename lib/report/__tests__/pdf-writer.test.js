@@ -33,6 +33,7 @@ function readReferencedNumbers(bytes) {
 
 test('without a JPEG, writes the same bytes as pdf.save', async () => {
     const pdf = await createDocument();
+    // The writer uses a plain cross-reference table, with no object streams.
     const expectedBytes = await pdf.save({ useObjectStreams: false });
     const { closeDocument, getOutput } = await createWriter();
 

@@ -2,7 +2,6 @@ import { createFakeJpeg } from '../../../test/fakes/image-resizer';
 import { createExportOptions, launchStore } from '../../../test/launch-store';
 import { readZipEntries } from '../../../test/read-zip';
 import {
-    computeSha256,
     createZip,
     editManifest,
     readEntryText,
@@ -13,6 +12,7 @@ import {
     getPortableFields,
     restoreOnNewPhone,
 } from '../../../test/saved-copy/transfer';
+import { computeSha256 } from '../../../test/sha256';
 import { SCHEMA_VERSION } from '../../storage/formats';
 
 const PHOTO_NAME = 'photo-001-wide-view.jpg';

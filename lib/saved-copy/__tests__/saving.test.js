@@ -2,7 +2,6 @@ import { listFilePaths } from '../../../test/fakes/disk';
 import { createExportOptions, launchStore } from '../../../test/launch-store';
 import { readZipEntries } from '../../../test/read-zip';
 import {
-    computeSha256,
     readEntryText,
     readManifest,
 } from '../../../test/saved-copy/edit-copy';
@@ -12,6 +11,7 @@ import {
     restoreOnNewPhone,
     saveCopy,
 } from '../../../test/saved-copy/transfer';
+import { computeSha256 } from '../../../test/sha256';
 import { StorageWriteError } from '../../domain/errors';
 import { getCopyContents, getCopyPhotos } from '../copy-contents';
 
