@@ -1,3 +1,12 @@
+export const SIMULATED_ERROR_MESSAGE = 'Simulated failure';
+
+// Expo's development overlay would cover the screen after a reported error.
+function hideErrorOverlay(page) {
+    return page.addStyleTag({
+        content: 'body > :not(#root) { display: none }',
+    });
+}
+
 /** Makes calls to a stand-in wait, until the returned function is called. */
 export async function pauseService({ page }, serviceName, methodName) {
     await page.evaluate(
@@ -16,11 +25,49 @@ export async function pauseService({ page }, serviceName, methodName) {
     return () => page.evaluate(() => window.resumeService());
 }
 
-export function rejectDialerCalls({ page }) {
-    return page.evaluate(() => {
-        window.scenekeepServices.linking.openURL = () =>
-            Promise.reject(new Error('No dialer'));
-    });
+/**
+ * Makes calls to a stand-in reject, until the returned function is called. The
+ * app treats the `errorName` 'TypeError' as a defect.
+ */
+export async function failService(
+    { page },
+    serviceName,
+    methodName,
+    errorName = 'Error',
+) {
+    const restoreMethod = await page.evaluateHandle(
+        ([service, method, name, message]) => {
+            const standIn = window.scenekeepServices[service];
+            const originalMethod = standIn[method];
+
+            standIn[method] = () => Promise.reject(new window[name](message));
+
+            return () => {
+                standIn[method] = originalMethod;
+            };
+        },
+        [serviceName, methodName, errorName, SIMULATED_ERROR_MESSAGE],
+    );
+
+    await hideErrorOverlay(page);
+
+    return () => restoreMethod.evaluate((restore) => restore());
+}
+
+export function rejectDialerCalls(app) {
+    return failService(app, 'linking', 'openURL');
+}
+
+/** Unlike a reload, it keeps the changes to the stand-ins. It adds one record. */
+export async function relaunchToHome(app) {
+    await app.pressControl('Launch from shortcut');
+    await app.pressButtons('Close', 'Finish now', 'Done for now');
+}
+
+export function setStoredValues({ page }, valuesByKey) {
+    return page.evaluate((values) => {
+        Object.assign(localStorage, values);
+    }, valuesByKey);
 }
 
 export function readStoredRecords({ page }) {
@@ -38,11 +85,8 @@ export function removeStoredFile({ page }, filePath) {
     );
 }
 
-export const SIMULATED_ERROR_MESSAGE = 'Simulated render error';
-
 export async function failNextCameraRender({ page }) {
-    // Expo's development overlay would cover the recovery screen.
-    await page.addStyleTag({ content: 'body > :not(#root) { display: none }' });
+    await hideErrorOverlay(page);
     await page.evaluate((message) => {
         window.scenekeepServices.KeepAwake = () => {
             throw new Error(message);

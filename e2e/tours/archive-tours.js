@@ -1,4 +1,5 @@
 import {
+    failService,
     pauseService,
     readStoredRecords,
     removeStoredFile,
@@ -24,7 +25,13 @@ async function visitArchiveSheet(app, inspectScreen) {
     await app.pressButtons('Share photos');
     await inspectScreen('building', '0 of 5 photos added');
     await resumeBuild();
-    await inspectScreen('failed', 'Photos not shared');
+    await inspectScreen('disk-full', 'Photos not shared — free some space');
+    await app.setFault('Disk full', false);
+    await failService(app, 'crypto', 'computeSha256', 'TypeError');
+    await app.pressButtons('Share photos');
+    await inspectScreen('failed', 'Photos not shared. Try again.');
+    await app.pressButtons('Cancel', OPEN_LABEL);
+    await inspectScreen('check-failed', 'Photos could not be checked');
 }
 
 async function visitMissingPhotos(app, inspectScreen) {

@@ -1,9 +1,5 @@
-import {
-    failNextCameraRender,
-    pauseService,
-    readStoredRecords,
-    removeStoredFile,
-} from '../support/stand-in-access';
+import { MAX_PHOTOS_PER_STEP } from '../../lib/domain/photos';
+import { failNextCameraRender, pauseService } from '../support/stand-in-access';
 
 async function visitLongestText(app, inspectScreen) {
     await app.pressControl('Load longest text');
@@ -32,40 +28,20 @@ async function visitLargestRecord(app, inspectScreen) {
     await inspectScreen('import-limit', 'Delete one to add another');
 }
 
-async function visitDamagedData(app, inspectScreen) {
+async function visitLastSteps(app, inspectScreen) {
     await app.openCamera();
-    await app.takePhoto();
-    await app.finishGuideEarly();
-    await app.pressButtons('Add details now', 'Add more photos');
-    await app.takePhoto();
+    await app.pressButtons('Skip', 'Skip');
 
-    const [{ photos }] = await readStoredRecords(app);
+    for (const step of ['license', 'insurance', 'damage', 'road']) {
+        await app.pressButtons('Skip');
+        await inspectScreen(step, step);
+    }
 
-    await removeStoredFile(app, photos[0].filePath);
-    await app.page.reload();
-    await app.pressButtons(/2 photos/, 'View photo: Wide view');
-    await inspectScreen('viewer', 'missing or damaged');
-    await app.pressButtons('Close', 'Preview report');
-    await app.waitForPreview();
-    await inspectScreen('report');
-}
+    for (let index = 0; index < MAX_PHOTOS_PER_STEP; index++) {
+        await app.takePhoto();
+    }
 
-async function visitUnreadableValues(app, inspectScreen) {
-    await app.page.evaluate(() => {
-        localStorage.setItem(
-            'record:3f9a21c4-0000-4000-8000-000000000000',
-            '{',
-        );
-        localStorage.setItem('profile', '{"schemaVersion":999}');
-    });
-    await app.page.reload();
-    await inspectScreen('home', '1 record could not be opened');
-    await app.pressButtons('My vehicle and policy');
-    await inspectScreen('profile');
-    await app.pressButtons('Back', 'All records');
-    await inspectScreen('list');
-    await app.pressButtons('Delete record 3F9A21C4');
-    await inspectScreen('delete');
+    await inspectScreen('limit', 'limit of 20 photos');
 }
 
 async function visitListLimits(app, inspectScreen) {
@@ -106,8 +82,7 @@ async function visitAppFailures(app, inspectScreen) {
 export const EDGE_CASE_TOURS = {
     'longest-text': visitLongestText,
     'largest-record': visitLargestRecord,
-    'damaged-data': visitDamagedData,
-    unreadable: visitUnreadableValues,
+    'last-steps': visitLastSteps,
     'list-limits': visitListLimits,
     'app-failure': visitAppFailures,
 };

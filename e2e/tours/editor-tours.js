@@ -1,3 +1,5 @@
+import { clock } from '../../lib/device/clock';
+import { getToday } from '../../lib/domain/local-time';
 import { pauseService } from '../support/stand-in-access';
 
 const EDITOR_BUTTON_NAMES = {
@@ -86,31 +88,36 @@ async function visitDrafts(app, inspectScreen) {
     await inspectScreen('replace-details');
 }
 
-/** Reads stay pending until the returned function rejects them. */
-async function deferReadFailure({ page }) {
-    await page.evaluate(() => {
-        const { promise, reject } = Promise.withResolvers();
-
-        window.scenekeepServices.keyValueStorage.getItem = () => promise;
-        window.rejectReads = () => reject(new Error('Simulated read failure'));
-    });
-
-    return () => page.evaluate(() => window.rejectReads());
-}
-
-async function visitSlowRead(app, inspectScreen) {
-    const rejectReads = await deferReadFailure(app);
-
-    await app.pressControl('Launch from shortcut');
-    await app.pressButtons('Close', 'Finish now', 'Done for now');
-    await app.pressButtons('My vehicle and policy');
-    await inspectScreen('loading');
-    await rejectReads();
-    await inspectScreen('failed', 'This could not be opened');
+async function visitConfirmations(app, inspectScreen) {
+    await app.pressControl('Load sample records');
+    await app.pressButtons(/Complete/, /Priya Nair/, 'Delete witness');
+    await inspectScreen('witness');
+    await app.pressButtons('Cancel', 'Back');
+    await app.saveForm('Another vehicle', { Plate: 'AB 123' });
+    await app.pressButtons(
+        'Edit sketch',
+        'Add other vehicle 2',
+        'Delete sketch',
+    );
+    await inspectScreen('sketch');
+    await app.pressButtons('Cancel', 'Save', /AB 123/, 'Delete vehicle');
+    await inspectScreen('vehicle', 'everything about it');
+    await app.pressButtons('Cancel', 'Back', 'Edit accident time', /^Date/);
+    await app.fillFields({ Date: getToday(clock) });
+    await app.pressButtons(/^Time/);
+    await app.fillFields({ Time: '00:00' });
+    await app.pressButtons('Save');
+    await inspectScreen('no-reason', 'Give a reason');
+    await app.fillFields({ Reason: 'The clock was wrong.' });
+    await app.pressButtons('Save');
+    await inspectScreen('later-time', 'before the accident');
+    await app.pressButtons('Change time');
+    await app.scrollToSection('Photos');
+    await inspectScreen('negative-offsets', 'before accident');
 }
 
 export const EDITOR_TOURS = {
     editors: visitEditors,
     drafts: visitDrafts,
-    'editor-read': visitSlowRead,
+    confirmations: visitConfirmations,
 };

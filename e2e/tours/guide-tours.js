@@ -1,5 +1,9 @@
 import { UNREADABLE_FILE } from '../support/photo-files';
-import { pauseService, rejectDialerCalls } from '../support/stand-in-access';
+import {
+    failService,
+    pauseService,
+    rejectDialerCalls,
+} from '../support/stand-in-access';
 
 async function visitSafetyCheck(app, inspectScreen) {
     await inspectScreen('home-empty');
@@ -36,7 +40,7 @@ async function visitCaptureSteps(app, inspectScreen) {
 
     await app.pressButtons('Take photo');
     await inspectScreen('saving');
-    await inspectScreen('slow-storage', 'storage is slow');
+
     await resumeResize();
     await app.pressButtons('Next');
     await app.takePhoto();
@@ -61,6 +65,9 @@ async function visitCameraFaults(app, inspectScreen) {
     await app.setFault('Camera denied');
     await app.openCamera();
     await inspectScreen('denied');
+    await failService(app, 'linking', 'openSettings');
+    await app.pressButtons('Open settings');
+    await inspectScreen('settings-failed', 'Settings did not open');
     await app.page.reload();
     await inspectScreen('denied-resumed', 'Open settings');
     await app.setFault('Camera fails');

@@ -54,6 +54,9 @@ async function visitImport(app, inspectScreen) {
     await inspectScreen('rejected', 'could not be opened');
     await app.pressButtons('Done');
     await inspectScreen('finished', '4 photos saved');
+    await app.pressButtons('Add details now');
+    await app.scrollToSection('Photos');
+    await inspectScreen('detail', 'None taken with Scenekeep');
 }
 
 async function visitPhotos(app, inspectScreen) {

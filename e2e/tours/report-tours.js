@@ -1,4 +1,6 @@
+import { dirname } from 'node:path';
 import {
+    failService,
     pauseService,
     readStoredRecords,
     removeStoredFile,
@@ -44,9 +46,19 @@ async function visitReport(app, inspectScreen) {
     await app.waitForPreview();
     await inspectScreen('lost-original', 'Photo 7 is missing or damaged');
     await app.pressButtons('Back');
+    await removeStoredFile(app, dirname(photos[1].filePath));
+    await app.saveForm('Edit notes', { Notes: 'Wet road' });
+    await failService(app, 'printer', 'printFile');
+    await app.pressButtons('Preview report', 'Print');
+    await app.waitForPreview();
+    await inspectScreen('print-failed', 'smaller copy of 1 of them');
+    await app.pressButtons('Back');
     await failPdfViewer(app);
     await app.pressButtons('Preview report');
     await inspectScreen('no-preview', 'No preview available');
+    await failService(app, 'sharing', 'shareFile');
+    await app.pressButtons('Share');
+    await inspectScreen('share-failed', 'Sharing did not start');
 }
 
 export const REPORT_TOURS = { report: visitReport };

@@ -2,12 +2,15 @@ import { ARCHIVE_TOURS } from './archive-tours';
 import { EDGE_CASE_TOURS } from './edge-case-tours';
 import { EDITOR_TOURS } from './editor-tours';
 import { GUIDE_TOURS } from './guide-tours';
+import { OPEN_COPY_TOURS } from './open-copy-tours';
 import { PHOTO_TOURS } from './photo-tours';
+import { READ_FAULT_TOURS } from './read-fault-tours';
 import { RECORD_TOURS } from './record-tours';
 import { REPORT_TOURS } from './report-tours';
-import { SAVED_COPY_TOURS } from './saved-copy-tours';
+import { SAVE_COPY_TOURS } from './save-copy-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 import { WHAT_HAPPENED_TOURS } from './what-happened-tours';
+import { WRITE_FAULT_TOURS } from './write-fault-tours';
 
 // Longer than any transition or image decode.
 const SETTLE_MS = 400;
@@ -21,9 +24,12 @@ const TOURS = {
     ...WHAT_HAPPENED_TOURS,
     ...REPORT_TOURS,
     ...ARCHIVE_TOURS,
-    ...SAVED_COPY_TOURS,
+    ...SAVE_COPY_TOURS,
+    ...OPEN_COPY_TOURS,
     ...SETTINGS_TOURS,
     ...EDGE_CASE_TOURS,
+    ...READ_FAULT_TOURS,
+    ...WRITE_FAULT_TOURS,
 };
 
 export const TOUR_NAMES = Object.keys(TOURS);

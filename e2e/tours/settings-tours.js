@@ -36,14 +36,20 @@ async function visitMyDetails(app, inspectScreen) {
         /Show my details/,
     );
     await inspectScreen('empty');
-    await app.saveForm('Add my details', {
+    await app.pressButtons('Add my details');
+    await inspectScreen('editor', 'filled into every new one');
+    await app.fillFields({ Phone: '5'.repeat(21) });
+    await app.pressButtons('Save');
+    await inspectScreen('invalid', 'You can leave out the spaces');
+    await app.fillFields({
         Name: 'Sam Okafor',
         Phone: '٠٢٠٢ ٥٥٥ ٠١٤٣',
         Address: '4 Birch Lane, Fairview',
         'License number': 'K 2291 0054',
         'Policy number': 'وثيقة 11-22-33',
     });
-    await inspectScreen('filled');
+    await app.pressButtons('Save');
+    await inspectScreen('filled', 'Different car?');
     await app.pressButtons('Show address and license number');
     await inspectScreen('expanded');
 }

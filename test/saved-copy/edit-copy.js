@@ -25,6 +25,27 @@ export async function createZip(entries) {
     return zipWriter.close();
 }
 
+/** Each entry has one byte, and states `uncompressedSize`. */
+export function createZipOfSize(entryCount, uncompressedSize) {
+    return createZip(
+        Array.from({ length: entryCount }, (_, index) => ({
+            name: `file-${index}`,
+            bytes: [0],
+            options: { passThrough: true, signature: 0, uncompressedSize },
+        })),
+    );
+}
+
+export function rezipCopy(zipBytes, { prefix = '', ...options }) {
+    return createZip(
+        readZipEntries(zipBytes).map(({ name, bytes }) => ({
+            name: prefix + name,
+            bytes,
+            options,
+        })),
+    );
+}
+
 export function readEntryText(zipBytes, entryName) {
     return readZipEntries(zipBytes)
         .find(({ name }) => name === entryName)

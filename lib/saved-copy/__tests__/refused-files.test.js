@@ -2,10 +2,11 @@ import { createFakeJpeg } from '../../../test/fakes/image-resizer';
 import { createExportOptions, launchStore } from '../../../test/launch-store';
 import { readZipEntries } from '../../../test/read-zip';
 import {
-    createZip,
+    createZipOfSize,
     editManifest,
     readEntryText,
     replaceEntries,
+    rezipCopy,
 } from '../../../test/saved-copy/edit-copy';
 import {
     createSavedCopy,
@@ -23,27 +24,6 @@ let record;
 beforeAll(async () => {
     ({ bytes, record } = await createSavedCopy());
 });
-
-/** Each entry has one byte, and states `uncompressedSize`. */
-function createZipOfSize(entryCount, uncompressedSize) {
-    return createZip(
-        Array.from({ length: entryCount }, (_, index) => ({
-            name: `file-${index}`,
-            bytes: [0],
-            options: { passThrough: true, signature: 0, uncompressedSize },
-        })),
-    );
-}
-
-function rezipCopy({ prefix = '', ...options }) {
-    return createZip(
-        readZipEntries(bytes).map((entry) => ({
-            name: prefix + entry.name,
-            bytes: entry.bytes,
-            options,
-        })),
-    );
-}
 
 /** Replaces the first photo together with its checksum. */
 async function forgePhoto(photoBytes) {
@@ -123,9 +103,13 @@ test.each([
     [
         'a compressed copy',
         'rezipped',
-        () => rezipCopy({ level: 6, useCompressionStream: false }),
+        () => rezipCopy(bytes, { level: 6, useCompressionStream: false }),
     ],
-    ['a copy in a directory', 'rezipped', () => rezipCopy({ prefix: 'copy/' })],
+    [
+        'a copy in a directory',
+        'rezipped',
+        () => rezipCopy(bytes, { prefix: 'copy/' }),
+    ],
 ])('refuses %s as %s', async (_, code, createFile) => {
     const fileBytes = await createFile();
 
@@ -147,7 +131,7 @@ test('refuses a file above 1 GB without copying it', async () => {
 });
 
 test('opens a copy that was zipped again without compression', async () => {
-    const rezippedBytes = await rezipCopy({ dataDescriptor: true });
+    const rezippedBytes = await rezipCopy(bytes, { dataDescriptor: true });
 
     expect(await restoreOnNewPhone(rezippedBytes)).toMatchObject(
         getPortableFields(record),

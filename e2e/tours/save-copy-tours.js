@@ -1,24 +1,19 @@
+import { MAX_ENTRY_BYTES } from '../../lib/saved-copy/limits';
 import { readSavedCopyFixture } from '../../test/fixtures/saved-copy-fixture';
+import { chooseZip } from '../support/saved-copy-files';
 import {
+    failService,
     pauseService,
     readStoredRecords,
     removeStoredFile,
+    setStoredValues,
 } from '../support/stand-in-access';
 
 const SAVE_LABEL = /^Save a copy/;
-const OPEN_LABEL = /^Open a saved copy/;
-
-function chooseZip(app, buttonName, buffer) {
-    return app.chooseFiles(buttonName, {
-        name: 'copy.zip',
-        mimeType: 'application/zip',
-        buffer,
-    });
-}
 
 async function addFixtureRecord(app) {
     await app.pressButtons('Settings');
-    await chooseZip(app, OPEN_LABEL, readSavedCopyFixture(1));
+    await chooseZip(app, readSavedCopyFixture(1));
     await app.pressButtons('Add record');
 }
 
@@ -58,37 +53,46 @@ async function visitSaveSheet(app, inspectScreen) {
     await inspectScreen('exclusions', '1 photo will stay behind');
 }
 
-async function visitOpenSheet(app, inspectScreen) {
-    const bytes = readSavedCopyFixture(1);
+/** Pads the only record's current PDF, which a relaunch then reuses. */
+async function enlargeReport(app, paddingByteCount) {
+    const [record] = await readStoredRecords(app);
 
-    await app.pressButtons('All records');
-    await chooseZip(app, OPEN_LABEL, bytes.subarray(0, 1000));
-    await inspectScreen('refused', 'incomplete or damaged');
-    await app.setFault('Disk full');
-    await chooseZip(app, 'Choose a file', bytes);
-    await inspectScreen('disk-full', 'Not enough space');
-    await app.setFault('Disk full', false);
-
-    const resumeCheck = await pauseService(app, 'crypto', 'computeSha256');
-
-    await chooseZip(app, 'Choose a file', bytes);
-    await inspectScreen('checking', 'Reading the file');
-    await resumeCheck();
-    await inspectScreen('ready', 'Add this record?');
-    await app.setFault('Disk full');
-    await app.pressButtons('Add record');
-    await inspectScreen('failed', 'Record not added');
-    await app.setFault('Disk full', false);
-    await app.pressButtons('Add record');
-    await app.getButton('Preview report').waitFor();
-    await app.pressButtons('Back');
-    await inspectScreen('records', 'Restored');
-    await app.pressButtons('Back', 'Settings');
-    await chooseZip(app, OPEN_LABEL, bytes);
-    await inspectScreen('duplicate', 'Already on this phone');
+    record.pdfSummary.byteCount += paddingByteCount;
+    await setStoredValues(app, {
+        [`record:${record.id}`]: JSON.stringify(record),
+    });
+    await app.page.evaluate(
+        ([path, byteCount]) =>
+            window.scenekeepServices.fileStorage.appendBytes(
+                path,
+                new Uint8Array(byteCount),
+            ),
+        [record.pdfPath, paddingByteCount],
+    );
 }
 
-export const SAVED_COPY_TOURS = {
+async function visitSaveFaults(app, inspectScreen) {
+    await app.setFault('Report fails');
+    await app.openEmptyRecord();
+    await app.pressButtons(SAVE_LABEL);
+    await inspectScreen('report', 'Close this and try again');
+    await app.setFault('Report fails', false);
+    await app.pressButtons('Close', SAVE_LABEL);
+
+    const resumeBuild = await pauseService(app, 'crypto', 'computeSha256');
+
+    await failService(app, 'sharing', 'shareFile');
+    await app.pressButtons('Save or share');
+    await inspectScreen('no-photos', 'Making the file');
+    await resumeBuild();
+    await inspectScreen('sharing', 'Sharing did not start');
+    await enlargeReport(app, MAX_ENTRY_BYTES);
+    await app.page.reload();
+    await app.pressButtons(/0 photos/, SAVE_LABEL);
+    await inspectScreen('too-large', 'too large for one file');
+}
+
+export const SAVE_COPY_TOURS = {
     'save-copy': visitSaveSheet,
-    'open-copy': visitOpenSheet,
+    'save-copy-faults': visitSaveFaults,
 };
