@@ -55,6 +55,19 @@ test('a failed save scrolls to the first error', async ({ app }) => {
     await expect(getField(app, 'Phone')).toBeFocused();
 });
 
+test("a failed save shows the last field's error above Save", async ({
+    app,
+}) => {
+    await app.open('small');
+    await app.openEmptyRecord();
+    await app.pressButtons(/^Add a witness/, 'More details');
+    await app.fillFields({ Address: 'a'.repeat(201) });
+
+    await app.pressButtons('Save');
+
+    await expect(app.getText('Use at most 200')).toBeInViewport({ ratio: 1 });
+});
+
 test('a reload resumes the guide with its photos', async ({ app }) => {
     await app.openCamera();
     await app.takePhoto();

@@ -1,5 +1,12 @@
-import { createContext, use, useRef, useState } from 'react';
-import { get, useFormContext } from 'react-hook-form';
+import {
+    createContext,
+    use,
+    useEffect,
+    useEffectEvent,
+    useRef,
+    useState,
+} from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import {
     KeyboardAwareScrollView,
@@ -43,7 +50,8 @@ export function FormLayout({
     onKeepDraft,
     children,
 }) {
-    const { getValues, handleSubmit } = useFormContext();
+    const { getFieldState, getValues, handleSubmit } = useFormContext();
+    const { submitCount } = useFormState();
     const insets = useSafeAreaInsets();
     const isShortScreen = useIsShortScreen();
     const scrollViewRef = useRef(null);
@@ -78,20 +86,27 @@ export function FormLayout({
         return onSubmit(values);
     }
 
-    function showErrors(errors) {
-        const invalidFieldNames = Object.keys(fieldOffsetsRef.current).filter(
-            (name) => get(errors, name),
-        );
-
+    function handleInvalid(errors) {
         onInvalid?.(errors, getValues());
+    }
+
+    const scrollToErrors = useEffectEvent(() => {
+        const invalidFieldNames = Object.keys(fieldOffsetsRef.current).filter(
+            (name) => getFieldState(name).invalid,
+        );
 
         if (invalidFieldNames.length > 0) {
             scrollToField(...invalidFieldNames);
         }
-    }
+    });
+
+    // After the render, because an error message extends the scroll range.
+    useEffect(() => {
+        scrollToErrors();
+    }, [submitCount]);
 
     const submission = useAsyncAction(() =>
-        handleSubmit(submitValues, showErrors)(),
+        handleSubmit(submitValues, handleInvalid)(),
     );
     const saveButton = (
         <Button
