@@ -17,7 +17,7 @@ export function FinishedSummary() {
         return (
             <CompactGuideHeading
                 icon="camera"
-                title="No photos taken"
+                title="No photos saved"
                 message={`You can add photos later. ${message}`}
             />
         );

@@ -21,8 +21,8 @@ export function LostDetailsNotice() {
     return (
         <View style={styles.notices}>
             <ActionNotice
-                title="Only the photos could be recovered"
-                message="The saved answers and details were damaged. Check the accident time, and enter the rest again."
+                title="The details were lost"
+                message="Only the photos could be recovered. Check the accident time too."
                 action={{ label: 'Dismiss', onPress: dismissal.runAction }}
             />
             {dismissal.error && <SaveErrorNotice error={dismissal.error} />}

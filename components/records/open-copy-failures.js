@@ -68,7 +68,10 @@ export function describeOpenFailure(error) {
     }
 
     if (error instanceof SystemDialogError) {
-        return { title: 'Your files did not open', message: 'Try again.' };
+        return {
+            title: 'Your files did not open',
+            message: 'Nothing was added. Try again.',
+        };
     }
 
     return {

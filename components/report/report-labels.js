@@ -34,7 +34,7 @@ export function describeMissingPhotos(photoNumbers) {
     const subject =
         photoNumbers.length > MAX_LISTED_PHOTO_COUNT
             ? formatCount(photoNumbers.length, 'photo')
-            : `Photos ${photoNumbers.join(', ')}`;
+            : `Photos ${photoNumbers.slice(0, -1).join(', ')} and ${photoNumbers.at(-1)}`;
 
     return `${subject} are missing or damaged`;
 }

@@ -8,7 +8,7 @@ import {
     renderApp,
 } from '../../../test/render-app';
 
-const NOTICE_TITLE = 'Only the photos could be recovered';
+const NOTICE_TITLE = 'The details were lost';
 
 async function renderRebuiltRecord() {
     const phone = await createPhoneWithRecords({ steps: ['damage'] });
