@@ -11,7 +11,6 @@ export function createDraftRepository(services) {
         return getNameSuffixes(await keyValueStorage.getAllKeys(), KEY_PREFIX);
     }
 
-    /** Resolves with a ReadResult plus `draftKey`, and never rejects. */
     async function readDraft(draftKey) {
         const result = await readKeyValue(
             services,
@@ -20,6 +19,11 @@ export function createDraftRepository(services) {
         );
 
         return { ...result, draftKey };
+    }
+
+    /** Resolves with a ReadResult plus `draftKey` for each. Never rejects. */
+    function readDrafts(draftKeys) {
+        return Promise.all(draftKeys.map(readDraft));
     }
 
     function writeDraft(draftKey, draft) {
@@ -33,5 +37,5 @@ export function createDraftRepository(services) {
         return keyValueStorage.removeItem(KEY_PREFIX + draftKey);
     }
 
-    return { listDraftKeys, readDraft, removeDraft, writeDraft };
+    return { listDraftKeys, readDrafts, removeDraft, writeDraft };
 }

@@ -8,6 +8,19 @@ import { setEntry } from './set-entry';
 /** Keeps state.drafts and the stored drafts equal, and removes obsolete ones. */
 export function createDrafts({ pendingWrites, services, storage, store }) {
     const { draftRepository } = storage;
+    // A slow read must not replace what the user has typed or discarded since.
+    const changedKeys = new Set();
+
+    function setStatus(draftKey, status) {
+        const isImplied = status === store.getState().draftListStatus;
+
+        setEntry(
+            store,
+            'draftStatuses',
+            draftKey,
+            isImplied ? undefined : status,
+        );
+    }
 
     /** A draft that is discarded, even during its write, has no error. */
     function setSaveError(draftKey, error) {
@@ -31,8 +44,9 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
     }
 
     function setDraft(draftKey, draft) {
+        changedKeys.add(draftKey);
         setEntry(store, 'drafts', draftKey, draft);
-        setEntry(store, 'draftStatuses', draftKey, 'loaded');
+        setStatus(draftKey, 'loaded');
         pendingWrites.scheduleWrite(`draft ${draftKey}`, () =>
             writeDraft(draftKey),
         );
@@ -94,49 +108,48 @@ export function createDrafts({ pendingWrites, services, storage, store }) {
     }
 
     function publishResult({ draftKey, status, value }) {
-        // A slow read must not replace what was typed or discarded since.
-        if (store.getState().draftStatuses[draftKey] === 'loaded') {
-            return;
-        }
-
         if (status === 'damaged') {
             // It could never be shown or discarded, and would keep its text.
             setDraft(draftKey, undefined);
         } else {
             setEntry(store, 'drafts', draftKey, value ?? undefined);
-            setEntry(store, 'draftStatuses', draftKey, status);
+            setStatus(draftKey, status);
         }
     }
 
-    async function readDrafts(draftKeys) {
-        const results = await Promise.all(
-            draftKeys.map(draftRepository.readDraft),
-        );
-
-        results.forEach(publishResult);
+    function publishResults(results) {
+        results
+            .filter(({ draftKey }) => !changedKeys.has(draftKey))
+            .forEach(publishResult);
         discardObsoleteDrafts();
     }
 
     /** Never rejects. */
     async function loadDrafts() {
         try {
-            await readDrafts(await draftRepository.listDraftKeys());
+            const results = await draftRepository.readDrafts(
+                await draftRepository.listDraftKeys(),
+            );
+
             store.setState({ draftListStatus: 'loaded' });
+            publishResults(results);
         } catch (error) {
             reportUnexpectedError(services, error);
             store.setState({ draftListStatus: 'read_failed' });
         }
     }
 
-    function retryFailedReads() {
+    async function retryFailedReads() {
         const { draftListStatus, draftStatuses } = store.getState();
         const failedKeys = Object.keys(draftStatuses).filter(
             (draftKey) => draftStatuses[draftKey] === 'read_failed',
         );
 
-        return draftListStatus === 'read_failed'
-            ? loadDrafts()
-            : readDrafts(failedKeys);
+        if (draftListStatus === 'read_failed') {
+            await loadDrafts();
+        } else {
+            publishResults(await draftRepository.readDrafts(failedKeys));
+        }
     }
 
     subscribeToRecords(store, (_, previousState) =>

@@ -25,7 +25,7 @@ export const INITIAL_STATE = {
     drafts: {},
     /** @type {'loading' | 'loaded' | 'read_failed'} Of the list of draft keys. */
     draftListStatus: 'loading',
-    /** By draft key, the ReadStatus of each listed or changed draft. */
+    /** By draft key, each ReadStatus that differs from draftListStatus. */
     draftStatuses: {},
     /** By draft key, the error that keeps a draft in memory only. */
     draftSaveErrors: {},
