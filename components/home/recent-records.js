@@ -8,13 +8,16 @@ import { RecordRow } from '../records/record-row';
 
 export function RecentRecords() {
     const records = useRecentRecords();
-    const hasFailed = useAppStore((state) => state.loadStatus === 'failed');
+    const hasUnreadRecords = useAppStore(
+        ({ loadStatus, unrecoverableRecords }) =>
+            loadStatus === 'failed' || unrecoverableRecords.length > 0,
+    );
 
     if (records === null) {
         return <LoadingIndicator label="Loading records" />;
     }
 
-    if (records.length === 0 && !hasFailed) {
+    if (records.length === 0 && !hasUnreadRecords) {
         return (
             <Card style={styles.empty}>
                 <Text variant="bodyStrong" isCentered>

@@ -56,3 +56,12 @@ test.each([
         expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     },
 );
+
+test('does not say "No records yet" when the only record is unreadable', async () => {
+    const phone = createPhone();
+    phone.disk.keyValues.set('record:damaged', '{');
+
+    await renderApp(phone);
+
+    expect(screen.queryByText('No records yet')).toBeNull();
+});
