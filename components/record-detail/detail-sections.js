@@ -50,6 +50,7 @@ export function SafetySection({ safety }) {
             title={SAFETY_TITLE}
             routeName="SafetyEditor"
             facts={getSafetyFacts(safety)}
+            isEmpty={false}
         />
     );
 }

@@ -27,7 +27,8 @@ export const INJURY_CHOICES = new Map([
 export const safetySchema = z.strictObject({
     injured: createChoiceSchema(INJURY_CHOICES),
     safePlace: createChoiceSchema(BOOLEAN_CHOICES),
-    callTapped: z.boolean().default(false),
+    // Null only in a record that was rebuilt from sidecars, where it is unknown.
+    callTapped: z.boolean().nullable().default(false),
 });
 
 export const safetyFormSchema = z.object({

@@ -7,6 +7,7 @@ import {
     NO_PDF,
     reviseRecord,
 } from '../domain/record';
+import { safetySchema } from '../domain/safety';
 import { getNameSuffixes, getPhotoTombstonePath, NAME_PREFIXES } from './paths';
 import { readSidecars } from './sidecars';
 
@@ -29,6 +30,7 @@ function rebuildRecord(sidecars) {
         revision: record.revision,
         currentStep: null,
         hasLostDetails: true,
+        safety: safetySchema.parse({ callTapped: null }),
     };
 }
 

@@ -3,6 +3,7 @@ import { truncateCopy, truncateKey } from '../../../test/fakes/disk-damage';
 import {
     createPhoneWithRecords,
     getStoredRecord,
+    getTexts,
     pressButtons,
     relaunchApp,
     renderApp,
@@ -26,6 +27,14 @@ test('a record rebuilt from sidecars says that its details are lost', async () =
     await renderRebuiltRecord();
 
     expect(screen.getByText(NOTICE_TITLE)).toBeVisible();
+});
+
+test('a rebuilt record does not claim that the call button was not tapped', async () => {
+    await renderRebuiltRecord();
+
+    expect(getTexts(/^(No|Not recorded)$/)).toEqual(
+        Array(3).fill('Not recorded'),
+    );
 });
 
 test('a dismissed notice stays dismissed after a relaunch', async () => {
