@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 import {
     formatVehicleName,
     getInvolvedVehicles,
@@ -8,8 +7,8 @@ import {
 } from '../../lib/domain/involved-vehicles';
 import { VEHICLE_TITLE } from '../../lib/domain/vehicle';
 import { ChoiceChips } from '../design-system/choice-chips';
-import { GUTTER } from '../design-system/theme';
 import { FieldGroupTitle } from '../forms/field-group-title';
+import { ScrollingRow } from '../forms/scrolling-row';
 import { useRecord } from '../navigation/record-scope';
 
 // More chips scroll in one row, so that the diagram stays visible.
@@ -38,23 +37,10 @@ export function VehiclePicker({ vehicleId, onChange }) {
 
     return (
         <>
-            <ScrollView
-                horizontal
-                keyboardShouldPersistTaps="handled"
-                showsHorizontalScrollIndicator={false}
-                style={styles.scrollView}
-                contentContainerStyle={styles.chips}
-            >
-                {chips}
-            </ScrollView>
+            <ScrollingRow>{chips}</ScrollingRow>
             <FieldGroupTitle>
                 {formatVehicleName(vehicles.find(({ id }) => id === vehicleId))}
             </FieldGroupTitle>
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    scrollView: { marginHorizontal: -GUTTER },
-    chips: { paddingHorizontal: GUTTER },
-});

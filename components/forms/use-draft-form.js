@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { applyChanges, listChanges } from '../../lib/domain/field-changes';
 import { useDraft } from './use-draft';
 
-/** A form that starts from the draft of `draftTarget`, and stores its changes there. */
+/** A form that starts from its draft, and stores its changes there. */
 export function useDraftForm({ title, draftTarget, schema, defaultValues }) {
     const { hasWriteFailed, readChanges, scheduleChanges, writeChanges } =
         useDraft(draftTarget, title);

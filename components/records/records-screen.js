@@ -40,7 +40,6 @@ function EmptyRecords({ navigation, onOpenCopy }) {
             <LinkButton
                 label="Open a saved copy"
                 icon="openCopy"
-
                 onPress={onOpenCopy}
             />
         </StateMessage>

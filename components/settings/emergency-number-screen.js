@@ -19,7 +19,7 @@ function RegionalNumberCard({ countryName, emergencyNumber }) {
     const typedNumber = useWatch({ name: 'emergencyNumber' });
 
     return (
-        <Card style={styles.offer}>
+        <Card style={styles.card}>
             <Text>{`The emergency number in ${countryName} is ${emergencyNumber}.`}</Text>
             {typedNumber !== emergencyNumber && (
                 <Button
@@ -73,4 +73,4 @@ export function EmergencyNumberScreen() {
     );
 }
 
-const styles = StyleSheet.create({ offer: { gap: SPACING.md } });
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_SKETCH_ITEM_COUNT, SYMBOL_CHOICES } from '../../lib/domain/sketch';
 import { createItemDrawing } from '../../lib/drawing/sketch-drawing';
 import { Notice } from '../design-system/notice';
-import { GUTTER, SPACING } from '../design-system/theme';
+import { ScrollingRow } from '../forms/scrolling-row';
 import { SketchTile } from './sketch-tile';
 
 const PREVIEW_FIELDS = { x: 0, y: 0, rotation: 0, text: 'A' };
@@ -46,13 +46,7 @@ export function ItemPalette({ items, vehicles, onAdd }) {
     );
 
     return (
-        <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            style={styles.scrollView}
-            contentContainerStyle={styles.tiles}
-        >
+        <ScrollingRow>
             {absentVehicles.map(({ id, title, shortTitle }) => (
                 <PaletteTile
                     key={id}
@@ -71,13 +65,11 @@ export function ItemPalette({ items, vehicles, onAdd }) {
                     onAdd={onAdd}
                 />
             ))}
-        </ScrollView>
+        </ScrollingRow>
     );
 }
 
 const styles = StyleSheet.create({
-    scrollView: { marginHorizontal: -GUTTER },
-    tiles: { gap: SPACING.xs, paddingHorizontal: GUTTER },
     // At this width the last visible tile is clipped, which shows that the row scrolls.
     tile: { minWidth: 60 },
 });
