@@ -1,6 +1,6 @@
 // The other acceptance checks are in app/__tests__/acceptance.test.js.
 import { expect } from '@playwright/test';
-import { test } from './support/app-page';
+import { test } from './support/app-fixture';
 import { findTextItem, readPdfPages } from './support/read-pdf';
 
 async function sharePdf(app) {

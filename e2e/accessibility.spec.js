@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 import { MIN_TOUCH_SIZE } from '../components/design-system/theme';
-import { test } from './support/app-page';
+import { test } from './support/app-fixture';
 import { runTour, TOUR_NAMES } from './tours/run-tour';
 
 const CONTROL_SELECTOR =

@@ -1,6 +1,6 @@
 // Behavior that needs real layout, focus or pointer events.
 import { expect } from '@playwright/test';
-import { test } from './support/app-page';
+import { test } from './support/app-fixture';
 
 function getField(app, name) {
     return app.phone.getByRole('textbox', { name, exact: true });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from './support/app-page';
+import { test } from './support/app-fixture';
 import {
     readStoredRecords,
     rejectDialerCalls,

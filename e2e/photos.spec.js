@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { test } from './support/app-page';
+import { test } from './support/app-fixture';
 import {
     createDatedPhoto,
     importPhotos,

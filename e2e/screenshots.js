@@ -1,4 +1,4 @@
-import { test } from './support/app-page';
+import { test } from './support/app-fixture';
 import { enlargeText } from './support/large-text';
 import { runTour, TOUR_NAMES } from './tours/run-tour';
 

@@ -30,7 +30,11 @@ async function visitEditors(app, inspectScreen) {
     await app.pressButtons('Passenger or other person');
     await app.chooseOptions('In another car', 'Other vehicle 2', 'Yes');
     await inspectScreen('person');
-    await app.pressButtons('Save', 'Edit other vehicle');
+    await app.chooseOptions('No');
+    await app.pressButtons('Save');
+    await app.scrollToSection('Passengers and others');
+    await inspectScreen('person-row', 'Not hurt');
+    await app.pressButtons('Edit other vehicle');
     await app.fillFields({ Plate: '@@@' });
     await app.pressButtons('Save');
     await inspectScreen('invalid');

@@ -40,7 +40,6 @@ async function visitCaptureSteps(app, inspectScreen) {
 
     await app.pressButtons('Take photo');
     await inspectScreen('saving');
-
     await resumeResize();
     await app.pressButtons('Next');
     await app.takePhoto();

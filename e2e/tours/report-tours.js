@@ -29,10 +29,13 @@ async function visitReport(app, inspectScreen) {
     await inspectScreen('failed', 'Keep the app open');
     await app.setFault('Report fails', false);
 
+    const resumeWrites = await pauseService(app, 'fileStorage', 'appendBytes');
     const resumePrinter = await pauseService(app, 'printer', 'renderPdf');
 
     await app.pressButtons('Retry');
-    await inspectScreen('building');
+    await inspectScreen('building', 'Photo page 1 of 4');
+    await resumeWrites();
+    await inspectScreen('laying-out', 'Laying out the pages');
     await resumePrinter();
     await app.waitForPreview();
     await inspectScreen('preview');
