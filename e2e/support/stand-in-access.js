@@ -9,7 +9,7 @@ function hideErrorOverlay(page) {
 
 /** Makes calls to a stand-in wait, until the returned function is called. */
 export async function pauseService({ page }, serviceName, methodName) {
-    await page.evaluate(
+    const resumeCalls = await page.evaluateHandle(
         ([service, method]) => {
             const standIn = window.scenekeepServices[service];
             const originalMethod = standIn[method];
@@ -17,12 +17,13 @@ export async function pauseService({ page }, serviceName, methodName) {
 
             standIn[method] = (...args) =>
                 promise.then(() => originalMethod(...args));
-            window.resumeService = resolve;
+
+            return resolve;
         },
         [serviceName, methodName],
     );
 
-    return () => page.evaluate(() => window.resumeService());
+    return () => resumeCalls.evaluate((resume) => resume());
 }
 
 /**
