@@ -7,7 +7,7 @@ import { runTour, TOUR_NAMES } from './tours/run-tour';
 const CONTROL_SELECTOR =
     'button, input, textarea, [role=switch], [role=radio], [role=checkbox]';
 
-// Filtered in the page, because serializing axe's whole result takes seconds.
+// Filtered in the page, so that Playwright does not serialize axe's whole result.
 function findSeriousViolations({ phone }) {
     return phone.evaluate(async (element) => {
         const { violations } = await window.axe.run(element, {

@@ -1,5 +1,7 @@
+import { expect } from '@playwright/test';
 import {
     failService,
+    pauseService,
     readStoredRecords,
     relaunchToHome,
     removeStoredFile,
@@ -26,6 +28,15 @@ async function visitDamagedData(app, inspectScreen) {
     await inspectScreen('report');
 }
 
+async function listCopyNames({ page }, recordId) {
+    const names = await page.evaluate(
+        (path) => window.scenekeepServices.fileStorage.listNames(path),
+        `records/${recordId}`,
+    );
+
+    return names.filter((name) => name.startsWith('record-'));
+}
+
 async function visitRebuiltRecord(app, inspectScreen) {
     await app.openCamera();
     await app.takePhoto();
@@ -33,9 +44,13 @@ async function visitRebuiltRecord(app, inspectScreen) {
     await app.pressButtons('Done for now');
 
     const [{ id, revision }] = await readStoredRecords(app);
+    const copyName = `record-${revision}.v2.json`;
+
+    // The copy is written after the key.
+    await expect.poll(() => listCopyNames(app, id)).toEqual([copyName]);
 
     await setStoredValues(app, { [`record:${id}`]: '{' });
-    await removeStoredFile(app, `records/${id}/record-${revision}.v2.json`);
+    await removeStoredFile(app, `records/${id}/${copyName}`);
     await app.page.reload();
     await app.pressButtons(/1 photo/);
     await inspectScreen('detail', 'Only the photos could be recovered');
@@ -60,26 +75,16 @@ async function visitUnreadableValues(app, inspectScreen) {
     await inspectScreen('delete-newer');
 }
 
-/** Reads stay pending until the returned function rejects them. */
-async function deferReadFailure({ page }) {
-    await page.evaluate(() => {
-        const { promise, reject } = Promise.withResolvers();
-
-        window.scenekeepServices.keyValueStorage.getItem = () => promise;
-        window.rejectReads = () => reject(new Error('Simulated read failure'));
-    });
-
-    return () => page.evaluate(() => window.rejectReads());
-}
-
 async function visitSlowRead(app, inspectScreen) {
-    const rejectReads = await deferReadFailure(app);
+    await failService(app, 'keyValueStorage', 'getItem');
+
+    const resumeReads = await pauseService(app, 'keyValueStorage', 'getItem');
 
     await setStoredValues(app, { [RECORD_KEY]: '{}' });
     await relaunchToHome(app);
     await app.pressButtons('My vehicle and policy');
     await inspectScreen('loading');
-    await rejectReads();
+    await resumeReads();
     await inspectScreen('failed', 'This could not be opened');
     await app.pressButtons('Back', 'All records');
     await inspectScreen('list', 'Could not be read');
