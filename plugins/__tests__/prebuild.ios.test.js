@@ -5,7 +5,11 @@ import { createProject } from './prebuild-project';
 
 // The release is generated last, over the development variant, as it is in a
 // developer's checkout.
-const project = createProject();
+let project;
+
+beforeAll(() => {
+    project = createProject();
+});
 
 afterAll(() => project.removeDirectory());
 

@@ -13,9 +13,12 @@ import {
 
 describe('after a photo write times out', () => {
     /** The write is pending until `resumeWrite` is called. */
-    async function renderTimedOutWrite() {
+    async function renderTimedOutWrite(
+        serviceName = 'fileStorage',
+        methodName = 'move',
+    ) {
         const phone = await renderFirstCaptureStep();
-        const resumeWrite = deferNextCall(phone.imageResizer, 'saveJpeg');
+        const resumeWrite = deferNextCall(phone[serviceName], methodName);
 
         await pressButtons('Take photo');
         await advanceTimers(STORAGE_TIMEOUT_MS);
@@ -72,7 +75,11 @@ describe('after a photo write times out', () => {
     ])(
         'a late failure is shown after %j',
         async (buttonNames, expectedMessage) => {
-            const { phone, resumeWrite } = await renderTimedOutWrite();
+            // A move needs no free space, so it would not fail.
+            const { phone, resumeWrite } = await renderTimedOutWrite(
+                'imageResizer',
+                'saveJpeg',
+            );
             await pressButtons(...buttonNames);
             phone.disk.isFull = true;
 
